@@ -1,0 +1,26 @@
+import { accountRoutes } from "@/domain/accounts/routes";
+import { communityRoutes } from "@/domain/communities/routes";
+import { gateRoutes } from "@/domain/gate/routes";
+import { inboxRoutes } from "@/domain/inbox/routes";
+import { passRoutes } from "@/domain/passes/routes";
+import { recordRoutes } from "@/domain/record/routes";
+import { regularRoutes } from "@/domain/regulars/routes";
+import { rosterRoutes } from "@/domain/roster/routes";
+import type { InputOf, ResultOf } from "./route";
+
+/** The whole API. The server, the app's client, the test fake and the OpenAPI file all follow it. */
+export const routes = {
+  ...accountRoutes,
+  ...communityRoutes,
+  ...rosterRoutes,
+  ...passRoutes,
+  ...regularRoutes,
+  ...gateRoutes,
+  ...inboxRoutes,
+  ...recordRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+export type Input<Name extends RouteName> = InputOf<Routes[Name]>;
+export type Result<Name extends RouteName> = ResultOf<Routes[Name]>;

@@ -1,0 +1,83 @@
+import { TZDate } from "@date-fns/tz";
+import { format } from "date-fns/format";
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** ISO 8601 with an offset. */
+export type Instant = string;
+/** "2027-01-07", in some community's zone. */
+export type LocalDay = string;
+/** "18:00", in some community's zone. */
+export type LocalTime = string;
+
+type Moment = Instant | Date | number;
+
+export function toInstant(moment: Moment): Instant {
+  return new Date(moment).toISOString();
+}
+
+export function later(moment: Moment, milliseconds: number): Date {
+  return new Date(new Date(moment).getTime() + milliseconds);
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone: name });
+    return /^[A-Za-z]/.test(name);
+  } catch {
+    return false;
+  }
+}
+
+export function isLocalDay(text: string): boolean {
+  const time = Date.parse(`${text}T00:00:00Z`);
+  return (
+    /^[12]\d{3}-\d\d-\d\d$/.test(text) && !Number.isNaN(time) && toInstant(time).startsWith(text)
+  );
+}
+
+/** Formats with a date-fns pattern, on the wall clock of `zone`. */
+export function formatInZone(moment: Moment, zone: string, pattern: string): string {
+  return format(new TZDate(new Date(moment).getTime(), zone), pattern);
+}
+
+export function localDay(moment: Moment, zone: string): LocalDay {
+  return formatInZone(moment, zone, "yyyy-MM-dd");
+}
+
+export function localTime(moment: Moment, zone: string): LocalTime {
+  return formatInZone(moment, zone, "HH:mm");
+}
+
+/** The moment when the wall clock of `zone` shows that day and time. */
+export function atLocal(day: LocalDay, time: LocalTime, zone: string): Date {
+  const [year = 0, month = 1, date = 1] = day.split("-").map(Number);
+  const [hours = 0, minutes = 0] = time.split(":").map(Number);
+  return new Date(new TZDate(year, month - 1, date, hours, minutes, zone).getTime());
+}
+
+export function addLocalDays(day: LocalDay, days: number): LocalDay {
+  return toInstant(later(`${day}T00:00:00Z`, days * DAY)).slice(0, 10);
+}
+
+/** "07 Jan 2027, 18:00". */
+export function displayMoment(moment: Moment, zone: string): string {
+  return formatInZone(moment, zone, "dd MMM yyyy, HH:mm");
+}
+
+/** "07 Jan 2027, 18:00 – 22:00", with both dates when the window spans days. */
+export function displayWindow(start: Moment, end: Moment, zone: string): string {
+  const from = displayMoment(start, zone);
+  const to = displayMoment(end, zone);
+  const sameDay = from.slice(0, -5) === to.slice(0, -5);
+  return `${from} – ${sameDay ? to.slice(-5) : to}`;
+}
+
+/** "Lagos time" for Africa/Lagos. */
+export function displayZone(zone: string): string {
+  const place = zone.slice(zone.lastIndexOf("/") + 1).replace(/_/g, " ");
+  return place === "UTC" || zone.startsWith("Etc/GMT") ? zone : `${place} time`;
+}

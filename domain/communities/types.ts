@@ -1,0 +1,38 @@
+import type { Instant } from "@/domain/common/time";
+
+export const ROLES = ["resident", "guard", "admin"] as const;
+export type Role = (typeof ROLES)[number];
+
+export type MembershipStatus = "pending" | "approved" | "rejected" | "removed";
+
+export interface Community {
+  id: string;
+  name: string;
+  address: string;
+  /** An IANA name, such as Africa/Lagos. */
+  timeZone: string;
+  /** The country of its time zone, whose local phone formats are understood. */
+  country: string | null;
+  requiresPassApproval: boolean;
+  allowsReentry: boolean;
+  /** For admins only. */
+  inviteCode?: string;
+  createdBy: string;
+  createdAt: Instant;
+}
+
+export interface Membership {
+  id: string;
+  userId: string;
+  communityId: string;
+  role: Role;
+  /** Empty for someone who has no unit, as most guards. */
+  unitLabel: string;
+  status: MembershipStatus;
+  createdAt: Instant;
+}
+
+/** A membership as its own user sees it. */
+export interface MyMembership extends Membership {
+  community: Community;
+}
