@@ -5,7 +5,9 @@ import { inboxRoutes } from "@/domain/inbox/routes";
 import { passRoutes } from "@/domain/passes/routes";
 import { recordRoutes } from "@/domain/record/routes";
 import { regularRoutes } from "@/domain/regulars/routes";
+import { requestRoutes } from "@/domain/requests/routes";
 import { rosterRoutes } from "@/domain/roster/routes";
+import { walkInRoutes } from "@/domain/walk-ins/routes";
 import type { InputOf, ResultOf } from "./route";
 
 /** The whole API. The server, the app's client, the test fake and the OpenAPI file all follow it. */
@@ -16,6 +18,8 @@ export const routes = {
   ...passRoutes,
   ...regularRoutes,
   ...gateRoutes,
+  ...walkInRoutes,
+  ...requestRoutes,
   ...inboxRoutes,
   ...recordRoutes,
 };

@@ -1,0 +1,50 @@
+import { notAllowed, notSignedIn, Refusal } from "@/domain/api/refusal";
+import type { Access } from "@/domain/api/route";
+import { hasAccess } from "@/domain/communities/roles";
+import type { Role } from "@/domain/communities/types";
+import type { Context } from "@/server/src/platform/context";
+import { statement } from "@/server/src/platform/database";
+import type { Caller, Member } from "@/server/src/platform/subject";
+import type { Vault } from "@/server/src/platform/vault";
+
+interface CallerRow {
+  user_id: string;
+  sign_in_id: string;
+  leaving: boolean;
+  role: Role | null;
+}
+
+const FIND_CALLER = statement<CallerRow>(
+  "find-caller",
+  `select t.user_id, t.sign_in_id, u.deletion_requested_at is not null as leaving, m.role
+   from access_tokens t
+   join users u on u.id = t.user_id
+   left join memberships m on m.user_id = t.user_id and m.community_id = $3 and m.status = 'approved'
+   where t.token_hash = $1 and t.expires_at > $2`,
+);
+
+export function tokenHash(vault: Vault, token: string): Buffer {
+  return vault.hash("token", token);
+}
+
+/** Finds who holds the token, and refuses unless they have the access that the route asks for. */
+export async function admitCaller(
+  ctx: Context,
+  accessToken: string | undefined,
+  access: Exclude<Access, "anyone">,
+  communityId?: string,
+): Promise<{ caller: Caller; member?: Member }> {
+  if (!accessToken) throw notSignedIn();
+  const [row] = await ctx.run(FIND_CALLER, [
+    tokenHash(ctx.vault, accessToken),
+    ctx.now,
+    communityId,
+  ]);
+  if (!row) throw notSignedIn();
+  const caller = { userId: row.user_id, signInId: row.sign_in_id };
+  if (access === "account") return { caller };
+  if (row.leaving) throw new Refusal(403, "deletion_requested", "This account is being deleted");
+  if (access === "user") return { caller };
+  if (!communityId || !row.role || !hasAccess(row.role, access)) throw notAllowed();
+  return { caller, member: { userId: row.user_id, communityId, role: row.role } };
+}

@@ -1,0 +1,48 @@
+import websocket from "@fastify/websocket";
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
+import { notFound } from "@/domain/api/refusal";
+import type { Platform } from "./platform/context";
+import { statement } from "./platform/database";
+import { answerError } from "./platform/errors";
+import { registerRoutes } from "./router";
+
+const BODY_BYTES = 128 * 1024;
+const SOCKET_MESSAGE_BYTES = 1024;
+const PING = statement("ping", "select");
+
+/** Builds the server without listening, so that tests can inject requests. */
+export async function buildApp(platform: Platform): Promise<FastifyInstance> {
+  const { settings, database } = platform;
+  const app = Fastify({
+    loggerInstance: platform.log as FastifyBaseLogger,
+    // Fastify's own lines hold the address, and a link's secret is part of its address.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_BYTES,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound("route");
+  });
+
+  // Many clients send a JSON content type on a POST that has no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => {
+      if (body === "") done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+
+  await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+  app.get("/health", async () => {
+    await database.run(PING);
+    return { status: "ready" };
+  });
+  await registerRoutes(app, platform);
+  return app;
+}

@@ -1,0 +1,96 @@
+import { passSearchable } from "@/domain/passes/search";
+import type { PassRecord } from "@/domain/passes/types";
+import { newCode, newId, newSecret } from "@/server/src/platform/random";
+import { indexTokens } from "@/server/src/platform/search-tokens";
+import type { Transaction } from "@/server/src/platform/transaction";
+import type { Vault } from "@/server/src/platform/vault";
+import { readPass, type SealedPass } from "./records";
+
+type Changeable = Pick<
+  PassRecord,
+  | "visitType"
+  | "purpose"
+  | "startAt"
+  | "endAt"
+  | "status"
+  | "guests"
+  | "version"
+  | "rejectReason"
+  | "decidedBy"
+>;
+
+export type NewPass = Omit<Changeable, "version" | "rejectReason" | "decidedBy"> &
+  Pick<PassRecord, "communityId" | "hostUserId" | "createdBy" | "unitLabel" | "origin"> &
+  Partial<Pick<PassRecord, "regularId" | "decidedBy">>;
+
+type Stored = Changeable & Pick<PassRecord, "communityId" | "unitLabel" | "code">;
+
+export function codeHash(vault: Vault, code: string): Buffer {
+  return vault.hash("pass code", code);
+}
+
+export function linkHash(vault: Vault, linkSecret: string): Buffer {
+  return vault.hash("pass link", linkSecret);
+}
+
+function columnsOf({ vault, now }: Transaction, pass: Stored, linkSecret: string) {
+  const { code, unitLabel, purpose, rejectReason, guests } = pass;
+  const sealed: SealedPass = { code, linkSecret, unitLabel, purpose, rejectReason, guests };
+  const cutShort = pass.status === "rejected" || pass.status === "cancelled";
+  return {
+    visit_type: pass.visitType,
+    status: pass.status,
+    version: pass.version,
+    start_at: new Date(pass.startAt),
+    end_at: new Date(pass.endAt),
+    over_at: cutShort ? now : new Date(pass.endAt),
+    decided_by: pass.decidedBy,
+    sealed: vault.seal(sealed),
+    search_tokens: indexTokens(vault, pass.communityId, passSearchable(pass)),
+    updated_at: now,
+  };
+}
+
+/** Stores a pass under a code that no other has. The caller writes its audit event. */
+export async function insertPass(
+  tx: Transaction,
+  pass: NewPass,
+  drawCode = newCode,
+): Promise<PassRecord> {
+  const code = drawCode();
+  const linkSecret = newSecret(128);
+  const stored = { decidedBy: null, ...pass, code, version: 1, rejectReason: null };
+  const row = await tx.db
+    .insertInto("passes")
+    .values({
+      ...columnsOf(tx, stored, linkSecret),
+      id: newId(),
+      community_id: pass.communityId,
+      host_user_id: pass.hostUserId,
+      created_by: pass.createdBy,
+      regular_id: pass.regularId,
+      origin: pass.origin,
+      code_hash: codeHash(tx.vault, code),
+      link_hash: linkHash(tx.vault, linkSecret),
+      created_at: tx.now,
+    })
+    .onConflict((conflict) => conflict.column("code_hash").doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  return row ? readPass(tx, row.id) : insertPass(tx, pass, drawCode);
+}
+
+/** Stores changes to a pass that this transaction has locked. The caller writes the audit event. */
+export async function updatePass(
+  tx: Transaction,
+  pass: PassRecord,
+  changes: Partial<Changeable>,
+): Promise<PassRecord> {
+  const linkSecret = pass.link.slice(pass.link.lastIndexOf("/") + 1);
+  await tx.db
+    .updateTable("passes")
+    .set(columnsOf(tx, { ...pass, ...changes }, linkSecret))
+    .where("id", "=", pass.id)
+    .execute();
+  return readPass(tx, pass.id);
+}

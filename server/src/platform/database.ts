@@ -1,0 +1,71 @@
+import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
+import pg from "pg";
+import type { Tables } from "./tables";
+
+/** SQL that each connection prepares once. For the few statements on a hot path. */
+export interface Statement<Row> {
+  name: string;
+  text: string;
+  /** Carries the row's type. It is never set. */
+  row?: Row;
+}
+
+export function statement<Row = never>(name: string, text: string): Statement<Row> {
+  return { name, text };
+}
+
+/** The pool, or one connection taken from it. */
+export interface Connection {
+  db: Kysely<Tables>;
+  run: <Row>(statement: Statement<Row>, values?: unknown[]) => Promise<Row[]>;
+}
+
+export interface Database extends Connection {
+  pool: pg.Pool;
+  /** Lends one connection to `work`. Statements sent to it without waiting run in order. */
+  reserve: <T>(work: (connection: Connection) => Promise<T>) => Promise<T>;
+  close: () => Promise<void>;
+}
+
+function connectionOver(target: pg.Pool | pg.PoolClient): Connection {
+  const client = { query: target.query.bind(target), release: () => undefined };
+  const pool: PostgresPool = {
+    connect: () => Promise.resolve(client),
+    end: () => Promise.resolve(),
+  };
+  return {
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    run: async <Row>({ name, text }: Statement<Row>, values: unknown[] = []) =>
+      (await target.query({ name, text, values })).rows as Row[],
+  };
+}
+
+export function openDatabase(url: string, size: number): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    pipeline: true,
+    keepAlive: true,
+    connectionTimeoutMillis: 5000,
+  });
+  // A lost connection fails the query that uses it. Unheard, its event would end the process.
+  pool.on("error", () => undefined);
+  pool.on("connect", (client) => client.on("error", () => undefined));
+
+  const connections = new WeakMap<pg.PoolClient, Connection>();
+  return {
+    ...connectionOver(pool),
+    pool,
+    async reserve(work) {
+      const client = await pool.connect();
+      const connection = connections.get(client) ?? connectionOver(client);
+      connections.set(client, connection);
+      try {
+        return await work(connection);
+      } finally {
+        client.release();
+      }
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,35 @@
+import { invalid } from "@/domain/api/refusal";
+import type { Page } from "@/domain/api/route";
+import { isId } from "@/domain/common/fields";
+
+export const PAGE_SIZE = 50;
+
+/** Where a list ordered by a time and then an id left off. */
+export interface Position {
+  at: Date;
+  id: string;
+}
+
+export function readCursor(cursor: string | undefined): Position | null {
+  if (!cursor) return null;
+  const [at = "", id = ""] = cursor.split("_");
+  if (!/^\d{1,14}$/.test(at) || !isId(id)) throw invalid({ cursor: "Not a cursor from this list" });
+  return { at: new Date(Number(at)), id };
+}
+
+export function writeCursor({ at, id }: Position): string {
+  return `${at.getTime()}_${id}`;
+}
+
+/** Makes a page from up to `PAGE_SIZE + 1` rows; the extra one shows that more follow. */
+export function pageOf<Row, Item>(
+  rows: Row[],
+  positionOf: (row: Row) => Position,
+  show: (row: Row) => Item,
+): Page<Item> {
+  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map((row) => show(row)),
+    nextCursor: last === undefined ? null : writeCursor(positionOf(last)),
+  };
+}

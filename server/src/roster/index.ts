@@ -1,0 +1,3 @@
+import type { Subject } from "@/server/src/platform/subject";
+
+export const rosterSubject: Subject = { handlers: {} };

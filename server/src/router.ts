@@ -1,0 +1,132 @@
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import { readInput } from "@/domain/api/input";
+import { invalid, notFound, Refusal, tooLarge } from "@/domain/api/refusal";
+import { isWrite, type RouteSpec } from "@/domain/api/route";
+import { routes } from "@/domain/api/routes";
+import { isId } from "@/domain/common/fields";
+import { admitCaller } from "./accounts/caller";
+import { contextOf, type Platform } from "./platform/context";
+import { once } from "./platform/retries";
+import type { Download, RequestContext } from "./platform/subject";
+import { transact } from "./platform/transaction";
+import { subjects } from "./subjects";
+
+/** Each subject's `Handlers` type holds the exact pairing of route, context and input. */
+type Handler = (ctx: RequestContext, input: object) => Promise<unknown>;
+type Request = FastifyRequest<{ Params: Record<string, string> }>;
+
+const LONGEST_KEY = 200;
+
+function idsOf(request: Request): Record<string, string> {
+  const ids: Record<string, string> = {};
+  for (const [name, value] of Object.entries(request.params)) {
+    ids[name] = value.toLowerCase();
+    if (!isId(ids[name])) throw notFound(name.replace(/Id$/, ""));
+  }
+  return ids;
+}
+
+function inputOf(route: RouteSpec, request: Request, now: Date): object {
+  if (route.upload) {
+    if (!Buffer.isBuffer(request.body)) {
+      throw new Refusal(
+        415,
+        "unsupported_type",
+        `Send a file as ${route.upload.types.join(" or ")}`,
+      );
+    }
+    const type = request.headers["content-type"]?.split(";")[0]?.trim().toLowerCase();
+    return { file: { type, bytes: request.body } };
+  }
+  const sent = route.method === "GET" ? { ...(request.query as object) } : request.body;
+  return route.input ? (readInput(route.input, sent, { now }) as object) : {};
+}
+
+async function answer(
+  platform: Platform,
+  route: RouteSpec,
+  handler: Handler,
+  request: Request,
+): Promise<unknown> {
+  const ids = idsOf(request);
+  const client = { address: request.ip, userAgent: request.headers["user-agent"] ?? "" };
+  const anonymous = { ...contextOf(platform), client };
+  const handle = (ctx: RequestContext): Promise<unknown> =>
+    handler(ctx, { ...inputOf(route, request, ctx.now), ...ids });
+  if (route.access === "anyone") return handle(anonymous);
+
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  const admitted = await admitCaller(anonymous, token, route.access, ids.communityId);
+  const ctx = { ...anonymous, ...admitted };
+  if (!isWrite(route)) return handle(ctx);
+
+  const idempotencyKey = request.headers["idempotency-key"]?.toString();
+  if (!idempotencyKey) return transact(ctx, handle);
+  if (idempotencyKey.length > LONGEST_KEY) {
+    throw invalid({ "Idempotency-Key": `Use at most ${LONGEST_KEY} characters` });
+  }
+  const attempt = {
+    userId: ctx.caller.userId,
+    idempotencyKey,
+    route: `${request.method} ${request.url}`,
+    body: Buffer.isBuffer(request.body) ? request.body : JSON.stringify(request.body ?? {}),
+  };
+  // Input is read after the look-up, since a repeat gets its answer even if the rules now say no.
+  return transact(ctx, (tx) => once(tx, attempt, () => handle(tx)));
+}
+
+function register(
+  app: FastifyInstance,
+  platform: Platform,
+  route: RouteSpec,
+  handler: Handler,
+): void {
+  app.route<{ Params: Record<string, string> }>({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.upload?.maxBytes,
+    exposeHeadRoute: false,
+    handler: async (request, reply) => {
+      void reply.header("cache-control", "no-store");
+      const result = await answer(platform, route, handler, request);
+      if (!route.download) return result;
+      const { fileName, content } = result as Download;
+      return reply
+        .type(`${route.download}; charset=utf-8`)
+        .header("content-disposition", `attachment; filename="${encodeURIComponent(fileName)}"`)
+        .send(content);
+    },
+  });
+}
+
+/** Serves every route of the domain's table with its subject's handler. */
+export async function registerRoutes(app: FastifyInstance, platform: Platform): Promise<void> {
+  const table: Record<string, RouteSpec> = routes;
+  for (const subject of subjects) {
+    for (const [name, handler] of Object.entries<Handler>(subject.handlers)) {
+      const route = table[name];
+      if (!route) throw new Error(`The handler ${name} has no route`);
+      const { upload } = route;
+      if (!upload) {
+        register(app, platform, route, handler);
+        continue;
+      }
+      await app.register((scope, _options, done) => {
+        scope.removeAllContentTypeParsers();
+        scope.addContentTypeParser([...upload.types], { parseAs: "buffer" }, (_, bytes, parsed) =>
+          parsed(null, bytes),
+        );
+        scope.setErrorHandler((error: { statusCode?: number } & Error) => {
+          const megabytes = Math.round(upload.maxBytes / 2 ** 20);
+          throw error.statusCode === 413
+            ? tooLarge(`The file is larger than ${megabytes} MB`)
+            : error;
+        });
+        register(scope, platform, route, handler);
+        done();
+      });
+    }
+    const { mount } = subject;
+    if (mount) await app.register(async (scope) => mount(scope, platform));
+  }
+}
