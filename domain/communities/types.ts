@@ -36,3 +36,28 @@ export interface Membership {
 export interface MyMembership extends Membership {
   community: Community;
 }
+
+/** A current or pending member, as an admin sees them. */
+export interface MemberDetails extends Membership {
+  fullName: string;
+  phone: string;
+  contactEmail: string;
+  /** The name on the roster, where a pending request came from an invitation. */
+  invitedAs: string | null;
+}
+
+/** All that a guard may know of a member. */
+export interface DirectoryEntry {
+  userId: string;
+  fullName: string;
+  unitLabel: string;
+}
+
+/** Approved members by role, and the requests that wait. */
+export type MemberCounts = Record<Role | "pending", number>;
+
+/** The outcome of deciding many requests. `skipped` had been decided or withdrawn meanwhile. */
+export interface Decisions {
+  decided: number;
+  skipped: number;
+}

@@ -98,3 +98,18 @@ export async function usersWith(
     .execute();
   return rows.map((row) => row.user_id);
 }
+
+/**
+ * Holds an account while it gains a membership, so that a deletion request, which ends them all,
+ * either comes first or sees the new one. Take it before the community's lock.
+ */
+export async function holdAccount(tx: Transaction, userId: string): Promise<void> {
+  const active = await tx.db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", userId)
+    .where("deletion_requested_at", "is", null)
+    .forShare()
+    .executeTakeFirst();
+  if (!active) throw notAllowed();
+}

@@ -1,3 +1,31 @@
+import type { communityRoutes } from "@/domain/communities/routes";
 import type { Subject } from "@/server/src/platform/subject";
+import {
+  approveMembership,
+  changeMembership,
+  decideMemberships,
+  rejectMembership,
+} from "./deciding";
+import { leaveCommunity, removeMembership } from "./ending";
+import { joinCommunity, listMyMemberships } from "./joining";
+import { countMembers, listMembers, searchDirectory } from "./people";
+import { createCommunity, rotateInviteCode, updateCommunity } from "./settings";
 
-export const communitySubject: Subject = { handlers: {} };
+export const communitySubject: Subject<typeof communityRoutes> = {
+  handlers: {
+    listMyMemberships,
+    createCommunity,
+    updateCommunity,
+    rotateInviteCode,
+    joinCommunity,
+    approveMembership,
+    rejectMembership,
+    decideMemberships,
+    changeMembership,
+    removeMembership,
+    leaveCommunity,
+    listMembers,
+    countMembers,
+    searchDirectory,
+  },
+};

@@ -1,0 +1,35 @@
+import { CODE_LENGTH, readCode } from "@/domain/common/codes";
+import { choice, fields, flag, line, optionalLine, tidiedText } from "@/domain/common/fields";
+import { isTimeZone } from "@/domain/common/time";
+import { ROLES } from "./types";
+
+export const LONGEST_UNIT = 40;
+
+const unitLabel = () => optionalLine(LONGEST_UNIT);
+
+export const newCommunitySchema = fields({
+  name: line("Enter the community's name", 2, 80),
+  address: line("Enter the address", 3, 200),
+  timeZone: line("Choose a time zone", 1, 64).test(
+    "zone",
+    "Choose a time zone, like Africa/Lagos",
+    (name) => !name || isTimeZone(name),
+  ),
+  requiresPassApproval: flag(),
+});
+
+export const settingsSchema = newCommunitySchema.shape({ allowsReentry: flag() });
+
+export const joinSchema = fields({
+  inviteCode: tidiedText(readCode)
+    .required("Enter the invite code")
+    .test(
+      "code",
+      "An invite code has 8 letters and digits",
+      (code) => !code || code.length === CODE_LENGTH,
+    ),
+  unitLabel: unitLabel(),
+});
+
+/** What an admin sets on approval, or changes later. What is left out stays as it is. */
+export const placeSchema = fields({ role: choice(ROLES), unitLabel: unitLabel() });

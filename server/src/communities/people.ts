@@ -1,0 +1,103 @@
+import { type RawBuilder, sql, type SqlBool } from "kysely";
+import type { User } from "@/domain/accounts/types";
+import type { Page } from "@/domain/api/route";
+import type { Input } from "@/domain/api/routes";
+import type { DirectoryEntry, MemberCounts, MemberDetails } from "@/domain/communities/types";
+import { directoryMatches, personMatcher } from "@/domain/communities/view";
+import { openName } from "@/server/src/accounts/names";
+import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
+import type { MemberContext } from "@/server/src/platform/subject";
+import { openMembership, wholeUnitToken } from "./records";
+
+/** Enough rows that the few which tokens let through in error never crowd out a match. */
+const DIRECTORY_CANDIDATES = 200;
+
+const people = (ctx: MemberContext, status: "approved" | "pending") =>
+  ctx.db
+    .selectFrom("memberships as m")
+    .innerJoin("users as u", "u.id", "m.user_id")
+    .where("m.community_id", "=", ctx.member.communityId)
+    .where("m.status", "=", status);
+
+function holdsTokens(tokens: number[]): RawBuilder<SqlBool> {
+  return sql`(u.search_tokens || m.search_tokens) @> ${tokens}::integer[]`;
+}
+
+export async function listMembers(
+  ctx: MemberContext,
+  input: Input<"listMembers">,
+): Promise<Page<MemberDetails>> {
+  const { status = "approved", role, query = "" } = input;
+  const { vault } = ctx;
+  const tokens = queryTokens(vault, PEOPLE, query);
+  const from = readCursor(input.cursor);
+  const [order, past] = status === "pending" ? (["asc", ">"] as const) : (["desc", "<"] as const);
+
+  let found = people(ctx, status).selectAll("m").select(["u.sealed_name", "u.sealed"]);
+  if (role) found = found.where("m.role", "=", role);
+  if (tokens.length > 0) found = found.where(holdsTokens(tokens));
+  if (from) found = found.where(sql`(m.created_at, m.id)`, past, sql`(${from.at}, ${from.id})`);
+  const rows = await found
+    .orderBy("m.created_at", order)
+    .orderBy("m.id", order)
+    .limit(PAGE_SIZE + 1)
+    .execute();
+
+  const page = pageOf(
+    rows,
+    (row) => ({ at: row.created_at, id: row.id }),
+    (row): MemberDetails => {
+      const profile = row.sealed && vault.open<Pick<User, "phone" | "contactEmail">>(row.sealed);
+      return {
+        ...openMembership(vault, row),
+        fullName: openName(vault, row.sealed_name),
+        phone: profile?.phone ?? "",
+        contactEmail: profile?.contactEmail ?? "",
+        invitedAs: null,
+      };
+    },
+  );
+  if (tokens.length === 0) return page;
+  const items = page.items.filter(personMatcher(query));
+  // An empty page would read as "no match" while matches may still follow.
+  return items.length === 0 && page.nextCursor
+    ? listMembers(ctx, { ...input, cursor: page.nextCursor })
+    : { ...page, items };
+}
+
+export async function countMembers(ctx: MemberContext): Promise<MemberCounts> {
+  const groups = await ctx.db
+    .selectFrom("memberships")
+    .select(["status", "role", sql<number>`count(*)::integer`.as("count")])
+    .where("community_id", "=", ctx.member.communityId)
+    .where("status", "in", ["approved", "pending"])
+    .groupBy(["status", "role"])
+    .execute();
+  const counts: MemberCounts = { resident: 0, guard: 0, admin: 0, pending: 0 };
+  for (const { status, role, count } of groups)
+    counts[status === "pending" ? status : role] += count;
+  return counts;
+}
+
+export async function searchDirectory(
+  ctx: MemberContext,
+  { query = "" }: Input<"searchDirectory">,
+): Promise<Page<DirectoryEntry>> {
+  const { vault } = ctx;
+  const tokens = queryTokens(vault, PEOPLE, query);
+  if (tokens.length === 0) return { items: [], nextCursor: null };
+  const rows = await people(ctx, "approved")
+    .select(["m.user_id", "m.sealed_unit", "u.sealed_name"])
+    .where(holdsTokens(tokens))
+    .orderBy(sql`${wholeUnitToken(vault, query)} = any(m.search_tokens)`, "desc")
+    .orderBy("m.id")
+    .limit(DIRECTORY_CANDIDATES)
+    .execute();
+  const candidates = rows.map((row) => ({
+    userId: row.user_id,
+    fullName: openName(vault, row.sealed_name),
+    unitLabel: vault.open<string>(row.sealed_unit),
+  }));
+  return { items: directoryMatches(candidates, query), nextCursor: null };
+}
