@@ -1,3 +1,4 @@
+import type { Page } from "@/domain/api/route";
 import type { Instant } from "@/domain/common/time";
 
 /** What each type's `refId` names. */
@@ -39,8 +40,39 @@ export interface Notification {
   createdAt: Instant;
 }
 
+/** Counting stops here, since a badge says no more than "99+". */
+export const MAX_UNREAD_COUNT = 1000;
+
+export interface UnreadCount {
+  unreadCount: number;
+}
+
+export interface Inbox extends Page<Notification>, UnreadCount {}
+
+export interface CommunityUpdate {
+  id: string;
+  communityId: string;
+  authorId: string;
+  title: string;
+  body: string;
+  createdAt: Instant;
+}
+
+export const DEVICE_PLATFORMS = ["ios", "android"] as const;
+
+export interface DeviceToken {
+  id: string;
+  userId: string;
+  platform: (typeof DEVICE_PLATFORMS)[number];
+  token: string;
+  /** With no push vendor, a device's endpoint is its sign-in, and this is that sign-in's id. */
+  endpointRef: string;
+  updatedAt: Instant;
+}
+
 /** What the server sends on `/live`. `changed` says that a community's data is worth reading again. */
 export type LiveMessage =
   | { type: "ready" }
+  | { type: "pong" }
   | { type: "notification"; notification: Notification }
   | { type: "changed"; communityId: string };
