@@ -1,0 +1,3 @@
+export function Unbuilt(): null {
+  return null;
+}

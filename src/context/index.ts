@@ -1,0 +1,2 @@
+export type { Services } from "./runtime";
+export { useServices } from "./services";

@@ -1,0 +1,44 @@
+import { setStringAsync } from "expo-clipboard";
+import { getRandomValues } from "expo-crypto";
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
+import { getCalendars, getLocales } from "expo-localization";
+import type { Tokens } from "@/domain/accounts/types";
+import type { Device, KeyValueStorage, TokenStore } from "./types";
+
+const TOKENS_KEY = "gatelight.tokens";
+
+export function tokensIn(storage: KeyValueStorage): TokenStore {
+  return {
+    read: async () => JSON.parse((await storage.getItem(TOKENS_KEY)) ?? "null") as Tokens | null,
+    write: (tokens) => storage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
+    clear: () => storage.removeItem(TOKENS_KEY),
+  };
+}
+
+export async function copyText(text: string): Promise<void> {
+  if (!(await setStringAsync(text))) throw new Error("The clipboard refused the text");
+}
+
+export function filePicker(
+  read: (asset: DocumentPickerAsset) => Promise<Uint8Array>,
+): Device["pickFile"] {
+  return async (mediaTypes) => {
+    const asset = (await getDocumentAsync({ type: [...mediaTypes], base64: false })).assets?.[0];
+    if (!asset) return null;
+    const { name, size = 0, mimeType = "" } = asset;
+    return { name, size, type: mimeType, bytes: () => read(asset) };
+  };
+}
+
+/** Not `randomUUID`, which browsers withhold from pages served without TLS. */
+export function randomId(): string {
+  const bytes = getRandomValues(new Uint8Array(16));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+}
+
+export function whereabouts(): Pick<Device, "region" | "timeZone"> {
+  return {
+    region: getLocales()[0].regionCode,
+    timeZone: getCalendars()[0].timeZone ?? "UTC",
+  };
+}
