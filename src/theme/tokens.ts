@@ -15,7 +15,7 @@ export const FONT_NAMES = {
   bold: "Inter-Bold",
   mono: "JetBrainsMono-SemiBold",
   icons: "GatelightIcons",
-};
+} as const;
 
 /** Phones fall back to the system's face for other scripts; a browser would fall back to a serif. */
 function withFallback(name: string, generic = "system-ui, sans-serif"): string {

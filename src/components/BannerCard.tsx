@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { makeStyles, useTheme, type IconName, type Tone } from "@/src/theme";
+import { BrandGradient } from "./BrandGradient";
+import { Card } from "./Card";
+import { FactTiles, type Fact } from "./FactTiles";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+import { Stack } from "./Stack";
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  line?: string;
+  lineIcon?: IconName;
+  icon?: IconName;
+  /** Fills the head with a status colour in place of the gradient. */
+  tone?: Tone;
+  /** A verdict: legible at arm's length, and announced. */
+  large?: boolean;
+  right?: ReactNode;
+  tiles?: Fact[];
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function BannerCard({
+  title,
+  line,
+  lineIcon,
+  icon,
+  tone,
+  large,
+  right,
+  tiles,
+  onPress,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const Head = tone ? View : BrandGradient;
+  return (
+    <Card flush onPress={onPress} style={styles.card}>
+      <Head style={[styles.head, tone && { backgroundColor: tones[tone].fill }]}>
+        {icon && <Icon name={icon} size={large ? 44 : 28} tone="onFill" />}
+        <Stack grow gap="xs" role={large ? "alert" : undefined}>
+          <Text
+            variant={large ? "hero" : "heading"}
+            tone="onFill"
+            heading={onPress ? undefined : 2}
+            maxFontSizeMultiplier={large ? 1.3 : 2}
+          >
+            {title}
+          </Text>
+          {!!line && (
+            <Row gap="xs">
+              {lineIcon && <Icon name={lineIcon} size={16} tone="onFill" />}
+              <Text variant={large ? "label" : "small"} tone="onFill" style={styles.line}>
+                {line}
+              </Text>
+            </Row>
+          )}
+        </Stack>
+        {right}
+      </Head>
+      {!!(tiles || children) && (
+        <Stack style={styles.body}>
+          {tiles && <FactTiles facts={tiles} large={large} />}
+          {children}
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  card: { borderRadius: radius.banner, borderWidth: 0 },
+  head: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.lg },
+  line: { flexShrink: 1 },
+  body: {
+    flexGrow: 1,
+    padding: space.lg,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.edge,
+    borderBottomLeftRadius: radius.banner,
+    borderBottomRightRadius: radius.banner,
+  },
+}));

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { makeStyles, TARGET, type IconName } from "@/src/theme";
+import { Icon } from "./Icon";
+import { Tap, type TapProps } from "./Tap";
+import { Text } from "./Text";
+
+interface Props extends Omit<TapProps, "children" | "style"> {
+  label: string;
+  icon?: IconName;
+  chosen?: boolean;
+}
+
+export function Chip({ label, icon, chosen, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap style={[styles.chip, chosen && styles.chosen, rest.disabled && styles.off]} {...rest}>
+      {icon && <Icon name={icon} size={18} tone={chosen ? "onFill" : "info"} />}
+      <Text variant="label" tone={chosen ? "onFill" : "soft"} style={styles.label}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minWidth: TARGET,
+    maxWidth: "100%",
+    minHeight: TARGET,
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderRadius: TARGET / 2,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.field,
+  },
+  chosen: { backgroundColor: colors.action, borderColor: colors.action },
+  off: { opacity: 0.5 },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { radius, useTheme, type Tone } from "@/src/theme";
+import { Text } from "./Text";
+
+interface Props {
+  count: number;
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CountBadge({ count, tone = "danger", style }: Props): ReactNode {
+  const { tones } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].fill }, style]}>
+      <Text variant="badge" tone="onFill" center maxFontSizeMultiplier={1.3}>
+        {count > 99 ? "99+" : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    justifyContent: "center",
+    paddingHorizontal: 4,
+    borderRadius: radius.round,
+  },
+});

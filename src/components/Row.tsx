@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Stack, type StackProps } from "./Stack";
+
+interface Props extends StackProps {
+  wrap?: boolean;
+  /** Pushes the first and last child to the edges. */
+  spread?: boolean;
+}
+
+/** Things side by side, centred on one line. */
+export function Row({ gap = "sm", wrap, spread, style, ...rest }: Props): ReactNode {
+  return (
+    <Stack
+      gap={gap}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between" },
+});

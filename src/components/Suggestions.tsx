@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useWide } from "@/src/theme";
+import { Chip } from "./Chip";
+import { haptics } from "./haptics";
+import { Row } from "./Row";
+import { Scroller } from "./Scroller";
+
+interface Props {
+  items: readonly string[];
+  onPick: (item: string, index: number) => void;
+  /** The item to show as taken. */
+  chosen?: string;
+}
+
+/** Chips that fill a field in one tap: a sideways strip on a phone, wrapped where there is a mouse. */
+export function Suggestions({ items, onPick, chosen }: Props): ReactNode {
+  const wide = useWide();
+  if (items.length === 0) return null;
+  const chips = (
+    <Row wrap={wide} role="group" aria-label="Suggestions">
+      {items.map((item, index) => (
+        <Chip
+          key={`${index} ${item}`}
+          label={item}
+          chosen={item === chosen}
+          onPress={() => {
+            haptics.tick();
+            onPick(item, index);
+          }}
+        />
+      ))}
+    </Row>
+  );
+  if (wide) return chips;
+  return (
+    <Scroller
+      horizontal
+      tabIndex={undefined}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {chips}
+    </Scroller>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, margin: -3 },
+  chips: { padding: 3 },
+});
