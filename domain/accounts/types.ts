@@ -9,14 +9,25 @@ export interface Address {
   city: string;
 }
 
-export interface User {
-  id: string;
-  authUid: string;
-  /** Empty until the profile is set up. */
-  fullName: string;
+/** How a community's admins can reach someone. A part that wasn't given is empty. */
+export interface ContactDetails {
   phone: string;
   contactEmail: string;
   address: Address;
+}
+
+export interface Profile extends ContactDetails {
+  /** Empty until the profile is set up. */
+  fullName: string;
+}
+
+export interface User extends Profile {
+  id: string;
+  authUid: string;
+  /** An account has a password exactly when it has this address. */
+  signInEmail: string | null;
+  signInEmailConfirmed: boolean;
+  signInPhone: string | null;
   createdAt: Instant;
   deletionRequestedAt: Instant | null;
 }
@@ -28,4 +39,22 @@ export interface Tokens {
 
 export interface SignedIn extends Tokens {
   user: User;
+}
+
+export type ContactKind = "email" | "phone";
+
+export interface SignInOptions {
+  phoneSignIn: boolean;
+  /** The countries that codes are texted to. Empty means all. */
+  phoneCountries: string[];
+}
+
+/** One device on which the user is signed in. */
+export interface DeviceSignIn {
+  id: string;
+  /** Such as "Chrome on Windows". */
+  device: string;
+  current: boolean;
+  createdAt: Instant;
+  lastActiveAt: Instant;
 }
