@@ -48,10 +48,21 @@ function readAnswer(route: RouteSpec, response: AxiosResponse<string | ArrayBuff
 }
 
 export function createTransport(serverUrl: string, timeout = REQUEST_TIMEOUT): Transport {
-  const http = axios.create({ baseURL: serverUrl, timeout, validateStatus: null });
+  const http = axios.create({ baseURL: serverUrl, validateStatus: null });
 
   return async (route, input, { accessToken, idempotencyKey, signal }) => {
     const { method, url, contentType, body } = toHttpRequest(route, input);
+    const request = new AbortController();
+    const giveUp = (): void => request.abort();
+    let deadline = setTimeout(giveUp, timeout);
+    signal?.addEventListener("abort", giveUp);
+
+    /** A file may take longer than the timeout, for as long as its bytes keep moving. */
+    function extendDeadline(): void {
+      clearTimeout(deadline);
+      deadline = setTimeout(giveUp, timeout);
+    }
+
     const response = await http
       .request<string | ArrayBuffer>({
         method,
@@ -59,7 +70,9 @@ export function createTransport(serverUrl: string, timeout = REQUEST_TIMEOUT): T
         // A copy, since axios sends the whole buffer behind a view.
         data: typeof body === "object" ? new Uint8Array(body).buffer : body,
         responseType: route.download ? "arraybuffer" : "text",
-        signal,
+        signal: request.signal,
+        ...(route.upload && { onUploadProgress: extendDeadline }),
+        ...(route.download && { onDownloadProgress: extendDeadline }),
         headers: {
           ...(contentType && { "Content-Type": contentType }),
           ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
@@ -67,7 +80,11 @@ export function createTransport(serverUrl: string, timeout = REQUEST_TIMEOUT): T
         },
       })
       .catch((error: unknown) => {
-        throw axios.isCancel(error) ? error : new NoConnection();
+        throw signal?.aborted ? error : new NoConnection();
+      })
+      .finally(() => {
+        clearTimeout(deadline);
+        signal?.removeEventListener("abort", giveUp);
       });
     return readAnswer(route, response);
   };
