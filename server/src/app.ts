@@ -3,24 +3,36 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { notFound } from "@/domain/api/refusal";
 import type { Platform } from "./platform/context";
 import { statement } from "./platform/database";
+import { guardEdge } from "./platform/edge";
 import { answerError } from "./platform/errors";
+import { logRequests, requestIds } from "./platform/log";
+import { serveMetrics } from "./platform/metrics";
 import { registerRoutes } from "./router";
 
 const BODY_BYTES = 128 * 1024;
 const SOCKET_MESSAGE_BYTES = 1024;
+const SLOWEST_CLIENT_MS = 120_000;
 const PING = statement("ping", "select");
 
 /** Builds the server without listening, so that tests can inject requests. */
 export async function buildApp(platform: Platform): Promise<FastifyInstance> {
-  const { settings, database } = platform;
+  const { settings, gateDatabase } = platform;
   const app = Fastify({
     loggerInstance: platform.log as FastifyBaseLogger,
     // Fastify's own lines hold the address, and a link's secret is part of its address.
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: requestIds(),
     bodyLimit: BODY_BYTES,
+    requestTimeout: SLOWEST_CLIENT_MS,
+    connectionTimeout: SLOWEST_CLIENT_MS,
+    // A request that arrives on an open connection while the server stops is still answered.
+    return503OnClosing: false,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: answerError,
   });
+  logRequests(app);
+  if (settings.metricsToken) serveMetrics(app, platform, settings.metricsToken);
+  await guardEdge(app, settings);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound("route");
@@ -40,7 +52,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
 
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
   app.get("/health", async () => {
-    await database.run(PING);
+    await gateDatabase.run(PING);
     return { status: "ready" };
   });
   await registerRoutes(app, platform);

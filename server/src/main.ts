@@ -1,20 +1,27 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { fileURLToPath } from "node:url";
 import { buildApp } from "./app";
-import { closePlatform, openPlatform } from "./open-platform";
-import { startJobs } from "./platform/jobs";
+import { openPlatform } from "./open-platform";
 import { readSettings } from "./platform/settings";
-import { StartupError } from "./platform/startup-error";
-import { jobs } from "./subjects";
+import { exitWith } from "./platform/startup-error";
+import { serveWebBuild } from "./platform/web-build";
+import { serve } from "./serve";
+
+const WEB_BUILD = fileURLToPath(new URL("../web/", import.meta.url));
+const LONGEST_STOP_MS = 25_000;
 
 try {
   const settings = readSettings(process.env);
   const platform = await openPlatform(settings);
   const app = await buildApp(platform);
-  const worker = await startJobs(platform, jobs);
-  await app.listen({ host: settings.host, port: settings.port });
-  await new Promise((stop) => process.once("SIGTERM", stop).once("SIGINT", stop));
-  await Promise.all([app.close(), worker.stop()]);
-  await closePlatform(platform);
+  await serveWebBuild(app, settings, WEB_BUILD);
+
+  const signalled = new Promise((stop) => process.on("SIGTERM", stop).on("SIGINT", stop));
+  const serving = await serve(app, platform);
+  await signalled;
+  platform.log.info("Stopping");
+  await Promise.race([serving.stop(), sleep(LONGEST_STOP_MS)]);
+  process.exit(0);
 } catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
+  exitWith(error);
 }

@@ -1,8 +1,11 @@
-import { type DestinationStream, pino } from "pino";
+import type { DestinationStream } from "pino";
 import { openBus } from "./platform/bus";
 import type { Platform } from "./platform/context";
 import { openDatabase } from "./platform/database";
 import { checkKeys } from "./platform/key-checks";
+import { namedDatabaseUrl } from "./platform/keys-in-use";
+import { openLink } from "./platform/link";
+import { openLog } from "./platform/log";
 import { migrate } from "./platform/migrate";
 import { realSenders } from "./platform/senders";
 import type { Settings } from "./platform/settings";
@@ -21,20 +24,25 @@ export async function openPlatform(
   parts: PlatformParts = {},
 ): Promise<Platform> {
   await migrate(settings.databaseUrl, MIGRATIONS);
-  const database = openDatabase(settings.databaseUrl, settings.databasePoolSize);
+  const link = openLink(namedDatabaseUrl(settings));
+  const poolConfig = { ...link.config, max: settings.databasePoolSize };
+  const database = openDatabase(poolConfig);
   try {
     await checkKeys(database, settings);
   } catch (error) {
     await database.close();
     throw error;
   }
-  const log = pino({ level: settings.logLevel }, parts.logTo);
+  const gateDatabase = openDatabase(poolConfig);
+  const log = openLog(settings.logLevel, parts.logTo);
   return {
     settings,
+    link,
     database,
+    gateDatabase,
     log,
     vault: openVault(settings.dataKeys, settings.lookupKey),
-    bus: openBus(settings.databaseUrl, database, log),
+    bus: openBus(link.config, gateDatabase, log),
     clock: parts.clock ?? (() => new Date()),
     senders: parts.senders ?? realSenders(settings),
   };
@@ -42,5 +50,5 @@ export async function openPlatform(
 
 export async function closePlatform(platform: Platform): Promise<void> {
   await platform.bus.close();
-  await platform.database.close();
+  await Promise.all([platform.database.close(), platform.gateDatabase.close()]);
 }

@@ -4,8 +4,11 @@ import { invalid, notFound, Refusal, tooLarge } from "@/domain/api/refusal";
 import { isWrite, type RouteSpec } from "@/domain/api/route";
 import { routes } from "@/domain/api/routes";
 import { isId } from "@/domain/common/fields";
+import { gateRoutes } from "@/domain/gate/routes";
+import { walkInRoutes } from "@/domain/walk-ins/routes";
 import { admitCaller } from "./accounts/caller";
 import { contextOf, type Platform } from "./platform/context";
+import { refuseIfBusy } from "./platform/overload";
 import { once } from "./platform/retries";
 import type { Download, RequestContext } from "./platform/subject";
 import { transact } from "./platform/transaction";
@@ -16,6 +19,8 @@ type Handler = (ctx: RequestContext, input: object) => Promise<unknown>;
 type Request = FastifyRequest<{ Params: Record<string, string> }>;
 
 const LONGEST_KEY = 200;
+/** What a car at the barrier waits on. A guard's token may need refreshing at any moment. */
+const GATE_ROUTES = new Set([...Object.keys({ ...gateRoutes, ...walkInRoutes }), "refresh"]);
 
 function idsOf(request: Request): Record<string, string> {
   const ids: Record<string, string> = {};
@@ -87,7 +92,7 @@ function register(
     bodyLimit: route.upload?.maxBytes,
     exposeHeadRoute: false,
     handler: async (request, reply) => {
-      void reply.header("cache-control", "no-store");
+      refuseIfBusy(platform.database);
       const result = await answer(platform, route, handler, request);
       if (!route.download) return result;
       const { fileName, content } = result as Download;
@@ -100,12 +105,14 @@ function register(
 }
 
 /** Serves every route of the domain's table with its subject's handler. */
-export async function registerRoutes(app: FastifyInstance, platform: Platform): Promise<void> {
+export async function registerRoutes(app: FastifyInstance, general: Platform): Promise<void> {
   const table: Record<string, RouteSpec> = routes;
+  const atGate = { ...general, database: general.gateDatabase };
   for (const subject of subjects) {
     for (const [name, handler] of Object.entries<Handler>(subject.handlers)) {
       const route = table[name];
       if (!route) throw new Error(`The handler ${name} has no route`);
+      const platform = GATE_ROUTES.has(name) ? atGate : general;
       const { upload } = route;
       if (!upload) {
         register(app, platform, route, handler);
@@ -127,6 +134,10 @@ export async function registerRoutes(app: FastifyInstance, platform: Platform): 
       });
     }
     const { mount } = subject;
-    if (mount) await app.register(async (scope) => mount(scope, platform));
+    if (!mount) continue;
+    await app.register(async (scope) => {
+      scope.addHook("preHandler", async () => refuseIfBusy(general.database));
+      await mount(scope, general);
+    });
   }
 }

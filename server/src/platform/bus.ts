@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
 import type { Logger } from "pino";
 import { type Database, statement } from "./database";
@@ -9,7 +10,7 @@ export type Hint =
   | { kind: "changed"; communityId: string; userId?: string }
   /** Sign-ins or memberships of this user have changed. */
   | { kind: "access"; userId: string }
-  /** This process was deaf for a while. */
+  /** Hints may have been lost, so every socket should catch up. */
   | { kind: "gap" };
 
 export type HintListener = (hints: Hint[]) => void;
@@ -28,7 +29,7 @@ const HINTS_PER_PAYLOAD = 60;
 const RECONNECT_MS = 500;
 const NOTIFY = statement("notify", `select pg_notify('${CHANNEL}', unnest($1::text[]))`);
 
-export function openBus(url: string, database: Database, log: Logger): Bus {
+export function openBus(config: pg.ClientConfig, database: Database, log: Logger): Bus {
   const listeners: HintListener[] = [];
   const waiting: Hint[] = [];
   let sending: Promise<void> | undefined;
@@ -42,7 +43,11 @@ export function openBus(url: string, database: Database, log: Logger): Bus {
       const payloads: string[] = [];
       while (waiting.length > 0)
         payloads.push(JSON.stringify(waiting.splice(0, HINTS_PER_PAYLOAD)));
-      await database.run(NOTIFY, [payloads]).catch(() => log.warn("Live hints were not sent"));
+      await database.run(NOTIFY, [payloads]).catch(async () => {
+        await sleep(RECONNECT_MS);
+        waiting.length = 0;
+        if (!closed) waiting.push({ kind: "gap" });
+      });
     }
     sending = undefined;
   }
@@ -52,11 +57,7 @@ export function openBus(url: string, database: Database, log: Logger): Bus {
   }
 
   async function connect(): Promise<void> {
-    client = new pg.Client({
-      connectionString: url,
-      keepAlive: true,
-      connectionTimeoutMillis: 5000,
-    });
+    client = new pg.Client(config);
     client.on("notification", ({ payload }) => deliver(JSON.parse(payload ?? "[]") as Hint[]));
     client.on("error", () => log.warn("The live listener lost its connection"));
     client.once("end", () => {

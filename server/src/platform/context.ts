@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { Bus } from "./bus";
 import type { Connection, Database } from "./database";
+import type { DatabaseLink } from "./link";
 import type { Senders } from "./senders";
 import type { Settings } from "./settings";
 import type { Vault } from "./vault";
@@ -8,7 +9,10 @@ import type { Vault } from "./vault";
 /** What one server process is built from. */
 export interface Platform {
   settings: Settings;
+  link: DatabaseLink;
   database: Database;
+  /** A pool that only the gate uses, so that no other load makes it wait for a connection. */
+  gateDatabase: Database;
   vault: Vault;
   clock: () => Date;
   senders: Senders;

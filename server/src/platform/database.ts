@@ -2,6 +2,9 @@ import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
 import pg from "pg";
 import type { Tables } from "./tables";
 
+/** Long, since a new connection must prepare its statements again. */
+const IDLE_MS = 300_000;
+
 /** SQL that each connection prepares once. For the few statements on a hot path. */
 export interface Statement<Row> {
   name: string;
@@ -40,18 +43,16 @@ function connectionOver(target: pg.Pool | pg.PoolClient): Connection {
   };
 }
 
-export function openDatabase(url: string, size: number): Database {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: size,
-    pipeline: true,
-    keepAlive: true,
-    connectionTimeoutMillis: 5000,
-  });
+export function openPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ keepAlive: true, connectionTimeoutMillis: 5000, ...config });
   // A lost connection fails the query that uses it. Unheard, its event would end the process.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
+  return pool;
+}
 
+export function openDatabase(config: pg.PoolConfig): Database {
+  const pool = openPool({ ...config, pipeline: true, idleTimeoutMillis: IDLE_MS });
   const connections = new WeakMap<pg.PoolClient, Connection>();
   return {
     ...connectionOver(pool),

@@ -1,9 +1,21 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { Refusal, tooLarge } from "@/domain/api/refusal";
+import { describeFailure } from "./log";
 
-/** Socket errors, and PostgreSQL's classes for lost connections, no resources and shutdown. */
-const AWAY_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57)\w{3})$/;
-const AWAY_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+/** Socket errors, and PostgreSQL's codes for lost connections, no resources, shutdown, deadlock. */
+const AWAY_CODE =
+  /^(ECONN\w+|E\w+UNREACH|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|(08|53|57)\w{3}|40P01)$/;
+const AWAY_MESSAGE =
+  /Connection terminated|timeout (exceeded when trying to connect|expired)|not queryable/;
+
+/** Whether the same request could succeed if it were sent again a little later. */
+export function isDatabaseAway(error: NodeJS.ErrnoException): boolean {
+  return (
+    error.syscall === "connect" ||
+    AWAY_CODE.test(error.code ?? "") ||
+    AWAY_MESSAGE.test(error.message)
+  );
+}
 
 function refusalFor(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
@@ -14,7 +26,7 @@ function refusalFor(error: FastifyError): Refusal | null {
   if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal(error.statusCode, "bad_request", "The request could not be read");
   }
-  if (AWAY_CODE.test(error.code) || AWAY_MESSAGE.test(error.message)) {
+  if (isDatabaseAway(error)) {
     return new Refusal(503, "unavailable", "No connection – try again", { retryAfterSeconds: 1 });
   }
   return null;
@@ -28,9 +40,7 @@ export function answerError(
 ): void {
   let refusal = refusalFor(error);
   if (!refusal) {
-    // A message can quote the value that caused it, so only its kind and its place are logged.
-    const frames = error.stack?.split("\n").filter((line) => /^\s+at /.test(line));
-    request.log.error({ name: error.name, code: error.code, frames }, "A request failed");
+    request.log.error({ failure: describeFailure(error) }, "A request failed");
     refusal = new Refusal(500, "internal", "Something went wrong on the server");
   }
   if (refusal.retryAfterSeconds) void reply.header("retry-after", refusal.retryAfterSeconds);

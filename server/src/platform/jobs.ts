@@ -1,15 +1,8 @@
-import {
-  Logger,
-  parseCronItems,
-  run,
-  runMigrations,
-  type Runner,
-  runOnce,
-  type RunnerOptions,
-} from "graphile-worker";
+import { Logger, runMigrations, runOnce, type RunnerOptions } from "graphile-worker";
 import type pg from "pg";
 import { type Context, contextOf, type Platform } from "./context";
 import { statement } from "./database";
+import { describeFailure } from "./log";
 
 export interface Job {
   name: string;
@@ -37,37 +30,31 @@ export async function enqueue(
   await ctx.run(ADD_JOBS, [job.name, ids, urgency === "now" ? 0 : 10]);
 }
 
-function workerOptions(platform: Platform, jobs: Job[]): RunnerOptions {
-  return {
-    connectionString: platform.settings.databaseUrl,
-    maxPoolSize: 4,
-    concurrency: 4,
-    noHandleSignals: true,
-    logger: new Logger(() => (level, message) => {
-      if (["error", "warning"].includes(level)) platform.log.warn(message);
-    }),
-    taskList: Object.fromEntries(
-      jobs.map((job) => [
-        job.name,
-        (payload: unknown) => job.run(contextOf(platform), (payload as { id?: string }).id ?? ""),
-      ]),
-    ),
+/** The queue's own lines quote errors' messages, which could hold personal text. */
+const logger = new Logger(() => () => undefined);
+
+export function workerOptions(platform: Platform, jobs: Job[]): RunnerOptions {
+  const task = (job: Job) => async (payload: unknown) => {
+    try {
+      await job.run(contextOf(platform), (payload as { id?: string }).id ?? "");
+    } catch (error) {
+      platform.log.warn({ job: job.name, failure: describeFailure(error) }, "A job failed");
+      throw new Error("The job failed. The server's log says why.", { cause: error });
+    }
   };
+  const taskList = Object.fromEntries(jobs.map((job) => [job.name, task(job)]));
+  return { logger, taskList, noHandleSignals: true };
 }
 
 export function migrateJobQueue(pgPool: pg.Pool): Promise<void> {
-  return runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
-}
-
-/** Works the queue and the schedules until stopped. */
-export function startJobs(platform: Platform, jobs: Job[]): Promise<Runner> {
-  const scheduled = jobs.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule, options: { backfillPeriod: 0, jobKey: name } }] : [],
-  );
-  return run({ ...workerOptions(platform, jobs), parsedCronItems: parseCronItems(scheduled) });
+  return runMigrations({ pgPool, logger });
 }
 
 /** Works what is due in the queue, and returns. */
 export function drainJobs(platform: Platform, jobs: Job[]): Promise<void> {
-  return runOnce({ ...workerOptions(platform, jobs), concurrency: 1 });
+  return runOnce({
+    ...workerOptions(platform, jobs),
+    connectionString: platform.settings.databaseUrl,
+    maxPoolSize: 2,
+  });
 }

@@ -1,6 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import { Kysely, type Migration, Migrator, PostgresDialect, sql } from "kysely";
-import pg from "pg";
+import { openPool } from "./database";
 import { migrateJobQueue } from "./jobs";
 import { StartupError } from "./startup-error";
 
@@ -21,14 +21,10 @@ async function readMigrations(folder: URL): Promise<Record<string, Migration>> {
 
 /** Applies the SQL files of `folder` that the database lacks. Processes take turns. */
 export async function migrate(databaseUrl: string, folder: URL): Promise<void> {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: 3,
-    connectionTimeoutMillis: 10_000,
+  const pool = openPool({ connectionString: databaseUrl, max: 3, connectionTimeoutMillis: 10_000 });
+  const turn = await pool.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new StartupError(`The database at DATABASE_URL can't be used: ${message || code}.`);
   });
-  pool.on("error", () => undefined);
-  pool.on("connect", (client) => client.on("error", () => undefined));
-  const turn = await pool.connect();
   try {
     await turn.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
     const { error } = await new Migrator({

@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { StartupError } from "./startup-error";
 import type { DataKey } from "./vault";
 
@@ -25,6 +26,10 @@ export interface Settings {
   sms: SmsSettings | null;
   trustedProxies: string[];
   corsOrigins: string[];
+  /** Where the web build may send crash reports. */
+  sentryOrigin: string | null;
+  /** Without one there are no metrics. */
+  metricsToken: string | null;
   logLevel: string;
 }
 
@@ -52,6 +57,12 @@ function each<Value>(parse: Parser<Value>): Parser<Value[]> {
 
 const origin: Parser<string> = (text) =>
   /^https?:\/\/[^/]+\/?$/.test(text) ? new URL(text).origin : undefined;
+
+const addressRange: Parser<string> = (text) => {
+  const [, address = "", bits = "1"] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const version = isIP(address);
+  return version && whole(1, version === 4 ? 32 : 128)(bits) ? text : undefined;
+};
 
 const key: Parser<Buffer> = (text) =>
   /^[\w+/-]{43}=?$/.test(text) ? Buffer.from(text, "base64") : undefined;
@@ -91,6 +102,9 @@ export function readSettings(environment: Environment): Settings {
     throw new StartupError(`${name} is not valid. Set it to ${wanted}.`);
   }
 
+  const optional = (name: string, wanted: string, parse: Parser<string>): string | null =>
+    environment[name]?.trim() ? read(name, wanted, parse) : null;
+
   const readSms = (): SmsSettings => ({
     url: read("SMS_URL", "an http(s) address", matching(/^https?:\/\/\S+$/)),
     headers: read("SMS_HEADERS", "a JSON object of headers", headers, "{}"),
@@ -110,7 +124,7 @@ export function readSettings(environment: Environment): Settings {
       "PostgreSQL's address, like postgres://user:password@host/database",
       matching(/^postgres(ql)?:\/\//),
     ),
-    databasePoolSize: read("DATABASE_POOL_SIZE", "a number from 2 to 200", whole(2, 200), "16"),
+    databasePoolSize: read("DATABASE_POOL_SIZE", "a number from 2 to 200", whole(2, 200), "10"),
     host: read("HOST", "an address to listen on", matching(/^\S+$/), "127.0.0.1"),
     port: read("PORT", "a number from 0 to 65535", whole(0, 65535), "3000"),
     publicUrl: read("PUBLIC_URL", "an address with no path, like https://gate.example.com", origin),
@@ -130,10 +144,18 @@ export function readSettings(environment: Environment): Settings {
     trustedProxies: read(
       "TRUSTED_PROXIES",
       "addresses or ranges, like 127.0.0.1,10.0.0.0/8",
-      each(matching(/^[\da-f.:]+(\/\d+)?$/i)),
+      each(addressRange),
       "",
     ),
     corsOrigins: read("CORS_ORIGINS", "origins, like https://desk.example.com", each(origin), ""),
+    sentryOrigin: optional("EXPO_PUBLIC_SENTRY_DSN", "a Sentry DSN", (dsn) =>
+      origin(new URL(dsn).origin),
+    ),
+    metricsToken: optional(
+      "METRICS_TOKEN",
+      "a secret of 16 characters or more",
+      matching(/^\S{16,}$/),
+    ),
     logLevel: read(
       "LOG_LEVEL",
       "debug, info, warn, error or silent",

@@ -1,0 +1,46 @@
+import { Socket } from "node:net";
+import type pg from "pg";
+
+/**
+ * Every socket from this process to PostgreSQL. A database that falls silent closes none of them,
+ * so they are cut from this side, and whatever waits on them fails at once.
+ */
+export interface DatabaseLink {
+  config: pg.ClientConfig;
+  /** Ends every connection, and fails new ones until `restore`. */
+  cut: () => void;
+  restore: () => void;
+}
+
+export function openLink(connectionString: string): DatabaseLink {
+  const sockets = new Set<Socket>();
+  let isCut = false;
+
+  const end = (socket: Socket): void => {
+    socket.destroy(Object.assign(new Error("The database is silent"), { code: "ECONNABORTED" }));
+  };
+
+  return {
+    config: {
+      connectionString,
+      connectionTimeoutMillis: 5000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 30_000,
+      // A process that vanishes in mid-transaction must not keep a pass or a record locked.
+      idle_in_transaction_session_timeout: 30_000,
+      stream() {
+        const socket = new Socket();
+        sockets.add(socket.once("close", () => sockets.delete(socket)));
+        if (isCut) process.nextTick(end, socket);
+        return socket;
+      },
+    },
+    cut() {
+      isCut = true;
+      sockets.forEach(end);
+    },
+    restore() {
+      isCut = false;
+    },
+  };
+}
