@@ -37,6 +37,8 @@ export const LIGHT_PALETTE = {
   warnTint: "#FDEEDC",
   dangerTint: "#FDE8E8",
   quietTint: "#EBEDF0",
+  /** The light in the mark. */
+  lamp: "#FFDD80",
   /** Scanners need black on white, also in the dark. */
   qrInk: "#000000",
   qrPaper: "#FFFFFF",

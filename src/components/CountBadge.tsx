@@ -1,18 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { radius, useTheme, type Tone } from "@/src/theme";
 import { Text } from "./Text";
 
 interface Props {
   count: number;
   tone?: Tone;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function CountBadge({ count, tone = "danger", style }: Props): ReactNode {
+export function CountBadge({ count, tone = "danger" }: Props): ReactNode {
   const { tones } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].fill }, style]}>
+    <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
       <Text variant="badge" tone="onFill" center maxFontSizeMultiplier={1.3}>
         {count > 99 ? "99+" : count}
       </Text>

@@ -1,4 +1,6 @@
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space, WIDTHS } from "./tokens";
 
 const TWO_COLUMNS_FROM = 740;
 const THREE_COLUMNS_FROM = 1000;
@@ -14,4 +16,11 @@ export function useColumns(): 1 | 2 | 3 {
 /** Whether this is a tablet or a desk's screen. */
 export function useWide(): boolean {
   return useColumns() > 1;
+}
+
+/** The padding at each side that centres content of that width, clear of a notch. */
+export function useSidePadding(content: keyof typeof WIDTHS): number {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return space.gutter + Math.max(left, right, Math.floor((width - WIDTHS[content]) / 2));
 }

@@ -1,0 +1,127 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { makeStyles, space, useColumns, useSidePadding } from "@/src/theme";
+import { useBottomInset } from "./bottom-inset";
+import type { Action } from "./Button";
+import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import { ErrorState } from "./ErrorState";
+import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
+import { KeyboardSafe } from "./KeyboardSafe";
+import { Notice } from "./Notice";
+import { usePullToRefresh } from "./pull-to-refresh";
+import { SCROLL_MANNERS } from "./Scroller";
+import { Skeletons, type SkeletonShape } from "./Skeletons";
+import { Spinner } from "./Spinner";
+
+const HALF_GAP = space.cards / 2;
+
+/** FlashList would hold the old first card in place, and so hide one that arrives above it. */
+const SHOW_ARRIVALS = { disabled: true };
+
+interface Props<Item> {
+  items: readonly Item[] | undefined;
+  keyOf: (item: Item) => string;
+  /** Cards are recycled: one that keeps state needs its own `key`. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Scrolls with the list: title, tiles, search. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: EmptyStateProps | null;
+  loading?: boolean;
+  error?: string;
+  offline?: boolean;
+  /** Pull to refresh, and "Try again". */
+  onRefresh?: () => unknown;
+  onLoadMore?: () => void;
+  loadingMore?: boolean;
+  skeleton?: SkeletonShape;
+  maxColumns?: 1 | 2 | 3;
+  /** Items that take a whole row, such as headings. */
+  isFullWidth?: (item: Item) => boolean;
+  action?: Action;
+}
+
+export function CardList<Item>(props: Props<Item>): ReactNode {
+  const {
+    items = [],
+    header,
+    footer,
+    empty,
+    error,
+    offline,
+    onRefresh,
+    maxColumns = 3,
+    isFullWidth,
+    action,
+  } = props;
+  const styles = useStyles();
+  const columns = Math.min(useColumns(), maxColumns);
+  const side = useSidePadding(maxColumns === 1 ? "regular" : "wide");
+  const paddingBottom = useBottomInset() + (action ? FLOATING_ACTION_ROOM : 0);
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  function whenEmpty(): ReactNode {
+    if (error || (offline && (props.loading || !props.items)))
+      return <ErrorState offline={offline} message={error} onRetry={onRefresh} />;
+    if (props.loading)
+      return <Skeletons shape={props.skeleton} count={3 * columns} maxColumns={maxColumns} />;
+    return empty && <EmptyState {...empty} />;
+  }
+
+  const stale = !!error && !offline && items.length > 0 && (
+    <Notice
+      tone="warn"
+      message={error}
+      action={onRefresh && { label: "Try again", onPress: onRefresh }}
+    />
+  );
+
+  return (
+    <KeyboardSafe style={styles.page}>
+      <FlashList
+        {...SCROLL_MANNERS}
+        data={items}
+        keyExtractor={props.keyOf}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell}>{props.renderItem(item, index)}</View>
+        )}
+        numColumns={columns}
+        getItemType={(item) => (isFullWidth?.(item) ? "row" : "card")}
+        overrideItemLayout={(layout, item) => {
+          layout.span = isFullWidth?.(item) ? columns : 1;
+        }}
+        ListHeaderComponent={
+          header || stale ? (
+            <View style={styles.cell}>
+              {header}
+              {stale}
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={<View style={styles.cell}>{whenEmpty()}</View>}
+        ListFooterComponent={
+          <View style={styles.cell}>
+            {props.loadingMore && <Spinner label="Loading more" />}
+            {footer}
+          </View>
+        }
+        onEndReached={props.onLoadMore}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={SHOW_ARRIVALS}
+        contentContainerStyle={{
+          paddingTop: space.lg - HALF_GAP,
+          paddingHorizontal: side - HALF_GAP,
+          paddingBottom,
+        }}
+      />
+      {action && <FloatingAction right={side} {...action} />}
+    </KeyboardSafe>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { backgroundColor: colors.page },
+  cell: { padding: HALF_GAP, gap: space.cards },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { space, type IconName, type Tone } from "@/src/theme";
+import { Button, type Action } from "./Button";
+import { IconDisc } from "./IconDisc";
+import { Stack } from "./Stack";
+import { Text } from "./Text";
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+  /** For use inside a card. */
+  compact?: boolean;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  compact,
+}: EmptyStateProps): ReactNode {
+  return (
+    <Stack gap={compact ? "md" : "lg"} style={[styles.state, !compact && styles.roomy]}>
+      <IconDisc icon={icon} tone={tone} size={compact ? 54 : 84} />
+      <Stack gap="xs" style={styles.words}>
+        <Text variant={compact ? "cardTitle" : "heading"} center>
+          {title}
+        </Text>
+        {!!message && (
+          <Text tone="soft" center>
+            {message}
+          </Text>
+        )}
+      </Stack>
+      {action && <Button variant={compact ? "tonal" : "filled"} {...action} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: "center", padding: space.md },
+  roomy: { paddingVertical: 40 },
+  words: { width: "100%", maxWidth: 340 },
+});

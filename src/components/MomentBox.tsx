@@ -1,0 +1,28 @@
+import { useState, type ReactNode } from "react";
+import { tzOffset } from "@date-fns/tz";
+import { atLocal, displayZone, formatInZone, toInstant, type Instant } from "@/domain/common/time";
+import { DateBox, type DateBoxProps } from "./DateBox";
+
+export interface MomentBoxProps extends Omit<DateBoxProps, "mode"> {
+  zone: string;
+  /** "" for none. */
+  value: Instant;
+}
+
+/** An instant, picked on the wall clock of `zone`, which is named when the device's clock differs. */
+export function MomentBox({ zone, value, onChange, hint, ...box }: MomentBoxProps): ReactNode {
+  const [openedAt] = useState(Date.now);
+  const at = new Date(value || openedAt);
+  const elsewhere = tzOffset(zone, at) !== -at.getTimezoneOffset();
+  return (
+    <DateBox
+      mode="datetime"
+      value={value && formatInZone(value, zone, "yyyy-MM-dd'T'HH:mm")}
+      onChange={(wall) =>
+        onChange(wall && toInstant(atLocal(wall.slice(0, 10), wall.slice(11), zone)))
+      }
+      hint={[elsewhere && displayZone(zone), hint].filter(Boolean).join(" · ")}
+      {...box}
+    />
+  );
+}

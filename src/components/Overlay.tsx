@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { makeStyles } from "@/src/theme";
+import { BottomInset } from "./bottom-inset";
+import { Rise } from "./Rise";
+import { ToastHost } from "./toast";
+
+const TRAVEL = { sheet: 320, dialog: 16, menu: -12 };
+const PLACES = { sheet: "flex-end", dialog: "center", menu: "flex-start" } as const;
+
+interface Props {
+  visible: boolean;
+  /** Called by the scrim, Escape and Android's back. */
+  onClose: () => void;
+  label: string;
+  kind: keyof typeof PLACES;
+  maxWidth?: number;
+  height?: number;
+  children: ReactNode;
+}
+
+/** A surface over a scrim. It is a `Modal` because that traps focus, which Paper's portal doesn't. */
+export function Overlay({
+  visible,
+  onClose,
+  label,
+  kind,
+  maxWidth,
+  height,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  const isSheet = kind === "sheet";
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.stage,
+            !isSheet && styles.inset,
+            { justifyContent: PLACES[kind], paddingTop: insets.top + 16 },
+          ]}
+        >
+          <Rise
+            distance={TRAVEL[kind]}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.surface,
+              styles[kind],
+              { maxWidth, height },
+              isSheet ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom },
+            ]}
+          >
+            <BottomInset value={0}>{children}</BottomInset>
+          </Rise>
+          {/* Last, so that the browser's focus starts on the surface. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, lift }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: "center" },
+  inset: { padding: space.gutter },
+  outside: { position: "absolute", inset: 0, cursor: "auto" },
+  surface: {
+    zIndex: 1,
+    width: "100%",
+    flexShrink: 1,
+    overflow: "hidden",
+    backgroundColor: colors.card,
+    boxShadow: lift,
+  },
+  sheet: { borderTopLeftRadius: radius.banner, borderTopRightRadius: radius.banner },
+  dialog: { borderRadius: radius.banner, borderWidth: 1, borderColor: colors.edge },
+  menu: {
+    alignSelf: "flex-start",
+    marginTop: 40,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
+}));

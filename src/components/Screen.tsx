@@ -1,0 +1,61 @@
+import type { ReactNode, Ref } from "react";
+import { View, type ScrollView } from "react-native";
+import { makeStyles, space, useSidePadding, type WIDTHS } from "@/src/theme";
+import { useBottomInset } from "./bottom-inset";
+import type { Action } from "./Button";
+import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
+import { KeyboardSafe } from "./KeyboardSafe";
+import { usePullToRefresh } from "./pull-to-refresh";
+import { Scroller } from "./Scroller";
+
+interface Props {
+  width?: keyof typeof WIDTHS;
+  /** Reaches the screen's edges, above the content. */
+  hero?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  action?: Action;
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The scrolling body of a screen, beneath its header. */
+export function Screen({
+  width = "regular",
+  hero,
+  footer,
+  action,
+  onRefresh,
+  scrollRef,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const side = useSidePadding(width);
+  const inset = useBottomInset();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const paddingBottom = space.xl + (footer ? 0 : inset) + (action ? FLOATING_ACTION_ROOM : 0);
+  return (
+    <KeyboardSafe style={styles.page}>
+      <Scroller ref={scrollRef} refreshControl={refreshControl} contentContainerStyle={styles.grow}>
+        {hero}
+        <View style={[styles.grow, styles.content, { paddingHorizontal: side, paddingBottom }]}>
+          {children}
+        </View>
+      </Scroller>
+      {!!footer && (
+        <View style={[styles.footer, { paddingHorizontal: side, paddingBottom: inset + space.md }]}>
+          {footer}
+        </View>
+      )}
+      {action && <FloatingAction right={side} {...action} />}
+    </KeyboardSafe>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { backgroundColor: colors.page },
+  grow: { flexGrow: 1 },
+  content: { gap: space.cards, paddingTop: space.lg },
+  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.edge },
+}));
