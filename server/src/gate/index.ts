@@ -1,3 +1,28 @@
+import type { gateRoutes } from "@/domain/gate/routes";
 import type { Subject } from "@/server/src/platform/subject";
+import { addBan, clearNamesake, liftBan, listBans } from "./bans";
+import { countAtGate } from "./counts";
+import { listInside } from "./inside";
+import { searchGate } from "./search";
+import { checkIn, checkOut, undoCheckIn } from "./stays";
+import { verifyCode, verifyPass } from "./verify";
 
-export const gateSubject: Subject = { handlers: {} };
+export const gateSubject: Subject<typeof gateRoutes> = {
+  handlers: {
+    verifyCode,
+    verifyPass,
+    checkIn: (tx, { passId, visitorId, via }) =>
+      checkIn(tx, { passId, visitorIds: [visitorId], via }),
+    checkInTogether: checkIn,
+    checkOut: (tx, { passId, visitorId }) => checkOut(tx, { passId, visitorIds: [visitorId] }),
+    checkOutTogether: checkOut,
+    undoCheckIn,
+    searchGate,
+    listInside,
+    countAtGate,
+    listBans,
+    addBan,
+    liftBan,
+    clearNamesake,
+  },
+};

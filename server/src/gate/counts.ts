@@ -1,0 +1,36 @@
+import { endOfToday } from "@/domain/gate/today";
+import type { GateCounts } from "@/domain/gate/types";
+import { statement } from "@/server/src/platform/database";
+import type { MemberContext } from "@/server/src/platform/subject";
+
+const COUNT = statement<GateCounts>(
+  "count-at-gate",
+  `select * from
+     (select coalesce(sum(p.guest_count - (
+          select count(distinct s.visitor_id) from stays s
+          where s.pass_id = p.id and s.undone_at is null)), 0)::integer as "expectedToday"
+      from passes p
+      where p.community_id = $1 and p.over_at > $2 and p.start_at < $3
+        and p.status = 'approved') as expected,
+     (select count(*)::integer as inside,
+        count(*) filter (where (select over_at from passes where id = s.pass_id) <= $2)::integer
+          as overstays
+      from stays s
+      where s.community_id = $1 and s.out_at is null and s.undone_at is null) as stayers,
+     (select count(*)::integer as waiting from passes
+      where community_id = $1 and status = 'pending' and origin = 'walk_in'
+        and end_at > $2) as walk_ins`,
+);
+
+export async function countAtGate(ctx: MemberContext): Promise<GateCounts> {
+  const { communityId } = ctx.member;
+  const community = await ctx.db
+    .selectFrom("communities")
+    .select("time_zone")
+    .where("id", "=", communityId)
+    .executeTakeFirstOrThrow();
+  const midnight = endOfToday(community.time_zone, ctx.now);
+  const [counts] = await ctx.run(COUNT, [communityId, ctx.now, midnight]);
+  if (!counts) throw new Error("A count gave no row");
+  return counts;
+}

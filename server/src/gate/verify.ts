@@ -1,0 +1,60 @@
+import { notFound } from "@/domain/api/refusal";
+import { readCode } from "@/domain/common/codes";
+import { gateAnswer, refusedAtLookUp, UNKNOWN_CODES } from "@/domain/gate/look-up";
+import type { GateAnswer } from "@/domain/gate/types";
+import type { PassRecord } from "@/domain/passes/types";
+import {
+  PASS_COLUMNS,
+  PASS_TABLES,
+  passReader,
+  type PassRow,
+  readPass,
+} from "@/server/src/passes/records";
+import { codeHash } from "@/server/src/passes/store";
+import { statement } from "@/server/src/platform/database";
+import { counterKey, spend } from "@/server/src/platform/limits";
+import type { MemberContext } from "@/server/src/platform/subject";
+import { transact } from "@/server/src/platform/transaction";
+import { recordRefusals } from "./refusals";
+
+// A guard who has reached the limit finds nothing, and so is refused as for an unknown code.
+const FIND_BY_CODE = statement<PassRow>(
+  "find-pass-by-code",
+  `select ${PASS_COLUMNS} from ${PASS_TABLES}
+   where p.code_hash = $1 and p.community_id = $2 and not exists (
+     select from counters
+     where key_hash = $3 and count >= ${UNKNOWN_CODES.most} and expires_at > $4)`,
+);
+
+/** Only a refusal opens a transaction. */
+async function answerFor(ctx: MemberContext, pass: PassRecord | undefined): Promise<GateAnswer> {
+  const refused = refusedAtLookUp(pass, ctx.now);
+  if (refused.length > 0) {
+    await transact(ctx, (tx) => recordRefusals(tx, ctx.member.communityId, pass, refused));
+  }
+  return gateAnswer(pass, ctx.member, ctx.now);
+}
+
+export async function verifyCode(ctx: MemberContext, input: { code: string }): Promise<GateAnswer> {
+  const { communityId, userId } = ctx.member;
+  const code = readCode(input.code);
+  const [row] = await ctx.run(FIND_BY_CODE, [
+    codeHash(ctx.vault, code),
+    communityId,
+    counterKey(ctx.vault, UNKNOWN_CODES, userId),
+    ctx.now,
+  ]);
+  if (row) return answerFor(ctx, passReader(ctx)(row));
+
+  await spend(ctx, UNKNOWN_CODES, userId);
+  return answerFor(ctx, undefined);
+}
+
+export async function verifyPass(
+  ctx: MemberContext,
+  input: { passId: string },
+): Promise<GateAnswer> {
+  const pass = await readPass(ctx, input.passId);
+  if (pass.communityId !== ctx.member.communityId) throw notFound("pass");
+  return answerFor(ctx, pass);
+}
