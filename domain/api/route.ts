@@ -38,9 +38,10 @@ export function answers<Result>() {
   };
 }
 
-/** Whether a route changes data for a signed-in user, and so takes an `Idempotency-Key`. */
+/** Whether a route outside `/auth` changes data, and so takes an `Idempotency-Key`. */
 export function isWrite(route: RouteSpec): boolean {
-  return route.method !== "GET" && !route.readOnly && route.access !== "anyone";
+  if (route.access === "anyone" || route.path.startsWith("/auth/")) return false;
+  return route.method !== "GET" && !route.readOnly;
 }
 
 export function pathParameters(route: RouteSpec): string[] {
