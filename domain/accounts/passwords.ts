@@ -65,6 +65,6 @@ export function wrongPassword(path: string): Refusal {
   return invalid({ [path]: "That is not your password" });
 }
 
-export function commonPassword(path: string): Refusal {
-  return invalid({ [path]: "That password is too common. Try a few unrelated words." });
+export function commonPassword(): Refusal {
+  return invalid({ password: "That password is too common. Try a few unrelated words." });
 }

@@ -4,6 +4,8 @@ import { email, fields, line, optionalLine, phone } from "@/domain/common/fields
 import { nameKey } from "@/domain/common/text";
 import { DELETED_USER, type Profile } from "./types";
 
+export const MY_DATA_FILE = "gatelight-my-data.json";
+
 export const EMPTY_PROFILE: Profile = {
   fullName: "",
   phone: "",

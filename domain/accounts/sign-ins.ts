@@ -1,6 +1,6 @@
-import { Refusal } from "@/domain/api/refusal";
+import { Refusal, wrongState } from "@/domain/api/refusal";
 import { DAY, MINUTE } from "@/domain/common/time";
-import type { ContactKind } from "./types";
+import type { ContactKind, User } from "./types";
 
 export const ACCESS_TOKEN_MS = 15 * MINUTE;
 export const SIGN_IN_MS = 30 * DAY;
@@ -20,6 +20,12 @@ export function mayTrade(
 export function contactTaken(kind: ContactKind): Refusal {
   const message = `That ${kind === "email" ? "e-mail address" : "phone number"} already has an account`;
   return new Refusal(409, `${kind}_taken`, message, { fields: { [kind]: message } });
+}
+
+/** The sign-in address that is still to be confirmed, or a refusal. */
+export function unconfirmedEmail({ signInEmail, signInEmailConfirmed }: User): string {
+  if (signInEmail && !signInEmailConfirmed) return signInEmail;
+  throw wrongState("nothing_to_confirm", "There is no e-mail address to confirm");
 }
 
 /** In each list the first match wins, since every browser also names those it descends from. */

@@ -131,3 +131,15 @@ export async function useUp(tx: Transaction, challenge: Challenge): Promise<void
   await tx.db.deleteFrom("challenges").where("id", "=", challenge.id).execute();
   await refund(tx, CODE_LIMITS.tried, challenge.recipient);
 }
+
+/** Skips a code that is being tried: that request holds it, and waits for the user's row. */
+export async function dropResetCodes({ db }: Transaction, userId: string): Promise<void> {
+  const idle = db
+    .selectFrom("challenges")
+    .select("id")
+    .where("user_id", "=", userId)
+    .where("purpose", "=", "reset")
+    .forUpdate()
+    .skipLocked();
+  await db.deleteFrom("challenges").where("id", "in", idle).execute();
+}

@@ -55,17 +55,25 @@ export interface Identity {
   confirmed: boolean;
 }
 
-/** Gives a user an address or number to sign in with, in place of the one that they had. */
-export async function setIdentity(
+export async function dropIdentity(
   tx: Transaction,
   userId: string,
-  { kind, contact, confirmed }: Identity,
+  kind: ContactKind,
 ): Promise<void> {
   await tx.db
     .deleteFrom("identities")
     .where("user_id", "=", userId)
     .where("kind", "=", kind)
     .execute();
+}
+
+/** Gives a user an address or number to sign in with, in place of the one that they had. */
+export async function setIdentity(
+  tx: Transaction,
+  userId: string,
+  { kind, contact, confirmed }: Identity,
+): Promise<void> {
+  await dropIdentity(tx, userId, kind);
   const stored = await tx.db
     .insertInto("identities")
     .values({

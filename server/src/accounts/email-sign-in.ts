@@ -19,7 +19,7 @@ export async function signUp(
   { email, password, deviceSecret }: Input<"signUp">,
 ): Promise<SignedIn> {
   await spend(ctx, ADDRESS_LIMITS.signUps, networkOf(ctx.client.address));
-  const passwordHash = await hashNewPassword(password, "password");
+  const passwordHash = await hashNewPassword(password);
   return transact(ctx, async (tx) => {
     const userId = await createUser(tx, { kind: "email", contact: email, confirmed: false });
     await storePasswordHash(tx, userId, passwordHash);

@@ -1,9 +1,10 @@
-import { countGuess } from "@/domain/accounts/passwords";
+import { countGuess, wrongPassword } from "@/domain/accounts/passwords";
 import { KNOWN_DEVICE_MS } from "@/domain/accounts/sign-ins";
 import { later } from "@/domain/common/time";
 import type { Context } from "@/server/src/platform/context";
+import type { CallerContext } from "@/server/src/platform/subject";
 import { transact, type Transaction } from "@/server/src/platform/transaction";
-import { matchesPassword } from "./passwords";
+import { matchesPassword, readPasswordHash } from "./passwords";
 
 function deviceHash({ vault }: Context, userId: string, deviceSecret: string): Buffer {
   return vault.hash(`device of ${userId}`, deviceSecret);
@@ -76,4 +77,15 @@ export async function guessPassword(
   const right = await matchesPassword(passwordHash, password);
   if (right) await forgetGuesses(ctx, guesser);
   return right;
+}
+
+/** Guards a change to how an account signs in against someone who picked up its phone. */
+export async function checkOwnPassword(
+  ctx: CallerContext,
+  password: string,
+  path = "password",
+): Promise<void> {
+  const { userId, signInId } = ctx.caller;
+  const passwordHash = await readPasswordHash(ctx, userId);
+  if (!(await guessPassword(ctx, signInId, passwordHash, password))) throw wrongPassword(path);
 }

@@ -32,8 +32,8 @@ export function queued<Words extends unknown[], Answer>(
 }
 
 /** Call it before opening a transaction, so that no connection waits on the queue. */
-export function hashNewPassword(password: string, path: string): Promise<string> {
-  if (isCommonPassword(password)) throw commonPassword(path);
+export function hashNewPassword(password: string): Promise<string> {
+  if (isCommonPassword(password)) throw commonPassword();
   return hashing(() => hash(password, COST));
 }
 

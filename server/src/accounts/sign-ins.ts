@@ -1,10 +1,10 @@
 import { ACCESS_TOKEN_MS, describeDevice, mayTrade, SIGN_IN_MS } from "@/domain/accounts/sign-ins";
-import type { SignedIn, Tokens } from "@/domain/accounts/types";
+import type { SignedIn, Tokens, User } from "@/domain/accounts/types";
 import { notSignedIn } from "@/domain/api/refusal";
 import type { Input } from "@/domain/api/routes";
 import { later } from "@/domain/common/time";
 import { newId, newSecret } from "@/server/src/platform/random";
-import type { RequestContext } from "@/server/src/platform/subject";
+import type { CallerTransaction, RequestContext } from "@/server/src/platform/subject";
 import type { SignInsTable } from "@/server/src/platform/tables";
 import { KeptRefusal, transact, type Transaction } from "@/server/src/platform/transaction";
 import { tokenHash } from "./caller";
@@ -53,6 +53,17 @@ export async function startSignIn(
   await tx.db.insertInto("sign_ins").values(signIn).execute();
   if (deviceSecret) await rememberDevice(tx, userId, deviceSecret);
   return { ...(await issueTokens(tx, signIn, null)), user };
+}
+
+/** Locks the caller's account, and refuses if their sign-in was ended while they waited for it. */
+export async function lockCaller(tx: CallerTransaction): Promise<User> {
+  const user = await lockUser(tx, tx.caller.userId);
+  await tx.db
+    .selectFrom("sign_ins")
+    .select("id")
+    .where("id", "=", tx.caller.signInId)
+    .executeTakeFirstOrThrow(() => notSignedIn());
+  return user;
 }
 
 /** Ends a user's sign-ins, and with them their tokens and sockets. Gives how many there were. */
