@@ -44,3 +44,6 @@ export const AUDIT_ACTIONS = [
 ] as const;
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+/** Codes, counts and ids. Never personal text, a unit or a pass code. */
+export type EventDetail = Record<string, string | number | boolean | string[] | null | undefined>;

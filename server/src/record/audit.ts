@@ -1,4 +1,4 @@
-import type { AuditAction } from "@/domain/record/actions";
+import type { AuditAction, EventDetail } from "@/domain/record/actions";
 import { statement } from "@/server/src/platform/database";
 import { newId } from "@/server/src/platform/random";
 import type { Transaction } from "@/server/src/platform/transaction";
@@ -12,8 +12,7 @@ export interface NewEvent {
   passId?: string;
   /** The visitor, membership, regular, invitation or ban that it is about. */
   subjectId?: string;
-  /** Codes, counts and ids. Never personal text, a unit or a pass code. */
-  detail?: Record<string, string | number | boolean | string[] | null | undefined>;
+  detail?: EventDetail;
   /** The host or member whose open screens should refresh, besides guards' and admins'. */
   concerns?: string;
 }

@@ -15,7 +15,7 @@ export function chainHash(vault: Vault, previous: Buffer, event: UnsignedEvent):
       event.community_id,
       event.seq,
       event.id,
-      event.at.getTime(),
+      Number(event.at),
       event.action,
       event.actor_id,
       event.pass_id,

@@ -1,0 +1,37 @@
+import { sql } from "kysely";
+import type { Page } from "@/domain/api/route";
+import type { Input } from "@/domain/api/routes";
+import type { GateWorker } from "@/domain/record/types";
+import { openName } from "@/server/src/accounts/names";
+import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import type { MemberContext } from "@/server/src/platform/subject";
+
+export async function listGateWorkers(
+  ctx: MemberContext,
+  { communityId, cursor }: Input<"listGateWorkers">,
+): Promise<Page<GateWorker>> {
+  const after = readCursor(cursor);
+  let staff = ctx.db
+    .selectFrom("memberships as m")
+    .innerJoin("users as u", "u.id", "m.user_id")
+    .select(["m.id", "m.created_at", "m.user_id", "m.role", "m.status", "u.sealed_name"])
+    .where("m.community_id", "=", communityId)
+    .where("m.role", "<>", "resident")
+    .where("m.status", "in", ["approved", "removed"]);
+  if (after) staff = staff.where(sql`(m.created_at, m.id)`, ">", sql`(${after.at}, ${after.id})`);
+  const rows = await staff
+    .orderBy("m.created_at")
+    .orderBy("m.id")
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return pageOf(
+    rows,
+    (row) => ({ at: row.created_at, id: row.id }),
+    (row) => ({
+      userId: row.user_id,
+      fullName: openName(ctx.vault, row.sealed_name),
+      role: row.role,
+      current: row.status === "approved",
+    }),
+  );
+}
