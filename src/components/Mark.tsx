@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { MARK } from "@/domain/common/mark";
 import { useTheme } from "@/src/theme";
 import { BrandGradient } from "./BrandGradient";
@@ -23,8 +23,7 @@ export function Mark({ size = 56 }: { size?: number }): ReactNode {
           strokeWidth={MARK.barWidth}
           strokeLinecap="round"
         />
-        <Circle {...MARK.light} r={MARK.glowRadius} fill={colors.lamp} opacity={0.28} />
-        <Circle {...MARK.light} fill={colors.lamp} />
+        <Path d={MARK.light} fill={colors.lamp} />
       </Svg>
     </BrandGradient>
   );
