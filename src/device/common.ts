@@ -6,6 +6,7 @@ import type { Tokens } from "@/domain/accounts/types";
 import type { Device, KeyValueStorage, TokenStore } from "./types";
 
 const TOKENS_KEY = "gatelight.tokens";
+const DEVICE_KEY = "gatelight.device";
 
 export function tokensIn(storage: KeyValueStorage): TokenStore {
   return {
@@ -34,6 +35,17 @@ export function filePicker(
 export function randomId(): string {
   const bytes = getRandomValues(new Uint8Array(16));
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+}
+
+export function deviceSecretIn(storage: KeyValueStorage): Device["deviceSecret"] {
+  async function readOrMake(): Promise<string> {
+    const secret = (await storage.getItem(DEVICE_KEY)) ?? randomId() + randomId();
+    await storage.setItem(DEVICE_KEY, secret);
+    return secret;
+  }
+  let secret: Promise<string> | undefined;
+  // Where nothing can be stored, the device is a new one at each start.
+  return () => (secret ??= readOrMake().catch(randomId));
 }
 
 export function whereabouts(): Pick<Device, "region" | "timeZone"> {

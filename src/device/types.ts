@@ -55,4 +55,6 @@ export interface Device {
   region: string | null;
   timeZone: string;
   randomId: () => string;
+  /** Made once and kept through sign-outs, so that the server knows a device that signed in before. */
+  deviceSecret: () => Promise<string>;
 }

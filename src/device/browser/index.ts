@@ -1,15 +1,26 @@
-import { copyText, filePicker, randomId, tokensIn, whereabouts } from "@/src/device/common";
+import {
+  copyText,
+  deviceSecretIn,
+  filePicker,
+  randomId,
+  tokensIn,
+  whereabouts,
+} from "@/src/device/common";
 import type { Connectivity, Device, KeyValueStorage } from "@/src/device/types";
 import { printHtml } from "./printing";
 import { prepareScanner } from "./scanner";
 import { browserSharing } from "./sharing";
 
-/** Closing the tab leaves nothing behind, and two tabs can be two people. */
-const storage: KeyValueStorage = {
-  getItem: async (key) => sessionStorage.getItem(key),
-  setItem: async (key, value) => sessionStorage.setItem(key, value),
-  removeItem: async (key) => sessionStorage.removeItem(key),
-};
+function webStorage(area: "sessionStorage" | "localStorage"): KeyValueStorage {
+  return {
+    getItem: async (key) => window[area].getItem(key),
+    setItem: async (key, value) => window[area].setItem(key, value),
+    removeItem: async (key) => window[area].removeItem(key),
+  };
+}
+
+/** Closing the tab leaves nothing of its user behind, and two tabs can be two people. */
+const storage = webStorage("sessionStorage");
 
 const connectivity: Connectivity = {
   watch(listener) {
@@ -24,6 +35,7 @@ const connectivity: Connectivity = {
 export function createDevice(): Device {
   return {
     tokens: tokensIn(storage),
+    deviceSecret: deviceSecretIn(webStorage("localStorage")),
     storage,
     connectivity,
     sharing: browserSharing,

@@ -3,12 +3,25 @@ import NetInfo from "@react-native-community/netinfo";
 import { File } from "expo-file-system";
 import { printAsync } from "expo-print";
 import * as SecureStore from "expo-secure-store";
-import { copyText, filePicker, randomId, tokensIn, whereabouts } from "@/src/device/common";
-import type { Device } from "@/src/device/types";
+import {
+  copyText,
+  deviceSecretIn,
+  filePicker,
+  randomId,
+  tokensIn,
+  whereabouts,
+} from "@/src/device/common";
+import type { Device, KeyValueStorage } from "@/src/device/types";
 import { phoneSharing } from "./sharing";
 
 /** Keeps tokens out of backups, and writable by a refresh that ends after the screen locks. */
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const secureStorage: KeyValueStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
+};
 
 async function printHtml(html: string): Promise<void> {
   try {
@@ -23,11 +36,8 @@ export function createDevice(): Device {
   // By default NetInfo polls a Google address. The app's own requests show what can be reached.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    tokens: tokensIn({
-      getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
-      setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
-      removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
-    }),
+    tokens: tokensIn(secureStorage),
+    deviceSecret: deviceSecretIn(secureStorage),
     storage: AsyncStorage,
     connectivity: {
       watch: (listener) =>
