@@ -31,7 +31,9 @@ export type MemberTransaction = MemberContext & Transaction;
 type ContextFor<R extends Route> = R["access"] extends "anyone"
   ? RequestContext
   : (R["access"] extends CommunityAccess ? MemberContext : CallerContext) &
-      (R extends { method: "GET" } | { readOnly: true } ? unknown : Transaction);
+      (R extends { method: "GET" } | { readOnly: true } | { path: `/auth/${string}` }
+        ? unknown
+        : Transaction);
 
 export interface Download {
   fileName: string;
