@@ -85,7 +85,7 @@ export const newPassSchema = passDraftSchema.shape({
   communityId: id().required("Choose a community"),
 });
 
-/** The window's rules wait for `editedPass`, which knows the half that isn't sent. */
+/** The window's rules wait for `revision`, which knows the half that isn't sent. */
 export const passEditSchema = fields({
   visitType: visitTypeField.optional(),
   purpose: purposeField.optional(),
@@ -93,6 +93,8 @@ export const passEditSchema = fields({
   endAt: instant().nonNullable("Choose an end"),
   visitors: visitorsField.optional(),
 });
+
+export const reasonSchema = fields({ reason: reasonField });
 
 export type VisitorDraft = InferType<typeof visitorSchema>;
 export type PassDraft = InferType<typeof passDraftSchema>;

@@ -2,8 +2,13 @@ import type { passRoutes } from "@/domain/passes/routes";
 import { showPass } from "@/domain/passes/view";
 import { requireHost } from "@/server/src/communities/access";
 import type { Subject } from "@/server/src/platform/subject";
+import { approvePass, cancelPass, editPass, rejectPass, revokePass } from "./change";
 import { issuePass } from "./create";
+import { expirePasses } from "./expiry";
+import { listPasses, listPastVisitors, listPendingPasses, searchPasses } from "./lists";
 import { readPassAsCaller } from "./records";
+import { getPassTimeline } from "./timeline";
+import { mountVisitorPage } from "./visitor-page";
 
 export const passSubject: Subject<typeof passRoutes> = {
   handlers: {
@@ -15,5 +20,17 @@ export const passSubject: Subject<typeof passRoutes> = {
       const { pass, viewer } = await readPassAsCaller(ctx, passId);
       return showPass(pass, viewer, ctx.now);
     },
+    listPasses,
+    searchPasses,
+    listPendingPasses,
+    listPastVisitors,
+    getPassTimeline,
+    editPass,
+    cancelPass,
+    approvePass,
+    rejectPass,
+    revokePass,
   },
+  jobs: [expirePasses],
+  mount: mountVisitorPage,
 };

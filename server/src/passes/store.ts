@@ -1,23 +1,14 @@
+import type { PassChanges } from "@/domain/passes/changes";
 import { passSearchable } from "@/domain/passes/search";
 import type { PassRecord } from "@/domain/passes/types";
 import { newCode, newId, newSecret } from "@/server/src/platform/random";
 import { indexTokens } from "@/server/src/platform/search-tokens";
 import type { Transaction } from "@/server/src/platform/transaction";
 import type { Vault } from "@/server/src/platform/vault";
+import { passUnitToken } from "@/server/src/record/unit-token";
 import { readPass, type SealedPass } from "./records";
 
-type Changeable = Pick<
-  PassRecord,
-  | "visitType"
-  | "purpose"
-  | "startAt"
-  | "endAt"
-  | "status"
-  | "guests"
-  | "version"
-  | "rejectReason"
-  | "decidedBy"
->;
+type Changeable = Required<PassChanges>;
 
 export type NewPass = Omit<Changeable, "version" | "rejectReason" | "decidedBy"> &
   Pick<PassRecord, "communityId" | "hostUserId" | "createdBy" | "unitLabel" | "origin"> &
@@ -33,6 +24,16 @@ export function linkHash(vault: Vault, linkSecret: string): Buffer {
   return vault.hash("pass link", linkSecret);
 }
 
+/** What `passes.search_tokens` holds. */
+export function passTokens(
+  vault: Vault,
+  pass: Pick<PassRecord, "communityId" | "unitLabel" | "guests">,
+): number[] {
+  const { communityId, unitLabel } = pass;
+  const words = indexTokens(vault, communityId, passSearchable(pass));
+  return [...words, passUnitToken(vault, communityId, unitLabel)];
+}
+
 function columnsOf({ vault, now }: Transaction, pass: Stored, linkSecret: string) {
   const { code, unitLabel, purpose, rejectReason, guests } = pass;
   const sealed: SealedPass = { code, linkSecret, unitLabel, purpose, rejectReason, guests };
@@ -46,7 +47,8 @@ function columnsOf({ vault, now }: Transaction, pass: Stored, linkSecret: string
     over_at: cutShort ? now : new Date(pass.endAt),
     decided_by: pass.decidedBy,
     sealed: vault.seal(sealed),
-    search_tokens: indexTokens(vault, pass.communityId, passSearchable(pass)),
+    search_tokens: passTokens(vault, pass),
+    guest_count: guests.length,
     updated_at: now,
   };
 }
