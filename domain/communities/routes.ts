@@ -1,6 +1,12 @@
 import { answers, type Page } from "@/domain/api/route";
-import { choice, cursor, exactText, fields, id, list } from "@/domain/common/fields";
-import { joinSchema, newCommunitySchema, placeSchema, settingsSchema } from "./schemas";
+import { choice, cursor, fields, id, list } from "@/domain/common/fields";
+import {
+  joinSchema,
+  newCommunitySchema,
+  peopleQuery,
+  placeSchema,
+  settingsSchema,
+} from "./schemas";
 import {
   type Community,
   type Decisions,
@@ -13,8 +19,6 @@ import {
 } from "./types";
 
 export const MOST_DECISIONS = 500;
-
-const query = () => exactText().max(100, "Use at most 100 characters");
 
 export const communityRoutes = {
   listMyMemberships: answers<Page<MyMembership>>().to({
@@ -107,7 +111,7 @@ export const communityRoutes = {
     input: fields({
       status: choice(["approved", "pending"]),
       role: choice(ROLES),
-      query: query(),
+      query: peopleQuery(),
       cursor: cursor(),
     }),
   }),
@@ -123,6 +127,6 @@ export const communityRoutes = {
     summary: "Find members by name or unit. An empty query finds nobody",
     access: "staff",
     readOnly: true,
-    input: fields({ query: query() }),
+    input: fields({ query: peopleQuery() }),
   }),
 };

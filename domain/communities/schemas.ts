@@ -1,11 +1,22 @@
 import { CODE_LENGTH, readCode } from "@/domain/common/codes";
-import { choice, fields, flag, line, optionalLine, tidiedText } from "@/domain/common/fields";
+import {
+  choice,
+  exactText,
+  fields,
+  flag,
+  line,
+  optionalLine,
+  tidiedText,
+} from "@/domain/common/fields";
 import { isTimeZone } from "@/domain/common/time";
 import { ROLES } from "./types";
 
 export const LONGEST_UNIT = 40;
 
 const unitLabel = () => optionalLine(LONGEST_UNIT);
+
+/** Words of a name or a unit. */
+export const peopleQuery = () => exactText().max(100, "Use at most 100 characters");
 
 export const newCommunitySchema = fields({
   name: line("Enter the community's name", 2, 80),

@@ -1,3 +1,4 @@
+import type { ContactDetails } from "@/domain/accounts/types";
 import type { Instant } from "@/domain/common/time";
 
 export const ROLES = ["resident", "guard", "admin"] as const;
@@ -38,10 +39,8 @@ export interface MyMembership extends Membership {
 }
 
 /** A current or pending member, as an admin sees them. */
-export interface MemberDetails extends Membership {
+export interface MemberDetails extends Membership, ContactDetails {
   fullName: string;
-  phone: string;
-  contactEmail: string;
   /** The name on the roster, where a pending request came from an invitation. */
   invitedAs: string | null;
 }

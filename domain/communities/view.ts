@@ -1,5 +1,5 @@
 import { searchFor } from "@/domain/common/search";
-import { compactKey } from "@/domain/common/text";
+import { unitKey } from "@/domain/common/units";
 import type { Community, DirectoryEntry, Membership, MyMembership } from "./types";
 
 const MOST_DIRECTORY_ENTRIES = 20;
@@ -23,8 +23,8 @@ export function personMatcher(
 
 /** The few best matches, with those who live in exactly the typed unit first. */
 export function directoryMatches(people: DirectoryEntry[], query: string): DirectoryEntry[] {
-  const unit = compactKey(query);
-  const rank = (person: DirectoryEntry): number => (compactKey(person.unitLabel) === unit ? 0 : 1);
+  const unit = unitKey(query);
+  const rank = (person: DirectoryEntry): number => (unitKey(person.unitLabel) === unit ? 0 : 1);
   return people
     .filter(personMatcher(query))
     .sort((a, b) => rank(a) - rank(b) || a.fullName.localeCompare(b.fullName))

@@ -9,6 +9,7 @@ import {
 } from "@/domain/communities/membership";
 import type { Decisions, Membership } from "@/domain/communities/types";
 import type { CallerTransaction, MemberTransaction } from "@/server/src/platform/subject";
+import { settleInvitations } from "@/server/src/roster/members";
 import { roleIn, usersWith } from "./access";
 import { announceMembership } from "./changes";
 import { type CommunityRecord, lockMembership, openMembership } from "./records";
@@ -43,7 +44,10 @@ export async function approveMembership(
   { membershipId, ...change }: Input<"approveMembership">,
 ): Promise<Membership> {
   const { membership, community } = await lockManaged(tx, membershipId);
-  return decide(tx, community, { ...membership, ...placeAfter(membership, change) }, "approved");
+  const request = { ...membership, ...placeAfter(membership, change) };
+  const approved = decide(tx, community, request, "approved");
+  await settleInvitations(tx, [approved]);
+  return approved;
 }
 
 export async function rejectMembership(
@@ -67,7 +71,8 @@ export async function decideMemberships(
     .where("status", "=", "pending")
     .orderBy("id")
     .execute();
-  for (const row of rows) decide(tx, community, openMembership(tx.vault, row), decision);
+  const decided = rows.map((row) => decide(tx, community, openMembership(tx.vault, row), decision));
+  if (decision === "approved") await settleInvitations(tx, decided);
   return { decided: rows.length, skipped: new Set(membershipIds).size - rows.length };
 }
 

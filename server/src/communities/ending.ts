@@ -6,6 +6,7 @@ import {
   isCurrent,
 } from "@/domain/communities/membership";
 import type { Membership } from "@/domain/communities/types";
+import { cancelOpenPassesOf } from "@/server/src/passes/cancel";
 import type { CallerTransaction } from "@/server/src/platform/subject";
 import type { Transaction } from "@/server/src/platform/transaction";
 import { usersWith } from "./access";
@@ -23,6 +24,8 @@ async function endMembership(
   // The write comes first: it waits for a pass that is being made, which is then cancelled too.
   if (actorId === ended.userId) recordMembership(tx, ended, { action: "membership_left", actorId });
   else announceMembership(tx, ended, community.name, { action: "membership_removed", actorId });
+  const host = { communityId: community.id, hostUserId: ended.userId, actorId };
+  await cancelOpenPassesOf(tx, host);
   return ended;
 }
 

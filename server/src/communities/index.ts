@@ -10,6 +10,7 @@ import { leaveCommunity, removeMembership } from "./ending";
 import { joinCommunity, listMyMemberships } from "./joining";
 import { countMembers, listMembers, searchDirectory } from "./people";
 import { createCommunity, rotateInviteCode, updateCommunity } from "./settings";
+import { appointAdmin, listAdminless } from "./successor";
 
 export const communitySubject: Subject<typeof communityRoutes> = {
   handlers: {
@@ -28,4 +29,5 @@ export const communitySubject: Subject<typeof communityRoutes> = {
     countMembers,
     searchDirectory,
   },
+  commands: [listAdminless, appointAdmin],
 };

@@ -1,13 +1,15 @@
 import { type RawBuilder, sql, type SqlBool } from "kysely";
-import type { User } from "@/domain/accounts/types";
 import type { Page } from "@/domain/api/route";
 import type { Input } from "@/domain/api/routes";
 import type { DirectoryEntry, MemberCounts, MemberDetails } from "@/domain/communities/types";
-import { directoryMatches, personMatcher } from "@/domain/communities/view";
+import { directoryMatches } from "@/domain/communities/view";
+import { openContactDetails } from "@/server/src/accounts/contacts";
 import { openName } from "@/server/src/accounts/names";
-import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import { PAGE_SIZE, pageOf } from "@/server/src/platform/paging";
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext } from "@/server/src/platform/subject";
+import { rosterNames } from "@/server/src/roster/members";
+import { matchingPeople } from "./matching";
 import { openMembership, wholeUnitToken } from "./records";
 
 /** Enough rows that the few which tokens let through in error never crowd out a match. */
@@ -24,46 +26,34 @@ function holdsTokens(tokens: number[]): RawBuilder<SqlBool> {
   return sql`(u.search_tokens || m.search_tokens) @> ${tokens}::integer[]`;
 }
 
-export async function listMembers(
+export function listMembers(
   ctx: MemberContext,
-  input: Input<"listMembers">,
+  { status = "approved", role, ...search }: Input<"listMembers">,
 ): Promise<Page<MemberDetails>> {
-  const { status = "approved", role, query = "" } = input;
   const { vault } = ctx;
-  const tokens = queryTokens(vault, PEOPLE, query);
-  const from = readCursor(input.cursor);
   const [order, past] = status === "pending" ? (["asc", ">"] as const) : (["desc", "<"] as const);
-
-  let found = people(ctx, status).selectAll("m").select(["u.sealed_name", "u.sealed"]);
-  if (role) found = found.where("m.role", "=", role);
-  if (tokens.length > 0) found = found.where(holdsTokens(tokens));
-  if (from) found = found.where(sql`(m.created_at, m.id)`, past, sql`(${from.at}, ${from.id})`);
-  const rows = await found
-    .orderBy("m.created_at", order)
-    .orderBy("m.id", order)
-    .limit(PAGE_SIZE + 1)
-    .execute();
-
-  const page = pageOf(
-    rows,
-    (row) => ({ at: row.created_at, id: row.id }),
-    (row): MemberDetails => {
-      const profile = row.sealed && vault.open<Pick<User, "phone" | "contactEmail">>(row.sealed);
-      return {
+  return matchingPeople(vault, search, async (tokens, from) => {
+    let found = people(ctx, status).selectAll("m").select(["u.sealed_name", "u.sealed"]);
+    if (role) found = found.where("m.role", "=", role);
+    if (tokens.length > 0) found = found.where(holdsTokens(tokens));
+    if (from) found = found.where(sql`(m.created_at, m.id)`, past, sql`(${from.at}, ${from.id})`);
+    const rows = await found
+      .orderBy("m.created_at", order)
+      .orderBy("m.id", order)
+      .limit(PAGE_SIZE + 1)
+      .execute();
+    const invited = await rosterNames(ctx, status === "pending" ? rows.map(({ id }) => id) : []);
+    return pageOf(
+      rows,
+      (row) => ({ at: row.created_at, id: row.id }),
+      (row): MemberDetails => ({
         ...openMembership(vault, row),
         fullName: openName(vault, row.sealed_name),
-        phone: profile?.phone ?? "",
-        contactEmail: profile?.contactEmail ?? "",
-        invitedAs: null,
-      };
-    },
-  );
-  if (tokens.length === 0) return page;
-  const items = page.items.filter(personMatcher(query));
-  // An empty page would read as "no match" while matches may still follow.
-  return items.length === 0 && page.nextCursor
-    ? listMembers(ctx, { ...input, cursor: page.nextCursor })
-    : { ...page, items };
+        ...openContactDetails(vault, row.sealed),
+        invitedAs: invited.get(row.id) ?? null,
+      }),
+    );
+  });
 }
 
 export async function countMembers(ctx: MemberContext): Promise<MemberCounts> {

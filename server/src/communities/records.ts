@@ -1,6 +1,6 @@
 import type { Selectable } from "kysely";
 import { notFound } from "@/domain/api/refusal";
-import { compactKey } from "@/domain/common/text";
+import { unitKey } from "@/domain/common/units";
 import { toInstant } from "@/domain/common/time";
 import type { Community, Membership } from "@/domain/communities/types";
 import type { Context } from "@/server/src/platform/context";
@@ -45,7 +45,7 @@ export function openMembership(vault: Vault, row: Selectable<MembershipsTable>):
 
 /** The search token that only the members of exactly this unit have. */
 export function wholeUnitToken(vault: Vault, unitLabel: string): number {
-  return vault.hash("whole unit", compactKey(unitLabel)).readInt32BE();
+  return vault.hash("whole unit", unitKey(unitLabel)).readInt32BE();
 }
 
 /** How a membership stores its unit. */

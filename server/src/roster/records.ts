@@ -1,0 +1,143 @@
+import { later, toInstant } from "@/domain/common/time";
+import type { Membership } from "@/domain/communities/types";
+import { INVITATION_LIFE } from "@/domain/roster/invitations";
+import { personKey } from "@/domain/roster/names";
+import type { Invitee, StoredInvitation } from "@/domain/roster/types";
+import { contactHash } from "@/server/src/accounts/contacts";
+import { newSecret } from "@/server/src/platform/random";
+import { indexTokens, PEOPLE } from "@/server/src/platform/search-tokens";
+import type { Transaction } from "@/server/src/platform/transaction";
+import type { Vault } from "@/server/src/platform/vault";
+import { pacedMap } from "./pacing";
+import type { InvitationsTable } from "./tables";
+
+/** The secret is kept, sealed, so that a sending that is tried again carries the same link. */
+export interface InvitationRecord extends StoredInvitation {
+  secret: string;
+}
+
+type SealedInvitation = Invitee & Pick<InvitationRecord, "sentTo" | "secret">;
+
+export const OPENED_COLUMNS = [
+  "id",
+  "community_id",
+  "status",
+  "delivery",
+  "sealed",
+  "issued_at",
+  "expires_at",
+] as const;
+
+const REWRITTEN_COLUMNS = [
+  "status",
+  "secret_hash",
+  "person_hash",
+  "email_hash",
+  "phone_hash",
+  "sealed",
+  "search_tokens",
+] as const;
+const SENDING_COLUMNS = ["delivery", "issued_at", "expires_at"] as const;
+
+const ROWS_PER_INSERT = 100;
+
+export function secretHash(vault: Vault, secret: string): Buffer {
+  return vault.hash("invitation", secret);
+}
+
+export function personHash(
+  vault: Vault,
+  person: Pick<StoredInvitation, "communityId" | "unitLabel" | "fullName">,
+): Buffer {
+  return vault.hash(`invitee ${person.communityId}`, personKey(person));
+}
+
+export function openInvitation(
+  vault: Vault,
+  row: Pick<InvitationsTable, (typeof OPENED_COLUMNS)[number]>,
+): InvitationRecord {
+  return {
+    id: row.id,
+    communityId: row.community_id,
+    ...vault.open<SealedInvitation>(row.sealed),
+    status: row.status,
+    delivery: row.delivery,
+    issuedAt: toInstant(row.issued_at),
+    expiresAt: toInstant(row.expires_at),
+  };
+}
+
+/** An invitation with a new link and a new fortnight, waiting to be sent. */
+export function issued(
+  invitation: Invitee & Pick<StoredInvitation, "id" | "communityId" | "sentTo">,
+  now: Date,
+): InvitationRecord {
+  return {
+    ...invitation,
+    secret: newSecret(128),
+    status: "open",
+    delivery: "queued",
+    issuedAt: toInstant(now),
+    expiresAt: toInstant(later(now, INVITATION_LIFE)),
+  };
+}
+
+function toRow({ vault, now }: Transaction, invitation: InvitationRecord): InvitationsTable {
+  const { id, communityId, status, delivery, issuedAt, expiresAt, ...sealed } = invitation;
+  return {
+    id,
+    community_id: communityId,
+    status,
+    delivery,
+    held_until: null,
+    secret_hash: secretHash(vault, sealed.secret),
+    person_hash: personHash(vault, invitation),
+    email_hash: sealed.email ? contactHash(vault, sealed.email) : null,
+    phone_hash: sealed.phone ? contactHash(vault, sealed.phone) : null,
+    sealed: vault.seal(sealed satisfies SealedInvitation),
+    search_tokens: indexTokens(vault, PEOPLE, { texts: [sealed.fullName, sealed.unitLabel] }),
+    membership_id: null,
+    accepted_at: null,
+    issued_at: new Date(issuedAt),
+    expires_at: new Date(expiresAt),
+    created_at: now,
+  };
+}
+
+/** Stores invitations that nobody has accepted. A correction leaves their sending to its job. */
+export async function saveInvitations(
+  tx: Transaction,
+  invitations: InvitationRecord[],
+  change: "issued" | "corrected",
+): Promise<void> {
+  const columns = [...REWRITTEN_COLUMNS, ...(change === "issued" ? SENDING_COLUMNS : [])];
+  for (let start = 0; start < invitations.length; start += ROWS_PER_INSERT) {
+    const batch = invitations.slice(start, start + ROWS_PER_INSERT);
+    await tx.db
+      .insertInto("invitations")
+      .values(await pacedMap(batch, (invitation) => toRow(tx, invitation)))
+      .onConflict((conflict) =>
+        conflict
+          .column("id")
+          .doUpdateSet(({ ref }) =>
+            Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)])),
+          ),
+      )
+      .execute();
+  }
+}
+
+/** Uses up the open invitations that `column` finds. */
+export async function markAccepted(
+  tx: Transaction,
+  column: "secret_hash" | "person_hash",
+  hash: Buffer,
+  membership: Membership,
+): Promise<void> {
+  await tx.db
+    .updateTable("invitations")
+    .set({ status: "accepted", membership_id: membership.id, accepted_at: tx.now })
+    .where(column, "=", hash)
+    .where("status", "=", "open")
+    .execute();
+}
