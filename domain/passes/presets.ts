@@ -4,9 +4,11 @@ import type { PassDraft } from "./schemas";
 import type { Guest, Pass, VisitType } from "./types";
 import type { PassWindow } from "./window";
 
-export const USUAL_LENGTH = 4 * HOUR;
+const USUAL_LENGTH = 4 * HOUR;
 const ERRAND_LENGTH = 2 * HOUR;
 const MOST_PAST_VISITORS = 300;
+
+export const BLANK_VISITOR = { name: "", phone: null, vehiclePlate: null };
 
 /** Visits by somebody whose name the host doesn't know. The guard finds them by unit. */
 export const ERRANDS = {
@@ -15,7 +17,7 @@ export const ERRANDS = {
 };
 export type Errand = keyof typeof ERRANDS;
 
-export const PURPOSE_SUGGESTIONS: Record<VisitType, [string, ...string[]]> = {
+export const PURPOSE_SUGGESTIONS: Record<VisitType, string[]> = {
   guest: ["Visit", "Dinner", "Staying over", "Play date"],
   employee: ["Work", "Cleaning", "Childcare", "Gardening"],
   service: ["Repair", "Delivery", "Installation", "Moving"],
@@ -26,6 +28,10 @@ export const PURPOSE_SUGGESTIONS: Record<VisitType, [string, ...string[]]> = {
 export function windowFromNow(now: Date, length = USUAL_LENGTH): PassWindow {
   const start = now.getTime() - (now.getTime() % MINUTE);
   return { startAt: toInstant(start), endAt: toInstant(later(start, length)) };
+}
+
+export function blankDraft(now: Date): PassDraft {
+  return { visitType: "guest", purpose: "", visitors: [BLANK_VISITOR], ...windowFromNow(now) };
 }
 
 export function errandDraft(errand: Errand, now: Date): PassDraft {
@@ -40,13 +46,16 @@ function withoutId({ name, phone, vehiclePlate }: Guest): PastVisitor {
   return { name, phone, vehiclePlate };
 }
 
+/** What the host said of a pass. */
+export function draftOf({ visitType, purpose, startAt, endAt, visitors }: Pass): PassDraft {
+  return { visitType, purpose, startAt, endAt, visitors: visitors.map(withoutId) };
+}
+
 /** The same visit from now, and as long. A walk-in's window was only the time to answer it. */
 export function repeatDraft(pass: Pass, now: Date): PassDraft {
   const length = Date.parse(pass.endAt) - Date.parse(pass.startAt);
   return {
-    visitType: pass.visitType,
-    purpose: pass.purpose,
-    visitors: pass.visitors.map(withoutId),
+    ...draftOf(pass),
     ...windowFromNow(now, pass.origin === "walk_in" ? USUAL_LENGTH : Math.max(length, HOUR)),
   };
 }

@@ -60,11 +60,19 @@ function report(problem: string | null, test: TestContext): true | ValidationErr
   return problem === null || test.createError({ message: problem });
 }
 
+/** An edit may keep the start that the pass has, however long ago that was. */
+export function startField(kept?: string) {
+  return instant()
+    .required("Choose a start")
+    .test(
+      "start",
+      (at, test) => at === kept || report(startProblem(at, ruleContext(test).now), test),
+    );
+}
+
 /** `startAt` and `endAt`, to spread into an object's shape. */
 export const windowFields = {
-  startAt: instant()
-    .required("Choose a start")
-    .test("start", (startAt, test) => report(startProblem(startAt, ruleContext(test).now), test)),
+  startAt: startField(),
   endAt: instant()
     .required("Choose an end")
     .test("end", (endAt, test) => {
