@@ -26,9 +26,11 @@ export const CODE_LIMITS = {
   tried: { name: "codes tried", most: 10, windowMs: HOUR, message: "Too many wrong codes" },
 };
 
+export const missingDigits = (digits: number): string => `Enter the ${digits} digits of the code`;
+
 export function oneTimeCode(purpose: CodePurpose) {
   const { digits } = CODES[purpose];
-  const problem = `Enter the ${digits} digits of the code`;
+  const problem = missingDigits(digits);
   return tidiedText(readCode)
     .required(problem)
     .matches(new RegExp(`^\\d{${digits}}$`), problem);
@@ -49,8 +51,8 @@ export function spentCode(): Refusal {
 /** Refuses unless this server texts codes to that E.164 number. */
 export function checkTextable(options: SignInOptions, phone: string): void {
   if (!options.phoneSignIn) throw wrongState("no_sms", "This server doesn't send text messages");
-  const country = parsePhoneNumberFromString(phone)?.country ?? "";
-  if (options.phoneCountries.length > 0 && !options.phoneCountries.includes(country)) {
+  const country = parsePhoneNumberFromString(phone)?.country;
+  if (!options.phoneCountries.some(({ code }) => code === country)) {
     throw invalid({ phone: "Codes can't be sent to that country" });
   }
 }

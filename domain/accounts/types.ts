@@ -43,10 +43,18 @@ export interface SignedIn extends Tokens {
 
 export type ContactKind = "email" | "phone";
 
+export interface Country {
+  /** Such as NG. */
+  code: string;
+  name: string;
+  /** Such as +234. */
+  callingCode: string;
+}
+
 export interface SignInOptions {
   phoneSignIn: boolean;
-  /** The countries that codes are texted to. Empty means all. */
-  phoneCountries: string[];
+  /** The countries that codes are texted to, by name. */
+  phoneCountries: Country[];
 }
 
 /** One device on which the user is signed in. */

@@ -1,5 +1,86 @@
 import type { ReactNode } from "react";
+import type { ScreenProps } from "@/app/navigation";
+import { displayPhone } from "@/domain/common/phone";
+import { DeleteMyData } from "@/src/components/accounts/DeleteMyData";
+import { Avatar } from "@/src/components/Avatar";
+import { Button } from "@/src/components/Button";
+import { Card } from "@/src/components/Card";
+import { CardGrid } from "@/src/components/CardGrid";
+import { Divider } from "@/src/components/Divider";
+import { Hero } from "@/src/components/Hero";
+import { LinkRow } from "@/src/components/LinkRow";
+import { Screen } from "@/src/components/Screen";
+import { SectionCard } from "@/src/components/SectionCard";
+import { ValueRow } from "@/src/components/ValueRow";
+import { useMe, useSession } from "@/src/hooks/session";
 
-export function ProfileScreen(): ReactNode {
-  return null;
+export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode {
+  const me = useMe();
+  const { signOut } = useSession();
+  const { unit, street, city } = me.address;
+  const details = [
+    { icon: "phone-outline", label: "Phone", value: displayPhone(me.phone) },
+    { icon: "email-outline", label: "E-mail", value: me.contactEmail },
+    {
+      icon: "home-outline",
+      label: "Address",
+      value: [unit, street, city].filter(Boolean).join(", "),
+    },
+  ] as const;
+
+  return (
+    <Screen
+      hero={
+        <Hero
+          title={me.fullName}
+          line={me.signInEmail ?? displayPhone(me.signInPhone ?? "")}
+          left={<Avatar name={me.fullName} size={64} />}
+        />
+      }
+    >
+      <CardGrid maxColumns={2}>
+        <SectionCard
+          title="Contact details"
+          right={
+            <Button
+              variant="tonal"
+              size="small"
+              icon="pencil-outline"
+              label="Edit"
+              aria-label="Edit profile"
+              onPress={() => navigation.navigate("EditProfile")}
+            />
+          }
+        >
+          {details.map(({ value, ...row }) => (
+            <ValueRow
+              key={row.label}
+              {...row}
+              value={value || "Not given"}
+              tone={value ? "ink" : "faint"}
+            />
+          ))}
+        </SectionCard>
+        <Card>
+          <LinkRow
+            icon="home-city-outline"
+            label="Communities"
+            hint="Yours, and how to join or create one"
+            onPress={() => navigation.navigate("Communities")}
+          />
+          <LinkRow
+            icon="cog-outline"
+            label="Settings"
+            hint="Theme, e-mail and security"
+            onPress={() => navigation.navigate("Settings")}
+          />
+          <Divider />
+          <DeleteMyData
+            onHandOver={(communityId) => navigation.navigate("Members", { communityId })}
+          />
+        </Card>
+      </CardGrid>
+      <Button variant="outlined" icon="logout" label="Sign out" onPress={signOut} />
+    </Screen>
+  );
 }

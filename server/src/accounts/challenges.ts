@@ -8,7 +8,6 @@ import {
   spentCode,
   wrongCode,
 } from "@/domain/accounts/codes";
-import type { SignInOptions } from "@/domain/accounts/types";
 import { DAY, later, MINUTE } from "@/domain/common/time";
 import type { Context } from "@/server/src/platform/context";
 import { refund, spend } from "@/server/src/platform/limits";
@@ -18,6 +17,7 @@ import { KeptRefusal, type Transaction } from "@/server/src/platform/transaction
 import { ADDRESS_LIMITS, networkOf } from "./address-limits";
 import { contactHash } from "./contacts";
 import { codeMessage } from "./messages";
+import { signInOptions } from "./options";
 
 interface SealedChallenge {
   recipient: string;
@@ -39,10 +39,6 @@ function slotHash({ vault }: Context, purpose: CodePurpose, owner: string): Buff
 
 function codeHash({ vault }: Context, challengeId: string, code: string): Buffer {
   return vault.hash(`code of ${challengeId}`, code);
-}
-
-export function signInOptions({ settings }: Context): SignInOptions {
-  return { phoneSignIn: settings.sms !== null, phoneCountries: settings.sms?.countries ?? [] };
 }
 
 async function spendSending(

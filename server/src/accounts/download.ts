@@ -4,6 +4,7 @@ import type { Page } from "@/domain/api/route";
 import { HOUR, toInstant } from "@/domain/common/time";
 import { listMyMemberships } from "@/server/src/communities/joining";
 import { listNotifications } from "@/server/src/inbox/service";
+import { listPasses } from "@/server/src/passes/lists";
 import { type Limit, spend } from "@/server/src/platform/limits";
 import type { CallerContext, Download } from "@/server/src/platform/subject";
 import { listSignIns } from "./devices";
@@ -22,6 +23,8 @@ const DOWNLOADS: Limit = {
 const LISTS: Record<string, List> = {
   signIns: listSignIns,
   memberships: listMyMemberships,
+  currentPasses: (ctx, page) => listPasses(ctx, { ...page, when: "current", scope: "own" }),
+  pastPasses: (ctx, page) => listPasses(ctx, { ...page, when: "past", scope: "own" }),
   notifications: listNotifications,
 };
 

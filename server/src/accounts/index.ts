@@ -1,6 +1,5 @@
 import type { accountRoutes } from "@/domain/accounts/routes";
 import type { Subject } from "@/server/src/platform/subject";
-import { signInOptions } from "./challenges";
 import {
   confirmContact,
   offerEmail,
@@ -13,6 +12,7 @@ import { endOtherSignIns, endSignIn, listSignIns, signOut } from "./devices";
 import { downloadMyData } from "./download";
 import { signIn, signUp } from "./email-sign-in";
 import { newKey, rotateKeys } from "./key-commands";
+import { signInOptions } from "./options";
 import { changePassword, requestPasswordReset, resetPassword } from "./password-changes";
 import { queued } from "./passwords";
 import { requestPhoneCode, verifyPhoneCode } from "./phone-sign-in";

@@ -136,7 +136,10 @@ describe("sending codes", () => {
     const request = (phone = newPhone()) => statusOf(api.requestPhoneCode({ phone }));
     expect(await api.getSignInOptions()).toEqual({
       phoneSignIn: true,
-      phoneCountries: ["GB", "NG"],
+      phoneCountries: [
+        { code: "NG", name: "Nigeria", callingCode: "+234" },
+        { code: "GB", name: "United Kingdom", callingCode: "+44" },
+      ],
     });
     expect(await request("+61491570156")).toBe(422);
     expect([await request(), await request(), await request()]).toEqual([200, 200, 429]);

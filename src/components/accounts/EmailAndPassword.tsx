@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { SHORTEST_PASSWORD } from "@/domain/accounts/passwords";
+import { TextField } from "@/src/components/form/TextField";
+import type { CredentialsForm } from "@/src/hooks/accounts";
+
+export const NEW_PASSWORD = {
+  kind: "newPassword",
+  hint: `At least ${SHORTEST_PASSWORD} characters. A few words work well.`,
+} as const;
+
+interface Props {
+  form: CredentialsForm<{ email: string; password: string }>;
+  /** The password is being chosen, not recalled. */
+  choosing?: boolean;
+}
+
+export function EmailAndPassword({ form, choosing }: Props): ReactNode {
+  return (
+    <>
+      <TextField
+        large
+        control={form.control}
+        name="email"
+        label="E-mail"
+        kind="email"
+        placeholder="you@example.com"
+        {...form.before("password")}
+      />
+      <TextField
+        large
+        control={form.control}
+        name="password"
+        label="Password"
+        {...(choosing ? NEW_PASSWORD : { kind: "password" })}
+        {...form.last}
+      />
+    </>
+  );
+}
