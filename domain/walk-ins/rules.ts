@@ -51,8 +51,7 @@ interface Resident {
   unitLabel: string;
 }
 
-/** By the clock, whether or not the expiry job has run. */
-export function walkInState(pass: Timed, now: Date): WalkInState {
+export function walkInState(pass: Pick<PassRecord, "status" | "decidedBy">): WalkInState {
   const states = {
     pending: "waiting",
     approved: "confirmed",
@@ -60,17 +59,22 @@ export function walkInState(pass: Timed, now: Date): WalkInState {
     cancelled: "closed",
     expired: pass.decidedBy === null ? "unanswered" : "confirmed",
   } as const;
-  return states[statusAt(pass, now)];
+  return states[pass.status];
+}
+
+/** By the clock, whether or not the expiry job has run. */
+export function walkInStateAt(pass: Timed, now: Date): WalkInState {
+  return walkInState({ status: statusAt(pass, now), decidedBy: pass.decidedBy });
 }
 
 export function isWaitingWalkIn(pass: Timed & Pick<PassRecord, "origin">, now: Date): boolean {
-  return pass.origin === "walk_in" && walkInState(pass, now) === "waiting";
+  return pass.origin === "walk_in" && walkInStateAt(pass, now) === "waiting";
 }
 
 /** Whether the gate's list shows it: until the visitor is in, or a while after it fell through. */
 export function isOnShow(pass: PassRecord, now: Date): boolean {
   if (pass.origin !== "walk_in" || pass.stays.length > 0) return false;
-  const state = walkInState(pass, now);
+  const state = walkInStateAt(pass, now);
   if (state === "waiting" || state === "confirmed") return now < new Date(pass.endAt);
   return now < later(state === "unanswered" ? pass.endAt : pass.updatedAt, TIME_ON_SHOW);
 }
@@ -101,7 +105,7 @@ export function newWalkIn(
 
 function requireWaiting(pass: PassRecord, now: Date): void {
   if (pass.origin !== "walk_in") throw wrongState("not_walk_in", "This is not a walk-in request");
-  const state = walkInState(pass, now);
+  const state = walkInStateAt(pass, now);
   if (state !== "waiting") throw wrongState(`walk_in_${state}`, TOO_LATE[state]);
 }
 

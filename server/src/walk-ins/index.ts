@@ -1,5 +1,6 @@
 import type { walkInRoutes } from "@/domain/walk-ins/routes";
 import type { Subject } from "@/server/src/platform/subject";
+import { mountAnswerPage } from "./answer-page";
 import { listMyWalkIns, listWalkIns } from "./lists";
 import { answerWalkIn, askAnotherHost, closeWalkIn, createWalkIn } from "./service";
 
@@ -13,4 +14,5 @@ export const walkInSubject: Subject<typeof walkInRoutes> = {
     closeWalkIn,
     askAnotherHost,
   },
+  mount: mountAnswerPage,
 };

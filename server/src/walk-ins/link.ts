@@ -21,7 +21,7 @@ export function answerLink({ settings, vault }: Context, passId: string): string
 /** Null for a secret that `answerLink` didn't make. */
 export function linkedPassId(vault: Vault, secret: string): string | null {
   const bytes = Buffer.from(secret, "base64url");
-  if (bytes.length !== 2 * HALF) return null;
+  if (bytes.length !== 2 * HALF || bytes.toString("base64url") !== secret) return null;
   const id = bytes.subarray(0, HALF);
   // PostgreSQL reads a UUID with or without its hyphens.
   return timingSafeEqual(bytes.subarray(HALF), proofOf(vault, id)) ? id.toString("hex") : null;
