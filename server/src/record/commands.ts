@@ -32,14 +32,15 @@ export const verifyCommand: OperatorCommand = {
     const communities = all.filter(({ id }) => !chosen || id === chosen.toLowerCase());
     if (chosen && communities.length === 0) throw new StartupError("No community has that id.");
 
-    let failed = 0;
+    const findings: string[] = [];
     for (const { id } of communities) {
       const result = await verifyWhole(ctx, id, head);
       const { title, body } = verificationText(result, "UTC");
-      print(`${id}: ${title}. ${body}`);
-      if (result.tampering) failed++;
+      const line = `${id}: ${title}. ${body}`;
+      if (result.tampering) findings.push(line);
+      else print(line);
     }
-    if (failed > 0) throw new StartupError(`${countOf(failed, "record")} failed verification.`);
+    if (findings.length > 0) throw new StartupError(findings.join("\n"));
     print(`${countOf(communities.length, "record")} verified.`);
   },
 };
