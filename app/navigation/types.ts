@@ -50,6 +50,8 @@ export interface ScreenEntry<Props = never> {
   component: ComponentType<Props>;
   /** Reads params that aren't text from an address. */
   parse?: Record<string, (text: string) => unknown>;
+  /** The param that follows `#`, which browsers never send to a server. For a secret. */
+  fragment?: string;
   /** It draws its own top, so it gets no header. */
   bare?: true;
   /** Its params are personal or aren't text. They stay out of the address, so no link opens it. */

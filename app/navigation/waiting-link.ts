@@ -13,13 +13,10 @@ export interface WaitingLink {
 }
 
 /**
- * The link that started the app, or that came while `waiting`, kept until the user is through
- * sign-in. It is stored too, since a browser may reload while its user fetches a code.
+ * The latest link to reach the app, kept until the user is through sign-in. It is stored too,
+ * since a browser may reload, on one of the `wayIn` paths, while its user fetches a code.
  */
-export function useWaitingLink(
-  waiting: boolean,
-  isOnTheWay: (path: string) => boolean,
-): WaitingLink {
+export function useWaitingLink(wayIn: readonly string[]): WaitingLink {
   const { storage } = useServices();
   const [path, setPath] = useState<WaitingLink["path"]>();
 
@@ -35,17 +32,16 @@ export function useWaitingLink(
   useEffect(() => {
     async function readFirst(): Promise<string | null> {
       const first = pathOf((await Linking.getInitialURL()) ?? "");
-      return first === "/" || isOnTheWay(first) ? storage.getItem(STORAGE_KEY) : first;
+      if (wayIn.includes(first.slice(1).replace(/[?#].*/, ""))) return storage.getItem(STORAGE_KEY);
+      return first === "/" ? null : first;
     }
     readFirst().then(remember, () => setPath(null));
-  }, [isOnTheWay, remember, storage]);
 
-  useEffect(() => {
     // In a browser a link loads the page afresh.
-    if (!waiting || Platform.OS === "web") return;
+    if (Platform.OS === "web") return;
     const subscription = Linking.addEventListener("url", ({ url }) => remember(pathOf(url)));
     return () => subscription.remove();
-  }, [remember, waiting]);
+  }, [wayIn, remember, storage]);
 
   return { path, forget: useCallback(() => remember(null), [remember]) };
 }

@@ -23,11 +23,6 @@ export function apiFrom(call: Call): Api {
 }
 
 /** Calls a route whose name is in a variable. */
-export function callRoute<Name extends RouteName>(
-  api: Api,
-  name: Name,
-  input: Input<Name>,
-  options?: CallOptions,
-): Promise<Result<Name>> {
-  return api[name](input, options);
+export function callRoute(api: Api, ...[name, input, options]: Parameters<Call>): Promise<unknown> {
+  return (api[name] as (input: unknown, options: CallOptions) => Promise<unknown>)(input, options);
 }

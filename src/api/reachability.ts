@@ -1,5 +1,4 @@
 import { notSignedIn, Refusal } from "@/domain/api/refusal";
-import type { Input, RouteName } from "@/domain/api/routes";
 import type { Connectivity } from "@/src/device/types";
 import { type Api, apiFrom, callRoute } from "./api";
 import type { Credentials } from "./credentials";
@@ -31,7 +30,7 @@ export function watchCalls(
     const startedAt = ++clock;
     const generation = credentials.generation();
     try {
-      const answer = await callRoute(inner, name, input as Input<RouteName>, options);
+      const answer = await callRoute(inner, name, input, options);
       // An answer that outlives its sign-in must not reach the next user's cache.
       if (credentials.generation() !== generation) throw notSignedIn();
       learn(true, startedAt);

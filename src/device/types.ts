@@ -1,4 +1,5 @@
 import type { Tokens } from "@/domain/accounts/types";
+import type { DatePickerComponent } from "./date-picker";
 
 /** Where a sign-in's tokens wait between starts of the app. */
 export interface TokenStore {
@@ -44,6 +45,7 @@ export interface Device {
   storage: KeyValueStorage;
   connectivity: Connectivity;
   sharing: Sharing;
+  DatePicker: DatePickerComponent;
   copyText: (text: string) => Promise<void>;
   /** Null if the user picks nothing. */
   pickFile: (mediaTypes: readonly string[]) => Promise<PickedFile | null>;

@@ -16,8 +16,8 @@ export function useOffline(): boolean {
   return useSyncExternalStore(offline.subscribe, offline.get);
 }
 
-export function useMeQuery(): UseQueryResult<User> {
-  return useRead("getMe", {}, { keep: true, live: false, staleTime: MINUTE });
+export function useMeQuery(staleTime = MINUTE): UseQueryResult<User> {
+  return useRead("getMe", {}, { keep: true, live: false, staleTime });
 }
 
 /** The signed-in user, who is always known on the screens behind sign-in. */

@@ -62,7 +62,7 @@ export function useWrite<Name extends RouteName>(
       const idempotencyKey = isWrite(routes[name]) ? call.key : undefined;
       const result = await callRoute(api, name, call.input, { idempotencyKey });
       unfinished.delete(call);
-      return result;
+      return result as Result<Name>;
     },
     async onSuccess(result, input) {
       if (!quiet) feedback.succeeded(typeof done === "function" ? done(result, input) : done);

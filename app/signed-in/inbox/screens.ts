@@ -1,5 +1,5 @@
 import type { ScreenTable } from "@/app/navigation";
-import { Unbuilt } from "@/app/navigation/Unbuilt";
+import { PostUpdateScreen } from "./PostUpdateScreen";
 
 export type InboxParams = {
   PostUpdate: { communityId: string };
@@ -9,6 +9,6 @@ export const inboxScreens: ScreenTable<InboxParams> = {
   PostUpdate: {
     path: "communities/:communityId/update",
     title: "Post an update",
-    component: Unbuilt,
+    component: PostUpdateScreen,
   },
 };

@@ -3,6 +3,7 @@ import { LIVE_CLOSE } from "@/domain/inbox/live";
 import type { LiveMessage } from "@/domain/inbox/types";
 import type { Hint, HintListener } from "@/server/src/platform/bus";
 import { contextOf, type Platform } from "@/server/src/platform/context";
+import { describeFailure } from "@/server/src/platform/log";
 import type { Audience, Listener } from "./audience";
 import { readNotifications, readStandings } from "./queries";
 
@@ -50,7 +51,7 @@ async function relayNews(platform: Platform, audience: Audience, hints: Hint[]):
       }
     }
   } catch (error) {
-    platform.log.warn({ err: error }, "Live news could not be read");
+    platform.log.warn({ failure: describeFailure(error) }, "Live news could not be read");
     for (const { socket } of listeners) socket.close(LIVE_CLOSE.tryLater);
   }
 }

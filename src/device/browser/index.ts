@@ -7,6 +7,7 @@ import {
   whereabouts,
 } from "@/src/device/common";
 import type { Connectivity, Device, KeyValueStorage } from "@/src/device/types";
+import { DatePicker } from "./DatePicker";
 import { printHtml } from "./printing";
 import { prepareScanner } from "./scanner";
 import { browserSharing } from "./sharing";
@@ -39,6 +40,7 @@ export function createDevice(): Device {
     storage,
     connectivity,
     sharing: browserSharing,
+    DatePicker,
     copyText,
     pickFile: filePicker(
       async ({ file }) => new Uint8Array(await new Response(file).arrayBuffer()),

@@ -12,6 +12,7 @@ import {
   whereabouts,
 } from "@/src/device/common";
 import type { Device, KeyValueStorage } from "@/src/device/types";
+import { DatePicker } from "./DatePicker";
 import { phoneSharing } from "./sharing";
 
 /** Keeps tokens out of backups, and writable by a refresh that ends after the screen locks. */
@@ -44,6 +45,7 @@ export function createDevice(): Device {
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     },
     sharing: phoneSharing,
+    DatePicker,
     copyText,
     pickFile: filePicker(({ uri }) => new File(uri).bytes()),
     printHtml,

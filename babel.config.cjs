@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ["babel-preset-expo"],
+  env: {
+    // Bundles only the parts of Paper that are imported.
+    production: { plugins: ["react-native-paper/babel"] },
+  },
+};

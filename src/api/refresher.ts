@@ -1,0 +1,36 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { SECOND } from "@/domain/common/time";
+import { refreshQueries } from "./cache";
+
+/** `live` leaves out the reads that opted out of following a community's changes. */
+type Scope = "all" | "live";
+
+export interface Refresher {
+  request: (scope: Scope) => void;
+  stop: () => void;
+}
+
+/** Refreshes at once, then rests, so that a busy gate's news costs one round of reads a second. */
+export function createRefresher(client: QueryClient): Refresher {
+  let wanted: Scope | null = null;
+  let busy = false;
+
+  async function work(): Promise<void> {
+    const scope = wanted;
+    wanted = null;
+    busy = scope !== null;
+    if (!busy) return;
+    await refreshQueries(client, ({ meta }) => scope === "all" || meta?.live !== false);
+    setTimeout(() => void work(), SECOND);
+  }
+
+  return {
+    request(scope) {
+      if (wanted !== "all") wanted = scope;
+      if (!busy) void work();
+    },
+    stop() {
+      wanted = null;
+    },
+  };
+}

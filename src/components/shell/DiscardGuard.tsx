@@ -1,0 +1,42 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactNode, useCallback, useState } from "react";
+import { ConfirmDialog } from "@/src/components/ConfirmDialog";
+import { type HoldScreen, ScreenHold } from "@/src/context/screen";
+
+/** Asks before a screen with unsaved changes closes, by any kind of Back or by a link. */
+export function DiscardGuard({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const [holders, setHolders] = useState<(() => boolean)[]>([]);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  const hold = useCallback<HoldScreen>((mayClose) => {
+    setHolders((others) => [...others, mayClose]);
+    return () => setHolders((all) => all.filter((holder) => holder !== mayClose));
+  }, []);
+
+  usePreventRemove(holders.length > 0, ({ data: { action } }) => {
+    if (holders.every((mayClose) => mayClose())) navigation.dispatch(action);
+    else setLeaving(action);
+  });
+
+  function discard(): void {
+    setLeaving(null);
+    if (leaving) navigation.dispatch(leaving);
+  }
+
+  return (
+    <ScreenHold value={hold}>
+      {children}
+      <ConfirmDialog
+        visible={leaving !== null}
+        title="Discard changes?"
+        message="What you entered here will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        danger
+        onConfirm={discard}
+        onCancel={() => setLeaving(null)}
+      />
+    </ScreenHold>
+  );
+}
