@@ -2,6 +2,7 @@ import { accountRoutes } from "@/domain/accounts/routes";
 import { communityRoutes } from "@/domain/communities/routes";
 import { gateRoutes } from "@/domain/gate/routes";
 import { inboxRoutes } from "@/domain/inbox/routes";
+import { partyRoutes } from "@/domain/parties/routes";
 import { passRoutes } from "@/domain/passes/routes";
 import { recordRoutes } from "@/domain/record/routes";
 import { regularRoutes } from "@/domain/regulars/routes";
@@ -16,6 +17,7 @@ export const routes = {
   ...communityRoutes,
   ...rosterRoutes,
   ...passRoutes,
+  ...partyRoutes,
   ...regularRoutes,
   ...gateRoutes,
   ...walkInRoutes,

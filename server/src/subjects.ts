@@ -2,6 +2,7 @@ import { accountSubject } from "./accounts";
 import { communitySubject } from "./communities";
 import { gateSubject } from "./gate";
 import { inboxSubject } from "./inbox";
+import { partySubject } from "./parties";
 import { passSubject } from "./passes";
 import type { Job } from "./platform/jobs";
 import { deliverMessage } from "./platform/outbox";
@@ -18,6 +19,7 @@ export const subjects: Subject[] = [
   communitySubject,
   rosterSubject,
   passSubject,
+  partySubject,
   regularSubject,
   gateSubject,
   walkInSubject,
