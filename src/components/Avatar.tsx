@@ -11,7 +11,7 @@ interface Props {
   tone?: Tone | "onFill";
 }
 
-function initialsOf(name: string): string {
+export function initialsOf(name: string): string {
   const [first = "?", ...others] = name
     .split(/\s+/)
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);

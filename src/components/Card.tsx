@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { makeStyles } from "@/src/theme";
 import { Tap } from "./Tap";
@@ -10,9 +10,18 @@ interface Props extends Pick<ViewProps, "style" | "children" | "aria-label" | "t
   flush?: boolean;
 }
 
+/** True among cards that stand side by side, which then share one height. */
+export const SideBySide = createContext(false);
+
 export function Card({ onPress, flush, style, ...rest }: Props): ReactNode {
   const styles = useStyles();
-  const look = [styles.card, flush ? styles.flush : styles.padded, style];
+  const stretched = useContext(SideBySide);
+  const look = [
+    styles.card,
+    flush ? styles.flush : styles.padded,
+    stretched && styles.stretched,
+    style,
+  ];
   if (onPress) return <Tap onPress={onPress} style={look} {...rest} />;
   return <View role={rest["aria-label"] ? "group" : undefined} style={look} {...rest} />;
 }
@@ -25,5 +34,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.card,
   },
   padded: { padding: space.lg, gap: space.md },
+  stretched: { flexGrow: 1 },
   flush: { overflow: "hidden" },
 }));

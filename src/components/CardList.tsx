@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { makeStyles, space, useColumns, useSidePadding } from "@/src/theme";
 import { useBottomInset } from "./bottom-inset";
 import type { Action } from "./Button";
+import { SideBySide } from "./Card";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
 import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
@@ -84,7 +85,9 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
         data={items}
         keyExtractor={props.keyOf}
         renderItem={({ item, index }) => (
-          <View style={styles.cell}>{props.renderItem(item, index)}</View>
+          <View style={[styles.cell, styles.grow]}>
+            <SideBySide value={columns > 1}>{props.renderItem(item, index)}</SideBySide>
+          </View>
         )}
         numColumns={columns}
         getItemType={(item) => (isFullWidth?.(item) ? "row" : "card")}
@@ -123,5 +126,6 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
+  grow: { flexGrow: 1 },
   cell: { padding: HALF_GAP, gap: space.cards },
 }));

@@ -8,14 +8,28 @@ interface Props extends Omit<TapProps, "children" | "style"> {
   label: string;
   icon?: IconName;
   chosen?: boolean;
+  /** A disc, for a label as short as "Mon". */
+  round?: boolean;
 }
 
-export function Chip({ label, icon, chosen, ...rest }: Props): ReactNode {
+export function Chip({ label, icon, chosen, round, ...rest }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Tap style={[styles.chip, chosen && styles.chosen, rest.disabled && styles.off]} {...rest}>
+    <Tap
+      style={[
+        styles.chip,
+        round && styles.round,
+        chosen && styles.chosen,
+        rest.disabled && styles.off,
+      ]}
+      {...rest}
+    >
       {icon && <Icon name={icon} size={18} tone={chosen ? "onFill" : "info"} />}
-      <Text variant="label" tone={chosen ? "onFill" : "soft"} style={styles.label}>
+      <Text
+        variant={round ? "badge" : "label"}
+        tone={chosen ? "onFill" : "soft"}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tap>
@@ -38,6 +52,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderColor: colors.edge,
     backgroundColor: colors.field,
   },
+  round: { paddingHorizontal: space.xs },
   chosen: { backgroundColor: colors.action, borderColor: colors.action },
   off: { opacity: 0.5 },
   label: { flexShrink: 1 },

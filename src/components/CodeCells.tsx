@@ -85,7 +85,7 @@ export function CodeCells({
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  frame: { maxWidth: 400 },
+  frame: { maxWidth: 500 },
   cells: {
     flexDirection: "row",
     alignItems: "center",

@@ -31,7 +31,7 @@ export function ConfirmDialog(props: Props): ReactNode {
   const { visible, title, message, icon, danger, error, onCancel, children } = props;
   return (
     <Overlay visible={visible} onClose={onCancel} label={title} kind="dialog" maxWidth={420}>
-      <Scroller contentContainerStyle={styles.body}>
+      <Scroller tabIndex={undefined} contentContainerStyle={styles.body}>
         {icon && <IconDisc icon={icon} tone={danger ? "danger" : "info"} />}
         <Stack gap="sm">
           <Text variant="heading" heading={2}>

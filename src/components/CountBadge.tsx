@@ -8,12 +8,16 @@ interface Props {
   tone?: Tone;
 }
 
+export function shortCount(count: number): string {
+  return count > 99 ? "99+" : String(count);
+}
+
 export function CountBadge({ count, tone = "danger" }: Props): ReactNode {
   const { tones } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
       <Text variant="badge" tone="onFill" center maxFontSizeMultiplier={1.3}>
-        {count > 99 ? "99+" : count}
+        {shortCount(count)}
       </Text>
     </View>
   );

@@ -1,8 +1,9 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles, space, type IconName } from "@/src/theme";
-import { CountBadge } from "./CountBadge";
+import { makeStyles, space, useTheme, type IconName } from "@/src/theme";
+import { CountBadge, shortCount } from "./CountBadge";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
@@ -25,12 +26,14 @@ interface Props {
 
 export function FloatingTabs({ items, activeKey, onSelect, onHeight }: Props): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <View
       style={[styles.dock, { paddingBottom: Math.max(bottom + space.xs, space.md) }]}
       onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
     >
+      <LinearGradient colors={[`${colors.page}00`, colors.page, colors.page]} style={styles.fade} />
       <View role="tablist" aria-label="Main" style={styles.bar}>
         {items.map(({ key, label, icon, activeIcon = icon, badge }) => {
           const active = key === activeKey;
@@ -40,21 +43,19 @@ export function FloatingTabs({ items, activeKey, onSelect, onHeight }: Props): R
               key={key}
               role="tab"
               aria-selected={active}
-              aria-label={badge ? `${label}, ${badge}` : label}
+              aria-label={badge ? `${label}, ${shortCount(badge)}` : label}
               onPress={() => onSelect(key)}
               style={[styles.tab, active && styles.active]}
             >
-              <View>
-                <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
-                {!!badge && (
-                  <View style={styles.corner}>
-                    <CountBadge count={badge} />
-                  </View>
-                )}
-              </View>
+              <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
               <Text variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
                 {label}
               </Text>
+              {!!badge && (
+                <View style={styles.corner}>
+                  <CountBadge count={badge} />
+                </View>
+              )}
             </Tap>
           );
         })}
@@ -73,6 +74,7 @@ const useStyles = makeStyles(({ colors, radius, lift }) => ({
     paddingHorizontal: space.md,
     pointerEvents: "box-none",
   },
+  fade: { position: "absolute", inset: 0, pointerEvents: "none" },
   bar: {
     flexDirection: "row",
     width: "100%",
@@ -95,5 +97,13 @@ const useStyles = makeStyles(({ colors, radius, lift }) => ({
     borderRadius: radius.card,
   },
   active: { backgroundColor: colors.brand },
-  corner: { position: "absolute", top: -5, left: 15, width: 44, alignItems: "flex-start" },
+  corner: {
+    position: "absolute",
+    top: 2,
+    left: "50%",
+    marginLeft: 4,
+    width: 44,
+    pointerEvents: "none",
+    alignItems: "flex-start",
+  },
 }));

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles } from "@/src/theme";
-import { Avatar } from "./Avatar";
+import { HEADER_HEIGHT, makeStyles } from "@/src/theme";
+import { Avatar, initialsOf } from "./Avatar";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Switcher, type SwitcherProps } from "./Switcher";
@@ -33,7 +33,11 @@ export function HeaderBar({ title, switcher, onBack, profile, right }: Props): R
       <Row gap="xs" style={styles.bar}>
         {onBack && <IconButton icon="chevron-left" label="Back" tone="onFill" onPress={onBack} />}
         {!onBack && profile && (
-          <Tap aria-label="Profile" onPress={profile.onPress} style={styles.profile}>
+          <Tap
+            aria-label={`Profile, ${initialsOf(profile.name)}`}
+            onPress={profile.onPress}
+            style={styles.profile}
+          >
             <Avatar name={profile.name} size={40} tone="onFill" />
           </Tap>
         )}
@@ -60,7 +64,7 @@ export function HeaderBar({ title, switcher, onBack, profile, right }: Props): R
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   fill: { backgroundColor: colors.brand },
-  bar: { minHeight: 60, paddingHorizontal: space.sm },
+  bar: { minHeight: HEADER_HEIGHT, paddingHorizontal: space.sm },
   profile: { marginLeft: 6, padding: 2, borderRadius: radius.round, outlineColor: colors.onFill },
   middle: { flex: 1 },
   title: { marginLeft: space.sm },

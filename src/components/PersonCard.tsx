@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useCramped } from "@/src/theme";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Identity, type IdentityProps } from "./Identity";
@@ -11,11 +12,12 @@ interface Props extends IdentityProps {
 }
 
 export function PersonCard({ onPress, children, ...identity }: Props): ReactNode {
+  const cramped = useCramped();
   return (
     <Card onPress={onPress}>
       <Row gap="xs">
-        <Identity size={54} {...identity} />
-        {onPress && <Icon name="chevron-right" tone="faint" />}
+        <Identity size={cramped ? 44 : 54} {...identity} />
+        {onPress && !cramped && <Icon name="chevron-right" tone="faint" />}
       </Row>
       {children}
     </Card>

@@ -13,6 +13,9 @@ interface Props<Value> {
 }
 
 export function PickMany<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+  // As discs, the seven weekdays fit one row of a phone.
+  const round = options.every((option) => option.label.length <= 3);
+
   function toggle(pressed: Value): void {
     onChange(
       options
@@ -22,11 +25,12 @@ export function PickMany<Value>({ label, options, value, onChange }: Props<Value
   }
 
   return (
-    <Row wrap role="group" aria-label={label}>
+    <Row wrap role="group" aria-label={label} style={round && { columnGap: 2 }}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           role="checkbox"
+          round={round}
           aria-checked={value.includes(option.value)}
           chosen={value.includes(option.value)}
           label={option.label}

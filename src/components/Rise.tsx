@@ -4,10 +4,12 @@ import { useEased } from "@/src/theme";
 
 interface Props extends Pick<ViewProps, "style" | "children" | "onAccessibilityEscape"> {
   distance: number;
+  fade?: boolean;
 }
 
 /** Slides into place when it mounts, unless motion is reduced. */
-export function Rise({ distance, style, ...rest }: Props): ReactNode {
+export function Rise({ distance, fade, style, ...rest }: Props): ReactNode {
   const translateY = useEased(0, { from: distance });
-  return <Animated.View style={[style, { transform: [{ translateY }] }]} {...rest} />;
+  const opacity = useEased(1, { from: fade ? 0 : 1 });
+  return <Animated.View style={[style, { opacity, transform: [{ translateY }] }]} {...rest} />;
 }

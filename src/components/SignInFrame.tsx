@@ -39,7 +39,7 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
         <View style={styles.centre}>
           <Wordmark />
         </View>
-        <Rise distance={28} style={styles.card}>
+        <Rise fade distance={28} style={styles.card}>
           <Stack gap="xs">
             <Row gap="xs">
               {onBack && (

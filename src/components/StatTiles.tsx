@@ -31,13 +31,13 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
             { width: Math.max(112, 66 + String(value).length * 15) * Math.max(1, fontScale * 0.8) },
           ]}
         >
+          <Text variant="caption" tone="soft">
+            {label}
+          </Text>
           <Row spread gap="xs">
             <Text variant="title">{value}</Text>
             <IconDisc icon={icon} tone={tone} size={34} />
           </Row>
-          <Text variant="caption" tone="soft">
-            {label}
-          </Text>
         </Card>
       ))}
     </Scroller>
@@ -47,5 +47,12 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter, marginVertical: -3 },
   tiles: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: 3 },
-  tile: { flexGrow: 1, minHeight: 88, padding: 11, gap: space.sm, justifyContent: "space-between" },
+  tile: {
+    flexGrow: 1,
+    flexDirection: "column-reverse",
+    minHeight: 88,
+    padding: 11,
+    gap: space.sm,
+    justifyContent: "space-between",
+  },
 });

@@ -34,7 +34,7 @@ export function Switcher({ items, activeId, onSelect, actions }: SwitcherProps):
   return (
     <>
       <Tap
-        aria-label={`${title}, switch community`}
+        aria-label={[title, active?.line, "switch community"].filter(Boolean).join(", ")}
         aria-expanded={open}
         onPress={() => setOpen(true)}
         style={styles.button}

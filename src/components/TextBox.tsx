@@ -21,6 +21,7 @@ const KINDS = {
   password: { ...VERBATIM, autoComplete: "current-password" },
   newPassword: { ...VERBATIM, autoComplete: "new-password" },
   code: { ...VERBATIM, autoCapitalize: "characters", autoComplete: "off" },
+  digits: { ...VERBATIM, inputMode: "numeric", autoComplete: "one-time-code" },
 } satisfies Record<string, TextInputProps>;
 
 type Passed =
@@ -97,7 +98,7 @@ export function TextBox({
           maxFontSizeMultiplier={2}
           style={!input.multiline && { height: line + (large ? 34 : 26) }}
           contentStyle={[
-            kind === "code" && input.value !== "" && styles.code,
+            (kind === "code" || kind === "digits") && input.value !== "" && styles.code,
             !!button && styles.beforeButton,
             input.multiline && [styles.lines, { height: lines * line + 24 }],
           ]}

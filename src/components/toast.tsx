@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastShowParams } from "react-native-toast-message";
-import { makeStyles, space, useTheme, type Tone } from "@/src/theme";
+import { HEADER_HEIGHT, makeStyles, space, useTheme, type Tone } from "@/src/theme";
 import { Icon } from "./Icon";
 import { NOTICE_ICONS } from "./Notice";
 import { Stack } from "./Stack";
@@ -62,7 +62,7 @@ const CONFIG: ToastConfig = {
 };
 
 /**
- * Toasts drop from the top, clear of the tab bar, the keyboard and the buttons under a thumb.
+ * Toasts hang under the header, clear of the tab bar, the keyboard and the buttons under a thumb.
  * The app has one host, and each modal its own, since a modal covers the app's.
  */
 export function ToastHost(): ReactNode {
@@ -78,7 +78,7 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={CONFIG}
-      topOffset={top + space.sm}
+      topOffset={top + HEADER_HEIGHT + space.sm}
       onShow={() => (showing.current = true)}
       onHide={() => (showing.current = false)}
     />

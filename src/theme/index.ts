@@ -1,7 +1,7 @@
 export { makeStyles, useTheme } from "./context";
 export type { IconName } from "./icons";
-export { useColumns, useSidePadding, useWide } from "./layout";
+export { useColumns, useCramped, useSidePadding, useWide } from "./layout";
 export { NATIVE_DRIVER, useEased, useReducedMotion } from "./motion";
 export { ThemeProvider } from "./ThemeProvider";
 export type { Theme, ThemeChoice, Tone } from "./themes";
-export { font, radius, space, TARGET, typography, WIDTHS } from "./tokens";
+export { font, HEADER_HEIGHT, radius, space, TARGET, typography, WIDTHS } from "./tokens";

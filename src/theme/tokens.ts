@@ -6,6 +6,8 @@ export const radius = { badge: 8, field: 12, card: 16, banner: 20, panel: 30, ro
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 44;
 
+export const HEADER_HEIGHT = 60;
+
 /** How wide a screen's content may grow. */
 export const WIDTHS = { narrow: 572, regular: 860, wide: 1200 };
 
