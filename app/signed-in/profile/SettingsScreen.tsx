@@ -6,6 +6,7 @@ import { DeleteMyData } from "@/src/components/accounts/DeleteMyData";
 import { LinkRow } from "@/src/components/LinkRow";
 import type { Option } from "@/src/components/OptionRow";
 import { PickOne } from "@/src/components/PickOne";
+import { MailChoicesCard } from "@/src/components/requests/MailChoicesCard";
 import { Screen } from "@/src/components/Screen";
 import { SectionCard } from "@/src/components/SectionCard";
 import { useDataDownload, useSignInOptions } from "@/src/hooks/accounts";
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       <SectionCard title="Theme">
         <PickOne label="Theme" options={THEMES} value={theme} onChange={chooseTheme} />
       </SectionCard>
+      <MailChoicesCard />
       <SectionCard title="Sign-in and security">
         <LinkRow
           icon="email-outline"

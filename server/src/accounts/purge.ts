@@ -16,6 +16,7 @@ const OWN_TABLES = [
   "known_devices",
   "challenges",
   "notifications",
+  "mail_choices",
   "retry_records",
 ] as const;
 const RECORDS_PER_READ = 200;
