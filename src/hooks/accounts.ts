@@ -8,10 +8,10 @@ import { displayPhone, toE164 } from "@/domain/common/phone";
 import { HOUR } from "@/domain/common/time";
 import { isRefusal, problemText } from "@/src/api/errors";
 import { useServices } from "@/src/context";
-import { useFeedback } from "@/src/context/feedback";
 import { profileForm, type ProfileValues } from "@/src/validations/accounts";
 import { useAppForm } from "./form";
 import { usePutAnswer, useRead } from "./read";
+import { useShare } from "./share";
 import { useWrite, type Write } from "./write";
 
 type SignInRoute = "signIn" | "signUp" | "verifyPhoneCode" | "resetPassword";
@@ -109,17 +109,9 @@ export function useProfileForm(start: Profile, onSaved?: () => void): ProfileFor
 }
 
 export function useDataDownload(): Write<"downloadMyData"> {
-  const { sharing } = useServices();
-  const feedback = useFeedback();
+  const share = useShare();
   return useWrite("downloadMyData", {
     quiet: true,
-    async onSuccess(text) {
-      const outcome = await sharing.saveFile({
-        name: MY_DATA_FILE,
-        type: "application/json",
-        text,
-      });
-      if (outcome === "downloaded") feedback.succeeded(`Saved as ${MY_DATA_FILE}`);
-    },
+    onSuccess: (text) => share.file({ name: MY_DATA_FILE, type: "application/json", text }),
   });
 }

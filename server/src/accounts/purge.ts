@@ -5,6 +5,7 @@ import type { User } from "@/domain/accounts/types";
 import { DAY, later } from "@/domain/common/time";
 import type { Job } from "@/server/src/platform/jobs";
 import { transact, type Transaction } from "@/server/src/platform/transaction";
+import { forgetInvitee } from "@/server/src/roster/forget";
 import { contactHash } from "./contacts";
 import { endSignIns } from "./sign-ins";
 import { readUser } from "./users";
@@ -61,6 +62,12 @@ async function purge(tx: Transaction, user: User): Promise<void> {
     const hash = contactHash(vault, contact);
     await db.deleteFrom("challenges").where("recipient_hash", "=", hash).execute();
   }
+  // An unconfirmed address may be a neighbour's, whose invitation must stay.
+  await forgetInvitee(tx, {
+    userId: user.id,
+    emails: user.signInEmailConfirmed ? emails : [],
+    phones,
+  });
   await db
     .deleteFrom("outbox")
     .where(sql<boolean>`${user.id} = any(user_ids)`)
