@@ -1,5 +1,5 @@
 import type { ScreenTable } from "@/app/navigation";
-import { Unbuilt } from "@/app/navigation/Unbuilt";
+import { NewWalkInScreen } from "./NewWalkInScreen";
 
 export type WalkInParams = {
   NewWalkIn: { communityId: string };
@@ -9,6 +9,6 @@ export const walkInScreens: ScreenTable<WalkInParams> = {
   NewWalkIn: {
     path: "communities/:communityId/walk-in",
     title: "Walk-in request",
-    component: Unbuilt,
+    component: NewWalkInScreen,
   },
 };
