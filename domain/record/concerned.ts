@@ -15,20 +15,38 @@ export type RecordedPass = Pick<
   "guests" | "unitLabel" | "hostName" | "purpose" | "rejectReason"
 >;
 
-/** The one visitor whom `subjectId` names, or else everyone on the pass. */
+const WITH_REASON: (AuditAction | undefined)[] = [
+  "pass_rejected",
+  "pass_revoked",
+  "regular_rejected",
+  "regular_ended",
+];
+
+/** One visitor, or with no `visitorId` everyone. A regular counts as a pass for its one visitor. */
 export function concernedOnPass(
   pass: RecordedPass,
-  subjectId: string | null,
+  visitorId: string | null,
   action?: AuditAction,
 ): Concerned {
-  const one = pass.guests.find((guest) => guest.id === subjectId);
   return {
-    people: (one ? [one] : pass.guests).map(({ name, vehiclePlate }) => ({ name, vehiclePlate })),
+    people: pass.guests
+      .filter(({ id }) => visitorId === null || id === visitorId)
+      .map(({ name, vehiclePlate }) => ({ name, vehiclePlate })),
     unitLabel: pass.unitLabel,
     hostName: pass.hostName,
     purpose: pass.purpose,
-    reason: action === "pass_rejected" || action === "pass_revoked" ? pass.rejectReason : null,
+    reason: WITH_REASON.includes(action) ? pass.rejectReason : null,
   };
+}
+
+export function concernedMember({
+  fullName,
+  unitLabel,
+}: {
+  fullName: string;
+  unitLabel: string;
+}): Concerned {
+  return { ...NOBODY, people: [{ name: fullName, vehiclePlate: null }], unitLabel };
 }
 
 export function namesOf({ people }: Concerned): string[] {

@@ -5,13 +5,17 @@ import { isSameUnit } from "@/domain/common/units";
 import { EVENT_KINDS } from "./kinds";
 import type { Concerned } from "./types";
 
+const BACKWARDS = "The end must be after the start";
+
+export function periodProblem({ from, to }: { from?: unknown; to?: unknown }): string | undefined {
+  const bounded = typeof from === "string" && typeof to === "string";
+  return bounded && Date.parse(to) <= Date.parse(from) ? BACKWARDS : undefined;
+}
+
 /** `from` is inclusive and `to` is not. `actorId` is who acted, or who let a visitor in or out. */
 export const stayFilterSchema = fields({
   from: instant(),
-  to: instant().test("after", "The end must be after the start", (to, test) => {
-    const { from } = test.parent as { from?: unknown };
-    return !to || typeof from !== "string" || !(Date.parse(to) <= Date.parse(from));
-  }),
+  to: instant().test("after", BACKWARDS, (_, test) => !periodProblem(test.parent as object)),
   unit: optionalLine(100),
   actorId: id(),
   query: optionalLine(100),

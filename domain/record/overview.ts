@@ -2,7 +2,7 @@ import { addLocalDays, atLocal, type LocalDay, localDay } from "@/domain/common/
 import type { Overview } from "./types";
 
 export const CHARTED_DAYS = 14;
-const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, "0")}:00`);
+export const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, "0")}:00`);
 
 /** The spans that arrivals are counted in: each earlier day, then each of today's hours. */
 export interface ArrivalSpans {

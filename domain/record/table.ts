@@ -84,3 +84,8 @@ export function exportFileName(view: RecordView, now: Date, zone: string): strin
   const subject = view === "inside" ? "who-was-inside" : "security-record";
   return `${subject}-${formatInZone(now, zone, "yyyy-MM-dd-HHmm")}.csv`;
 }
+
+export function isWholeExport(csv: string): boolean {
+  const lastRowAt = csv.lastIndexOf("\n", csv.length - 2) + 1;
+  return csv.endsWith("\n") && csv.startsWith(END_OF_EXPORT, lastRowAt);
+}

@@ -27,6 +27,7 @@ const WAYS: Record<FoundVia | "link", string> = {
 };
 const CAUSES = {
   membership_ended: "The host's membership ended",
+  regular: "One day of a regular",
   asked_another: "Another member of the unit was asked",
 };
 const FIELDS = {
@@ -37,11 +38,6 @@ const FIELDS = {
   allowsReentry: "re-entry",
   role: "role",
   unitLabel: "unit",
-  visitType: "visit type",
-  purpose: "purpose",
-  startAt: "start",
-  endAt: "end",
-  visitors: "visitors",
 };
 
 type Value = EventDetail[string];
@@ -65,7 +61,11 @@ function changes(detail: EventDetail): Phrase {
 /** What only some actions say. Details that many actions share are read in `eventNote`. */
 const OWN_NOTES: Partial<Record<AuditAction, (detail: EventDetail) => Phrase[]>> = {
   entry_refused: ({ reason }) => [word(REFUSALS, reason)],
-  pass_created: ({ status }) => [status === "pending" && "Sent for approval"],
+  roster_imported: ({ rows, invited, corrected }) => [
+    counted(rows, "row"),
+    counted(invited, "invitation"),
+    corrected !== 0 && counted(corrected, "correction"),
+  ],
   update_posted: ({ recipients }) => [counted(recipients, "recipient")],
   record_exported: ({ view, filters }) => [
     view === "inside" ? "Who was inside" : "Events",
@@ -83,6 +83,8 @@ export function eventNote({
     ...(OWN_NOTES[action]?.(detail) ?? []),
     changes(detail),
     word(ROLE_LABELS, detail.role),
+    detail.status === "pending" && "Waits for approval",
+    detail.by === "operator" && "Appointed by the server's operator",
     word(WAYS, detail.via),
     word(CAUSES, detail.cause),
     reason && `Reason: ${reason}`,

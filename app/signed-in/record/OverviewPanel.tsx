@@ -1,6 +1,116 @@
 import type { ReactNode } from "react";
+import { useAppNavigation } from "@/app/navigation";
+import { formatInZone } from "@/domain/common/time";
 import type { MyMembership } from "@/domain/communities/types";
+import { CHARTED_DAYS, HOURS } from "@/domain/record/overview";
+import type { Overview } from "@/domain/record/types";
+import { approvalTotal } from "@/domain/requests/counts";
+import { NoConnection, problemText } from "@/src/api/errors";
+import { CardGrid } from "@/src/components/CardGrid";
+import { ErrorState } from "@/src/components/ErrorState";
+import { ArrivalsChart, type Bar } from "@/src/components/record/ArrivalsChart";
+import { Shortcuts } from "@/src/components/record/Shortcuts";
+import { Screen } from "@/src/components/Screen";
+import { Skeletons } from "@/src/components/Skeletons";
+import { type Stat, StatTiles } from "@/src/components/StatTiles";
+import { useOverview } from "@/src/hooks/record";
+import { useApprovals } from "@/src/hooks/requests";
 
-export function OverviewPanel(_props: { membership: MyMembership }): ReactNode {
-  return null;
+const DESK = [
+  { screen: "SecurityRecord", label: "Security record", icon: "clipboard-text-clock-outline" },
+  { screen: "Members", label: "Members", icon: "account-group-outline" },
+  { screen: "Roster", label: "Roster", icon: "file-table-outline" },
+  { screen: "Bans", label: "Ban list", icon: "account-cancel-outline" },
+  { screen: "PostUpdate", label: "Post an update", icon: "bullhorn-outline" },
+  { screen: "Community", label: "Community", icon: "home-city-outline" },
+] as const;
+
+function hourBars({ arrivalsByHour }: Overview): Bar[] {
+  return HOURS.map((time, hour) => ({
+    name: `from ${time}`,
+    tick: hour % 6 === 0 ? time : undefined,
+    count: arrivalsByHour[hour] ?? 0,
+  }));
+}
+
+function dayBars({ arrivalsByDay }: Overview): Bar[] {
+  return arrivalsByDay.map(({ day, count }, index) => {
+    const daysAgo = arrivalsByDay.length - 1 - index;
+    const date = daysAgo === 0 ? "Today" : formatInZone(day, "UTC", "d MMM");
+    return {
+      name: `on ${formatInZone(day, "UTC", "EEE d MMM")}`,
+      tick: daysAgo % 4 === 0 ? date : undefined,
+      count,
+    };
+  });
+}
+
+export function OverviewPanel({
+  membership: { communityId },
+}: {
+  membership: MyMembership;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const { data: overview, error, refetch } = useOverview(communityId);
+  const approvals = useApprovals(communityId);
+  const stats: Stat[] = [
+    {
+      label: "Pending approvals",
+      value: approvals && approvalTotal(approvals),
+      icon: "clock-outline",
+      tone: "warn",
+      onPress: () => navigation.navigate("Tabs", { screen: "Requests" }),
+    },
+    {
+      label: "Inside now",
+      value: overview?.insideNow,
+      icon: "account-multiple-outline",
+      onPress: () => navigation.navigate("Inside", { communityId }),
+    },
+    {
+      label: "Entries today",
+      value: overview?.entriesToday,
+      icon: "login",
+      tone: "good",
+      onPress: () => navigation.navigate("SecurityRecord", { communityId, today: "entry" }),
+    },
+    {
+      label: "Refusals today",
+      value: overview?.refusalsToday,
+      icon: "cancel",
+      tone: "danger",
+      onPress: () => navigation.navigate("SecurityRecord", { communityId, today: "refusal" }),
+    },
+  ];
+
+  return (
+    <Screen width="wide" onRefresh={refetch}>
+      <StatTiles stats={stats} />
+      <Shortcuts
+        items={DESK.map(({ screen, ...look }) => ({
+          ...look,
+          onPress: () => navigation.navigate(screen, { communityId }),
+        }))}
+      />
+      {overview && (
+        <CardGrid maxColumns={2}>
+          <ArrivalsChart title="Arrivals by hour" period="Today" bars={hourBars(overview)} />
+          <ArrivalsChart
+            title="Arrivals by day"
+            period={`${CHARTED_DAYS} days`}
+            bars={dayBars(overview)}
+          />
+        </CardGrid>
+      )}
+      {!overview && !error && <Skeletons shape="banner" count={2} maxColumns={2} />}
+      {!overview && error && (
+        <ErrorState
+          compact
+          offline={error instanceof NoConnection}
+          message={problemText(error)}
+          onRetry={() => refetch()}
+        />
+      )}
+    </Screen>
+  );
 }

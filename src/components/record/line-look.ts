@@ -1,0 +1,94 @@
+import { formatInZone, type Instant, localDay, localTime } from "@/domain/common/time";
+import type { AuditAction } from "@/domain/record/actions";
+import { ACTIONS, type EventKind } from "@/domain/record/kinds";
+import type { RecordEvent, RecordStay } from "@/domain/record/types";
+import { AUTOMATIC, eventNote, NEVER_CHECKED_OUT } from "@/domain/record/wording";
+import type { RecordLine } from "@/src/hooks/record";
+import type { IconName, Tone } from "@/src/theme";
+
+/** What an event or a stay shows, besides whom it concerns. */
+export interface LineLook {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  note: string;
+  by: string;
+  time: string;
+  /** An event's number in the chain. */
+  mark?: string;
+}
+
+const KIND_LOOKS: Record<EventKind, Pick<LineLook, "icon" | "tone">> = {
+  entry: { icon: "login", tone: "good" },
+  exit: { icon: "logout", tone: "quiet" },
+  refusal: { icon: "cancel", tone: "danger" },
+  undo: { icon: "undo", tone: "warn" },
+  decision: { icon: "clipboard-check-outline", tone: "info" },
+  pass: { icon: "ticket-outline", tone: "info" },
+  membership: { icon: "account-outline", tone: "info" },
+  ban: { icon: "shield-alert-outline", tone: "warn" },
+  administration: { icon: "cog-outline", tone: "quiet" },
+};
+const DENIALS: AuditAction[] = [
+  "pass_rejected",
+  "pass_revoked",
+  "walk_in_declined",
+  "regular_rejected",
+];
+
+function eventLook(event: RecordEvent, zone: string): LineLook {
+  const { kind, title } = ACTIONS[event.action];
+  return {
+    ...KIND_LOOKS[DENIALS.includes(event.action) ? "refusal" : kind],
+    title,
+    note: eventNote(event),
+    by: `By ${event.actorName ?? AUTOMATIC}`,
+    time: formatInZone(event.at, zone, "HH:mm:ss"),
+    mark: `Event ${event.seq}`,
+  };
+}
+
+function stayLook(stay: RecordStay, zone: string): LineLook {
+  const { checkedInAt, checkedOutAt } = stay;
+  const arrival = {
+    by: `In by ${stay.checkedInByName}`,
+    time: `In at ${localTime(checkedInAt, zone)}`,
+  };
+  if (!checkedOutAt) {
+    return {
+      ...arrival,
+      icon: "clock-alert-outline",
+      tone: "warn",
+      title: NEVER_CHECKED_OUT,
+      note: "",
+    };
+  }
+  const sameDay = localDay(checkedInAt, zone) === localDay(checkedOutAt, zone);
+  return {
+    ...arrival,
+    ...KIND_LOOKS.exit,
+    title: `Out at ${formatInZone(checkedOutAt, zone, sameDay ? "HH:mm" : "HH:mm 'on' d MMM")}`,
+    note: `Out by ${stay.checkedOutByName}`,
+  };
+}
+
+export function lineLook(line: RecordLine, zone: string): LineLook {
+  return "action" in line ? eventLook(line, zone) : stayLook(line, zone);
+}
+
+export interface DayHeading {
+  id: string;
+  day: string;
+}
+
+const timeOf = (line: RecordLine): Instant => ("action" in line ? line.at : line.checkedInAt);
+
+export function underDayHeadings(lines: RecordLine[], zone: string): (RecordLine | DayHeading)[] {
+  let lastDay = "";
+  return lines.flatMap((line) => {
+    const day = formatInZone(timeOf(line), zone, "EEEE, d MMMM yyyy");
+    const isNew = day !== lastDay;
+    lastDay = day;
+    return isNew ? [{ id: day, day }, line] : [line];
+  });
+}
