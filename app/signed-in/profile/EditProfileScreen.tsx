@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation";
-import { AddressFields, ContactFields } from "@/src/components/accounts/ProfileFields";
-import { CardGrid } from "@/src/components/CardGrid";
+import { ProfileFields } from "@/src/components/accounts/ProfileFields";
 import { FormFooter } from "@/src/components/form/FormFooter";
 import { Screen } from "@/src/components/Screen";
-import { SectionCard } from "@/src/components/SectionCard";
 import { useProfileForm } from "@/src/hooks/accounts";
 import { useMe } from "@/src/hooks/session";
 
@@ -22,14 +20,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<"EditProfile">): R
         />
       }
     >
-      <CardGrid maxColumns={2}>
-        <SectionCard title="Contact" icon="account-outline">
-          <ContactFields form={form} />
-        </SectionCard>
-        <SectionCard title="Address" icon="home-outline">
-          <AddressFields form={form} />
-        </SectionCard>
-      </CardGrid>
+      <ProfileFields form={form} />
     </Screen>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
-import { OtherWay } from "@/src/components/accounts/OtherWays";
-import { AddressFields, ContactFields } from "@/src/components/accounts/ProfileFields";
-import { Divider } from "@/src/components/Divider";
-import { PillButton } from "@/src/components/PillButton";
-import { SignInFrame } from "@/src/components/SignInFrame";
+import { ProfileFields } from "@/src/components/accounts/ProfileFields";
+import { FormFooter } from "@/src/components/form/FormFooter";
+import { Screen } from "@/src/components/Screen";
 import { useProfileForm } from "@/src/hooks/accounts";
 import { useMe, useSession } from "@/src/hooks/session";
 
@@ -16,15 +14,18 @@ export function ProfileSetupScreen(): ReactNode {
     contactEmail: me.contactEmail || (me.signInEmail ?? ""),
   });
   return (
-    <SignInFrame
-      title="Profile setup"
-      subtitle="Guards see your name on your passes. Admins can use the rest to reach you."
-      footer={<OtherWay question="Not you?" label="Sign out" onPress={signOut} />}
+    <Screen
+      footer={
+        <FormFooter
+          submitLabel="Continue"
+          cancelLabel="Sign out"
+          loading={form.sending}
+          onSubmit={form.submit}
+          onCancel={signOut}
+        />
+      }
     >
-      <ContactFields form={form} />
-      <Divider />
-      <AddressFields form={form} />
-      <PillButton label="Continue" loading={form.sending} onPress={form.submit} />
-    </SignInFrame>
+      <ProfileFields form={form} />
+    </Screen>
   );
 }

@@ -1,18 +1,40 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Notice } from "@/src/components/Notice";
+import { Icon } from "@/src/components/Icon";
+import { Tap } from "@/src/components/Tap";
+import { Text } from "@/src/components/Text";
 import { useMe } from "@/src/hooks/session";
+import { makeStyles, TARGET } from "@/src/theme";
 
-/** Prompts until the sign-in address is confirmed or corrected, and is nothing after that. */
+/** Prompts until the sign-in address is confirmed or corrected. It shows it, so a slip is seen. */
 export function ConfirmEmailBanner(): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { signInEmail, signInEmailConfirmed } = useMe();
   if (!signInEmail || signInEmailConfirmed) return null;
   return (
-    <Notice
-      icon="email-alert-outline"
-      message={`Confirm ${signInEmail} to get mail from the gate.`}
-      action={{ label: "Enter the code", onPress: () => navigation.navigate("ConfirmEmail") }}
-    />
+    <Tap style={styles.banner} onPress={() => navigation.navigate("ConfirmEmail")}>
+      <Icon name="email-alert-outline" tone="info" />
+      <Text numberOfLines={1} style={styles.words}>
+        <Text variant="label" tone="info">
+          Confirm
+        </Text>
+        {` ${signInEmail}`}
+      </Text>
+      <Icon name="chevron-right" tone="info" />
+    </Tap>
   );
 }
+
+const useStyles = makeStyles(({ tones, radius, space }) => ({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    minHeight: TARGET,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: tones.info.tint,
+  },
+  words: { flex: 1 },
+}));

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Platform, type TextInputProps } from "react-native";
+import { CardGrid } from "@/src/components/CardGrid";
 import { TextField } from "@/src/components/form/TextField";
+import { SectionCard } from "@/src/components/SectionCard";
 import type { ProfileForm } from "@/src/hooks/accounts";
 
 /** Browsers and phones have no word for a city in common, and the types know only the phones'. */
@@ -9,35 +11,35 @@ const CITY = Platform.select<string>({
   default: "postal-address-locality",
 }) as TextInputProps["autoComplete"];
 
-interface Props {
-  form: ProfileForm;
-}
-
-export function ContactFields({ form: { control, submit } }: Props): ReactNode {
-  const shared = { control, onSubmit: submit };
+export function ProfileFields({ form: { control, submit } }: { form: ProfileForm }): ReactNode {
+  const field = { control, onSubmit: submit };
+  const place = { ...field, optional: true, kind: "name" } as const;
   return (
-    <>
-      <TextField {...shared} name="fullName" label="Full name" kind="name" autoComplete="name" />
-      <TextField
-        {...shared}
-        optional
-        name="phone"
-        label="Phone"
-        kind="phone"
-        hint="With its country code, like +44 7400 123456"
-      />
-      <TextField {...shared} optional name="contactEmail" label="Contact e-mail" kind="email" />
-    </>
-  );
-}
-
-export function AddressFields({ form: { control, submit } }: Props): ReactNode {
-  const shared = { control, onSubmit: submit, optional: true, kind: "name" } as const;
-  return (
-    <>
-      <TextField {...shared} name="address.unit" label="Unit" autoComplete="address-line2" />
-      <TextField {...shared} name="address.street" label="Street" autoComplete="address-line1" />
-      <TextField {...shared} name="address.city" label="City" autoComplete={CITY} />
-    </>
+    <CardGrid maxColumns={2}>
+      <SectionCard
+        title="Contact"
+        subtitle="Guards see your name. Admins can use the rest to reach you."
+      >
+        <TextField {...field} name="fullName" label="Full name" kind="name" autoComplete="name" />
+        <TextField
+          {...field}
+          optional
+          name="phone"
+          label="Phone"
+          kind="phone"
+          placeholder="+44 7400 123456"
+          hint="A guard can call it while a visitor waits for you."
+        />
+        <TextField {...field} optional name="contactEmail" label="Contact e-mail" kind="email" />
+      </SectionCard>
+      <SectionCard
+        title="Address"
+        subtitle="Your passes show the unit that your community approved."
+      >
+        <TextField {...place} name="address.unit" label="Unit" autoComplete="address-line2" />
+        <TextField {...place} name="address.street" label="Street" autoComplete="address-line1" />
+        <TextField {...place} name="address.city" label="City" autoComplete={CITY} />
+      </SectionCard>
+    </CardGrid>
   );
 }

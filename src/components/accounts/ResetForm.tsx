@@ -32,8 +32,7 @@ export function ResetForm({ email }: { email: string }): ReactNode {
         autoFocus
         name="code"
         label="Code"
-        kind="phone"
-        autoComplete="one-time-code"
+        kind="digits"
         {...form.before("password")}
       />
       <TextField
