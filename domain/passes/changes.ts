@@ -129,7 +129,7 @@ function editedWindow(pass: PassRecord, edit: PassEdit, now: Date): PassWindow {
 }
 
 /** A cleared namesake is remembered by id, so the id must not pass to anybody else. */
-function isSamePerson(guest: Guest, visitor: VisitorDraft): boolean {
+export function isSamePerson(guest: Guest, visitor: VisitorDraft): boolean {
   return (
     nameKey(guest.name) === nameKey(visitor.name) &&
     compactKey(guest.vehiclePlate ?? "") === compactKey(visitor.vehiclePlate ?? "")

@@ -54,6 +54,14 @@ export function rangeBounds({ from, to }: DayRange, zone: string): { opens?: Dat
   };
 }
 
+export function isWithin(
+  range: DayRange,
+  pass: Pick<PassRecord, "startAt" | "endAt" | "timeZone">,
+): boolean {
+  const { opens, closes } = rangeBounds(range, pass.timeZone);
+  return (!opens || new Date(pass.endAt) > opens) && (!closes || new Date(pass.startAt) < closes);
+}
+
 /** A test for passes on which one visitor's name holds every word of the query. */
 export function hasVisitorNamed(query: string): (pass: Pick<PassRecord, "guests">) => boolean {
   const matches = searchFor(query);

@@ -1,4 +1,5 @@
-import { nameKey } from "@/domain/common/text";
+import { searchTerms } from "@/domain/common/search";
+import { nameKey, searchWords } from "@/domain/common/text";
 import { HOUR, later, MINUTE, toInstant } from "@/domain/common/time";
 import type { PassDraft } from "./schemas";
 import type { Guest, Pass, VisitType } from "./types";
@@ -7,6 +8,7 @@ import type { PassWindow } from "./window";
 const USUAL_LENGTH = 4 * HOUR;
 const ERRAND_LENGTH = 2 * HOUR;
 const MOST_PAST_VISITORS = 300;
+const MOST_SUGGESTIONS = 5;
 
 export const BLANK_VISITOR = { name: "", phone: null, vehiclePlate: null };
 
@@ -70,4 +72,24 @@ export function pastVisitors(guests: Guest[]): PastVisitor[] {
     seen.add(key);
   }
   return people.slice(0, MOST_PAST_VISITORS);
+}
+
+/** Offers the past visitors who fit what is typed and aren't on the pass. A whole name gets none. */
+export function visitorSuggester(
+  people: PastVisitor[],
+): (typed: string, onPass: string[]) => PastVisitor[] {
+  const known = people.map((person) => ({
+    person,
+    key: nameKey(person.name),
+    terms: searchTerms({ texts: [person.name] }),
+  }));
+  return (typed, onPass) => {
+    const [whole, words, taken] = [nameKey(typed), searchWords(typed), onPass.map(nameKey)];
+    if (known.some(({ key }) => key === whole)) return [];
+    return known
+      .filter(({ key }) => !taken.includes(key))
+      .filter(({ terms }) => words.every((word) => terms.some((term) => term.startsWith(word))))
+      .slice(0, MOST_SUGGESTIONS)
+      .map(({ person }) => person);
+  };
 }

@@ -1,6 +1,74 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
+import { useAppNavigation } from "@/app/navigation";
 import type { MyMembership } from "@/domain/communities/types";
+import type { Pass, Verdict } from "@/domain/passes/types";
+import { verdictAt } from "@/domain/passes/verdict";
+import { CardList } from "@/src/components/CardList";
+import { PassCard } from "@/src/components/passes/PassCard";
+import { QuickPasses } from "@/src/components/passes/QuickPasses";
+import { SectionTitle } from "@/src/components/SectionTitle";
+import { type Stat, StatTiles } from "@/src/components/StatTiles";
+import { useWholeHistory } from "@/src/hooks/history";
+import { useCurrentPasses } from "@/src/hooks/passes";
+import { useNow } from "@/src/hooks/time";
 
-export function PassesPanel(_props: { membership: MyMembership }): ReactNode {
-  return null;
+const GROUPS: (Omit<Stat, "value"> & { verdict: Verdict })[] = [
+  { verdict: "valid", label: "Active", icon: "ticket-confirmation-outline", tone: "good" },
+  { verdict: "not_yet_valid", label: "Upcoming", icon: "calendar-clock-outline", tone: "info" },
+  { verdict: "pending_approval", label: "Waiting", icon: "timer-sand", tone: "warn" },
+];
+
+export function PassesPanel({ membership }: { membership: MyMembership }): ReactNode {
+  const navigation = useAppNavigation();
+  const list = useCurrentPasses(membership.communityId);
+  // Read here too, so that History has something to show if it is first opened offline.
+  useWholeHistory();
+  // A pass made since the last tick has started all the same.
+  const now = new Date(Math.max(useNow().getTime(), Date.now()));
+  const open = useCallback(
+    (pass: Pass) => navigation.navigate("PassDetail", { passId: pass.id }),
+    [navigation],
+  );
+
+  const groups = GROUPS.map((group) => ({
+    ...group,
+    passes: (list.items ?? [])
+      .filter((pass) => verdictAt(pass, now) === group.verdict)
+      .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt)),
+  }));
+  const stats = groups.map((group) => ({
+    ...group,
+    value: list.items && `${group.passes.length}${list.hasMore ? "+" : ""}`,
+  }));
+
+  return (
+    <CardList<Pass | string>
+      {...list}
+      items={
+        list.items &&
+        groups.flatMap(({ label, passes }) => (passes.length > 0 ? [label, ...passes] : []))
+      }
+      keyOf={(item) => (typeof item === "string" ? item : item.id)}
+      isFullWidth={(item) => typeof item === "string"}
+      renderItem={(item) =>
+        typeof item === "string" ? (
+          <SectionTitle title={item} />
+        ) : (
+          <PassCard pass={item} onOpen={open} />
+        )
+      }
+      header={
+        <>
+          <StatTiles stats={stats} />
+          <QuickPasses membership={membership} onParty={() => navigation.navigate("NewParty")} />
+        </>
+      }
+      empty={{
+        icon: "ticket-outline",
+        title: "No passes yet – create one",
+        message: "Your visitor gets a code to show at the gate, and you hear when they arrive.",
+      }}
+      action={{ label: "New pass", icon: "plus", onPress: () => navigation.navigate("NewPass") }}
+    />
+  );
 }

@@ -1,17 +1,21 @@
 import type { ScreenTable } from "@/app/navigation";
-import { Unbuilt } from "@/app/navigation/Unbuilt";
+import { EditPassScreen } from "./EditPassScreen";
+import { NewPassScreen } from "./NewPassScreen";
+import { PassDetailScreen } from "./PassDetailScreen";
 
 export type PassParams = {
   NewPass: { fromPassId?: string } | undefined;
   PassDetail: { passId: string; readOnly?: boolean };
+  EditPass: { passId: string };
 };
 
 export const passScreens: ScreenTable<PassParams> = {
-  NewPass: { path: "passes/new", title: "New pass", component: Unbuilt },
+  NewPass: { path: "passes/new", title: "New pass", component: NewPassScreen },
   PassDetail: {
     path: "passes/:passId",
     title: "Pass",
-    component: Unbuilt,
+    component: PassDetailScreen,
     parse: { readOnly: (text) => text === "true" },
   },
+  EditPass: { path: "passes/:passId/edit", title: "Edit pass", component: EditPassScreen },
 };

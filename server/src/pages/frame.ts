@@ -30,7 +30,7 @@ const CONTENT_POLICY = [
 ].join("; ");
 
 const { brand, onFill, lamp } = LIGHT_PALETTE;
-const LOGO = [
+export const LOGO = [
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${MARK.viewBox}" aria-hidden="true">`,
   `<rect width="100" height="100" rx="26" fill="${brand}"/>`,
   `<path d="${MARK.light}" fill="${lamp}"/>`,

@@ -26,7 +26,7 @@ const FIND_BY_LINK = statement<PassRow & { community: Buffer }>(
 );
 
 const ASK_AGAIN = "Ask your host for a new one.";
-const STATUSES: Record<Exclude<Verdict, "unknown_code">, Omit<PageStatus, "label">> = {
+export const PAGE_STATUSES: Record<Exclude<Verdict, "unknown_code">, Omit<PageStatus, "label">> = {
   valid: { tone: "good", note: "Show this at the gate." },
   not_yet_valid: { tone: "warn", note: "Show this at the gate when your visit starts." },
   pending_approval: { tone: "warn", note: "It works once the community has approved it." },
@@ -42,7 +42,7 @@ async function findVisit(ctx: Context, secret: string): Promise<Visit | undefine
 
 async function visitPage({ pass, place }: Visit, secret: string, now: Date): Promise<WebPage> {
   const verdict = verdictAt(pass, now);
-  const status = { ...STATUSES[verdict], label: VERDICT_LABELS[verdict] };
+  const status = { ...PAGE_STATUSES[verdict], label: VERDICT_LABELS[verdict] };
   if (!isOpen(statusAt(pass, now))) return messagePage(status);
   const time = (at: string): string => formatInZone(at, pass.timeZone, "EEE dd MMM yyyy, HH:mm");
   return ticketPage({

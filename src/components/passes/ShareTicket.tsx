@@ -3,35 +3,26 @@ import { type Ticket, ticketText } from "@/domain/passes/share";
 import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { Sheet } from "@/src/components/Sheet";
-import { useServices } from "@/src/context";
 import { useFeedback } from "@/src/context/feedback";
-import type { ShareOutcome } from "@/src/device/types";
+import { useShare } from "@/src/hooks/share";
 import { type PictureHandle, TicketPicture } from "./TicketPicture";
 
 /** Sends a ticket as text, or as a picture with its QR. */
 export function ShareTicket({ ticket }: { ticket: Ticket }): ReactNode {
-  const { sharing } = useServices();
+  const share = useShare();
   const feedback = useFeedback();
   const picture = useRef<PictureHandle>(null);
   const [previewing, setPreviewing] = useState(false);
 
-  function report(outcome: ShareOutcome): void {
-    if (outcome === "copied") feedback.succeeded("Pass copied. Paste it into a message.");
-    if (outcome === "downloaded") feedback.succeeded("Picture saved to your downloads");
-    if (outcome !== "dismissed") setPreviewing(false);
-  }
-
   function sendText(): void {
-    sharing
-      .shareText({ title: ticket.title, text: ticketText(ticket) })
-      .then(report, feedback.failed);
+    void share.text({ title: ticket.title, text: ticketText(ticket) });
   }
 
   function sendPicture(): void {
-    picture.current
+    void picture.current
       ?.toBase64Png()
-      .then((base64Png) => sharing.sharePicture({ name: "gate-pass.png", base64Png }))
-      .then(report, feedback.failed);
+      .then((base64Png) => share.picture({ name: "gate-pass.png", base64Png }), feedback.failed)
+      .finally(() => setPreviewing(false));
   }
 
   return (

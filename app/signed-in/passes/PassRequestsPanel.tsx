@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { useAppNavigation } from "@/app/navigation";
+import type { Pass } from "@/domain/passes/types";
+import { CardList } from "@/src/components/CardList";
+import type { Fact } from "@/src/components/FactTiles";
+import { hostAndUnit, passIdentity, passTimes } from "@/src/components/passes/looks";
+import { PassBadges } from "@/src/components/passes/PassBadges";
+import { ApprovePass, RejectPass } from "@/src/components/passes/PassButtons";
+import { Pill } from "@/src/components/Pill";
+import { RequestCard } from "@/src/components/RequestCard";
+import { usePendingPasses } from "@/src/hooks/passes";
+
+function factsOf(pass: Pass): Fact[] {
+  const facts = [
+    { label: "Host", value: hostAndUnit(pass) },
+    { label: "When", value: passTimes(pass) },
+  ];
+  // The title names no more than two, and nobody should be approved unseen.
+  const everyone = { label: "Visitors", value: pass.visitors.map(({ name }) => name).join(", ") };
+  return pass.visitors.length > 2 ? [...facts, everyone] : facts;
+}
+
+/** The passes that wait for an admin: a whole screen body. */
+export function PassRequestsPanel({ communityId }: { communityId: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <CardList
+      {...usePendingPasses(communityId)}
+      keyOf={(pass) => pass.id}
+      renderItem={(pass) => (
+        <RequestCard
+          key={pass.id}
+          {...passIdentity(pass)}
+          line={pass.purpose}
+          badges={
+            <>
+              <PassBadges pass={pass} />
+              {pass.version > 1 && <Pill label="Edited" icon="pencil-outline" />}
+            </>
+          }
+          rows={factsOf(pass)}
+          onPress={() => navigation.navigate("PassDetail", { passId: pass.id })}
+          actions={
+            <>
+              <RejectPass pass={pass} size="small" />
+              <ApprovePass pass={pass} size="small" />
+            </>
+          }
+        />
+      )}
+      empty={{
+        icon: "clipboard-check-outline",
+        title: "No passes to approve",
+        message: "Where passes need approval, new and edited ones wait here.",
+      }}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { type ReactNode, useState } from "react";
+import { FormProvider, useFormState } from "react-hook-form";
+import type { Community } from "@/domain/communities/types";
+import type { PassDraft } from "@/domain/passes/schemas";
+import { CardGrid } from "@/src/components/CardGrid";
+import { FormFooter } from "@/src/components/form/FormFooter";
+import { ListPicker } from "@/src/components/ListPicker";
+import { Notice } from "@/src/components/Notice";
+import { Screen } from "@/src/components/Screen";
+import { SectionCard } from "@/src/components/SectionCard";
+import { Stack } from "@/src/components/Stack";
+import { type AppForm, useAppForm } from "@/src/hooks/form";
+import { passFormSchema, type PassValues } from "@/src/validations/passes";
+import { VisitFields } from "./VisitFields";
+import { VisitorsSection } from "./VisitorsSection";
+import { WindowFields } from "./WindowFields";
+
+const WORDS = {
+  new: {
+    submit: "Create pass",
+    approval: "An admin must approve this pass before it works at the gate.",
+  },
+  edit: {
+    submit: "Save changes",
+    approval: "After an edit, an admin must approve this pass again.",
+  },
+};
+
+interface Props {
+  mode: keyof typeof WORDS;
+  draft: PassDraft;
+  community: Community;
+  /** The communities to choose from. An edit has no choice. */
+  choices?: Community[];
+  /** `fromNow` says that the user left the start to the clock. */
+  onSave: (values: PassValues, fromNow: boolean) => Promise<void>;
+  onCancel: () => void;
+}
+
+export function PassForm({
+  mode,
+  draft,
+  community: first,
+  choices,
+  onSave,
+  onCancel,
+}: Props): ReactNode {
+  const [communityId, setCommunityId] = useState(first.id);
+  const community = choices?.find(({ id }) => id === communityId) ?? first;
+  const [schema] = useState(() => passFormSchema(mode === "edit" ? draft.startAt : undefined));
+  const form = useAppForm({
+    schema,
+    defaultValues: { ...draft, communityId },
+    context: { country: community.country },
+  });
+
+  function chooseCommunity(id: string): void {
+    setCommunityId(id);
+    form.setValue("communityId", id);
+  }
+
+  return (
+    <Screen
+      footer={<Footer form={form} label={WORDS[mode].submit} onSave={onSave} onCancel={onCancel} />}
+    >
+      <FormProvider {...form}>
+        <CardGrid maxColumns={2}>
+          <Stack>
+            <VisitorsSection form={form} />
+          </Stack>
+          <Stack gap="cards">
+            <SectionCard title="Visit" icon="tag-outline">
+              <VisitFields />
+            </SectionCard>
+            <SectionCard title={choices ? "Where and when" : "When"} icon="calendar-clock-outline">
+              {choices && (
+                <ListPicker
+                  label="Community"
+                  options={choices.map(({ id, name, address }) => ({
+                    value: id,
+                    label: name,
+                    hint: address,
+                  }))}
+                  value={communityId}
+                  onChange={chooseCommunity}
+                />
+              )}
+              <WindowFields zone={community.timeZone} fromNow={mode === "new"} />
+            </SectionCard>
+            {community.requiresPassApproval && <Notice message={WORDS[mode].approval} />}
+          </Stack>
+        </CardGrid>
+      </FormProvider>
+    </Screen>
+  );
+}
+
+type FooterProps = Pick<Props, "onSave" | "onCancel"> & {
+  form: AppForm<PassValues>;
+  label: string;
+};
+
+/** On its own, so that a change of validity doesn't render twenty visitors again. */
+function Footer({ form, label, onSave, onCancel }: FooterProps): ReactNode {
+  const { isValid, isSubmitting } = useFormState({ control: form.control });
+  return (
+    <FormFooter
+      submitLabel={label}
+      onSubmit={form.submit((values) => onSave(values, !form.getFieldState("startAt").isTouched))}
+      onCancel={onCancel}
+      loading={isSubmitting}
+      disabled={!isValid}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { displayPhone } from "@/domain/common/phone";
+import { formatInZone, type Instant } from "@/domain/common/time";
+import type { Pass, Visitor } from "@/domain/passes/types";
+import { MemberRow } from "@/src/components/MemberRow";
+import { Pill } from "@/src/components/Pill";
+import { SectionCard } from "@/src/components/SectionCard";
+import { Stack } from "@/src/components/Stack";
+import { Arrivals } from "./Arrivals";
+
+export function PassVisitors({ pass }: { pass: Pass }): ReactNode {
+  const { visitors } = pass;
+  return (
+    <SectionCard
+      title={visitors.length === 1 ? "Visitor" : "Visitors"}
+      icon="account-multiple-outline"
+    >
+      <Arrivals visitors={visitors} />
+      {visitors.map((visitor) => (
+        <Stack key={visitor.id} gap="sm">
+          <MemberRow
+            name={visitor.name}
+            line={[visitor.vehiclePlate, visitor.phone && displayPhone(visitor.phone)]
+              .filter(Boolean)
+              .join(" · ")}
+            badges={<Whereabouts visitor={visitor} zone={pass.timeZone} />}
+          />
+        </Stack>
+      ))}
+    </SectionCard>
+  );
+}
+
+function Whereabouts({ visitor, zone }: { visitor: Visitor; zone: string }): ReactNode {
+  const { checkedInAt, checkedOutAt } = visitor;
+  const time = (at: Instant): string => formatInZone(at, zone, "dd MMM, HH:mm");
+  if (checkedOutAt) return <Pill icon="logout" label={`Checked out ${time(checkedOutAt)}`} />;
+  if (checkedInAt)
+    return <Pill tone="good" icon="login" label={`Checked in ${time(checkedInAt)}`} />;
+  return <Pill tone="quiet" icon="clock-outline" label="Not checked in" />;
+}
