@@ -20,7 +20,8 @@ try {
   const serving = await serve(app, platform);
   await signalled;
   platform.log.info("Stopping");
-  await Promise.race([serving.stop(), sleep(LONGEST_STOP_MS)]);
+  const timedOut = await Promise.race([serving.stop(), sleep(LONGEST_STOP_MS, true)]);
+  platform.log.info(timedOut ? "Stopped with work unfinished" : "Stopped");
   process.exit(0);
 } catch (error) {
   exitWith(error);

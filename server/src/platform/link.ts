@@ -28,6 +28,8 @@ export function openLink(connectionString: string): DatabaseLink {
       keepAliveInitialDelayMillis: 30_000,
       // A process that vanishes in mid-transaction must not keep a pass or a record locked.
       idle_in_transaction_session_timeout: 30_000,
+      // Compiling a query takes longer than any of ours takes to run.
+      options: "-c jit=off",
       stream() {
         const socket = new Socket();
         sockets.add(socket.once("close", () => sockets.delete(socket)));
