@@ -68,7 +68,7 @@ export function linkingFor(screens: Screens): StageLinking {
     const entry = entryOf(state);
     const params: Record<string, unknown> = { ...findFocusedRoute(state)?.params };
     if (entry?.fragment) return `${WEB_APP_PATH}/${entry.path}#${String(params[entry.fragment])}`;
-    return entry?.unlinked ? `${WEB_APP_PATH}/${entry.path}` : getPathFromState(state, config);
+    return WEB_APP_PATH + pathOf(entry?.unlinked ? entry.path : getPathFromState(state, config));
   }
 
   return {

@@ -14,10 +14,11 @@ import type { WalkInParams } from "@/app/signed-in/walk-ins/screens";
 import type { SignedOutParams } from "@/app/signed-out/screens";
 
 export type HomeSegment = "overview" | "passes" | "regulars" | "gate";
+export type RequestSegment = "walk-ins" | "passes" | "members" | "regulars";
 
 export type TabParams = {
   Home: { segment?: HomeSegment } | undefined;
-  Requests: undefined;
+  Requests: { segment?: RequestSegment } | undefined;
   History: undefined;
   Notifications: undefined;
 };

@@ -8,11 +8,12 @@ import { PassesPanel } from "@/app/signed-in/passes/PassesPanel";
 import { OverviewPanel } from "@/app/signed-in/record/OverviewPanel";
 import { RegularsPanel } from "@/app/signed-in/regulars/RegularsPanel";
 import type { MyMembership, Role } from "@/domain/communities/types";
+import { ConfirmEmailBanner } from "@/src/components/accounts/ConfirmEmailBanner";
 import { Segments } from "@/src/components/Segments";
 import { CrashBoundary } from "@/src/components/shell/CrashBoundary";
 import { NotLoaded } from "@/src/components/shell/NotLoaded";
 import { useActiveMembership, useMemberships } from "@/src/hooks/memberships";
-import { useSidePadding } from "@/src/theme";
+import { space, useSidePadding } from "@/src/theme";
 import { AwaitingApproval, NoCommunity } from "./Newcomer";
 
 const PANELS: Record<
@@ -50,13 +51,14 @@ function MemberHome({ membership }: { membership: MyMembership }): ReactNode {
   const { Panel } = PANELS[shown];
   return (
     <>
-      <View style={{ paddingHorizontal }}>
+      <View style={{ paddingHorizontal, gap: space.md }}>
         <Segments
           label="Home sections"
           options={offered.map((value) => ({ value, label: PANELS[value].label }))}
           value={shown}
           onChange={(segment) => navigation.setParams({ segment })}
         />
+        {shown !== "gate" && <ConfirmEmailBanner />}
       </View>
       <CrashBoundary key={`${membership.communityId} ${shown}`}>
         <Panel membership={membership} />

@@ -66,13 +66,15 @@ export async function mountLiveFeed(app: FastifyInstance, platform: Platform): P
     }
     // A sign-in that runs out sends no hint.
     relay(audience.everyone().map(({ userId }) => ({ kind: "access", userId })));
-  }, HEARTBEAT_INTERVAL).unref();
+  }, HEARTBEAT_INTERVAL);
 
   app.addHook("preClose", (done) => {
     clearInterval(heartbeat);
-    const sockets = [...app.websocketServer.clients];
     // The plugin says goodbye to each. A phone out of range never answers, and can't be waited for.
-    setTimeout(() => sockets.forEach((socket) => socket.terminate()), GOODBYE_DEADLINE).unref();
+    for (const socket of app.websocketServer.clients) {
+      const deadline = setTimeout(() => socket.terminate(), GOODBYE_DEADLINE);
+      socket.on("close", () => clearTimeout(deadline));
+    }
     done();
   });
 }

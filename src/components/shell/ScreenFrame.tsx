@@ -1,18 +1,26 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
 import { ScreenShowing } from "@/src/context/screen";
 import { CrashBoundary } from "./CrashBoundary";
 
-export function ScreenFrame({
-  onBack,
-  children,
-}: {
+const SHOWING = { flex: 1 };
+/** In a browser a covered tab only lies behind the shown one, where the keyboard still reaches it. */
+const COVERED = Platform.OS === "web" ? { flex: 1, visibility: "hidden" } : SHOWING;
+
+interface Props {
+  /** The way out of a crash. */
   onBack?: () => void;
   children: ReactNode;
-}): ReactNode {
+}
+
+export function ScreenFrame({ onBack, children }: Props): ReactNode {
+  const showing = useIsFocused();
   return (
-    <ScreenShowing value={useIsFocused()}>
-      <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
+    <ScreenShowing value={showing}>
+      <View style={showing ? SHOWING : COVERED}>
+        <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
+      </View>
     </ScreenShowing>
   );
 }

@@ -1,23 +1,14 @@
-const STYLE_ELEMENT = /<style[^>]*>([\s\S]*?)<\/style>/gi;
-
-/**
- * Prints from a frame of its own. The frame inherits the page's content policy, which refuses
- * `<style>` elements, so their rules go in as constructed style sheets.
- */
+/** Prints from a hidden frame, since expo-print in a browser prints the app's own page. */
 export async function printHtml(html: string): Promise<void> {
   const frame = document.createElement("iframe");
   frame.title = "Page to print";
   frame.inert = true;
+  frame.srcdoc = html;
   Object.assign(frame.style, { position: "fixed", width: "0", height: "0", border: "0" });
-  document.body.append(frame);
-
-  const view = frame.contentWindow as typeof window;
-  view.document.documentElement.innerHTML = html.replace(STYLE_ELEMENT, "");
-  view.document.adoptedStyleSheets = await Promise.all(
-    Array.from(html.matchAll(STYLE_ELEMENT), ([, rules = ""]) =>
-      new view.CSSStyleSheet().replace(rules),
-    ),
-  );
-  view.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
-  view.print();
+  await new Promise((resolve) => {
+    frame.addEventListener("load", resolve);
+    document.body.append(frame);
+  });
+  frame.contentWindow?.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
+  frame.contentWindow?.print();
 }
