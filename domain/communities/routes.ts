@@ -1,21 +1,17 @@
 import { answers, type Page } from "@/domain/api/route";
 import { choice, cursor, fields, id, list } from "@/domain/common/fields";
-import {
-  joinSchema,
-  newCommunitySchema,
-  peopleQuery,
-  placeSchema,
-  settingsSchema,
-} from "./schemas";
+import { joinSchema, peopleQuery, placeSchema, settingsSchema } from "./schemas";
 import {
   type Community,
   type Decisions,
   type DirectoryEntry,
+  type Invite,
   type MemberCounts,
   type MemberDetails,
   type Membership,
   type MyMembership,
   ROLES,
+  type TimeZoneChoice,
 } from "./types";
 
 export const MOST_DECISIONS = 500;
@@ -32,7 +28,7 @@ export const communityRoutes = {
     path: "/communities",
     summary: "Create a community, with the caller as its admin",
     access: "user",
-    input: newCommunitySchema,
+    input: settingsSchema,
   }),
   updateCommunity: answers<Community>().to({
     method: "PATCH",
@@ -46,6 +42,18 @@ export const communityRoutes = {
     path: "/communities/:communityId/invite-code",
     summary: "Replace the invite code",
     access: "admin",
+  }),
+  getInvite: answers<Invite>().to({
+    method: "GET",
+    path: "/communities/:communityId/invite",
+    summary: "Read the invite code, its link, and a poster of both to print",
+    access: "admin",
+  }),
+  listTimeZones: answers<Page<TimeZoneChoice>>().to({
+    method: "GET",
+    path: "/time-zones",
+    summary: "List the time zones that a community can have",
+    access: "user",
   }),
   joinCommunity: answers<MyMembership>().to({
     method: "POST",

@@ -18,7 +18,7 @@ const unitLabel = () => optionalLine(LONGEST_UNIT);
 /** Words of a name or a unit. */
 export const peopleQuery = () => exactText().max(100, "Use at most 100 characters");
 
-export const newCommunitySchema = fields({
+export const settingsSchema = fields({
   name: line("Enter the community's name", 2, 80),
   address: line("Enter the address", 3, 200),
   timeZone: line("Choose a time zone", 1, 64).test(
@@ -27,9 +27,8 @@ export const newCommunitySchema = fields({
     (name) => !name || isTimeZone(name),
   ),
   requiresPassApproval: flag(),
+  allowsReentry: flag(),
 });
-
-export const settingsSchema = newCommunitySchema.shape({ allowsReentry: flag() });
 
 export const joinSchema = fields({
   inviteCode: tidiedText(readCode)

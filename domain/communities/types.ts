@@ -60,3 +60,18 @@ export interface Decisions {
   decided: number;
   skipped: number;
 }
+
+/** The ways in which an admin hands out the invite code. */
+export interface Invite {
+  code: string;
+  /** Opens Join with the code filled in. */
+  link: string;
+  /** A whole document. */
+  posterHtml: string;
+}
+
+export interface TimeZoneChoice {
+  /** An IANA name. */
+  name: string;
+  countryName: string;
+}

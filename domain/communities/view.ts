@@ -1,6 +1,9 @@
+import { displayCode } from "@/domain/common/codes";
 import { searchFor } from "@/domain/common/search";
 import { unitKey } from "@/domain/common/units";
-import type { Community, DirectoryEntry, Membership, MyMembership } from "./types";
+import type { Place } from "./membership";
+import { ROLE_LABELS } from "./roles";
+import type { Community, DirectoryEntry, Invite, Membership, MyMembership } from "./types";
 
 const MOST_DIRECTORY_ENTRIES = 20;
 
@@ -30,4 +33,21 @@ export function directoryMatches(people: DirectoryEntry[], query: string): Direc
     .sort((a, b) => rank(a) - rank(b) || a.fullName.localeCompare(b.fullName))
     .slice(0, MOST_DIRECTORY_ENTRIES)
     .map(({ userId, fullName, unitLabel }) => ({ userId, fullName, unitLabel }));
+}
+
+/** "Resident · Unit B-12". */
+export function placeLine({ role, unitLabel }: Place): string {
+  return unitLabel ? `${ROLE_LABELS[role]} · Unit ${unitLabel}` : ROLE_LABELS[role];
+}
+
+/** What Share sends. */
+export function inviteMessage(
+  communityName: string,
+  { code, link }: Invite,
+): { title: string; text: string } {
+  const title = `Join ${communityName} on Gatelight`;
+  return {
+    title,
+    text: `${title}, to make gate passes for your visitors.\nInvite code: ${displayCode(code)}\n${link}`,
+  };
 }

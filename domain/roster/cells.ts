@@ -17,6 +17,7 @@ const LONGEST_CELL = 400;
 const NOTHING = /^([-–—]+|n\/a|nil|none|null|nan|unknown|tbc|tbd|\?+)$/i;
 const FORMULA_ERROR = /^#(n\/a|[a-z/0]+[!?]|#+)$/i;
 const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;
+const THOUSANDS = /^[1-9]\d?[,. ]\d{3}$/;
 const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)";
 const DATE = new RegExp(
   `^(\\d\\d?[- ]${MONTH}([- ]\\d{2,4})?|${MONTH}-\\d\\d|(19|20)\\d\\d-\\d\\d-\\d\\d([ T].*)?|\\d\\d?[/.]\\d\\d?[/.](19|20)\\d\\d)$`,
@@ -38,6 +39,7 @@ const quoted = (text: string): string => `"${text.length > 60 ? `${text.slice(0,
 /** A cell's text, less the wrappings by which exports keep text from becoming a number. */
 export function cellText(cell = ""): string {
   const text = cleanLine(cell.slice(0, LONGEST_CELL))
+    .replace(/[０-９]/g, (digit) => digit.normalize("NFKC"))
     .replace(/^="(.*)"$/, "$1")
     .replace(/^'(?=[\d+])/, "")
     .replace(/^(\d+)\.0$/, "$1");
@@ -64,7 +66,11 @@ export function readUnit(text: string, block: string, street: string): Reading {
   const namesBlock =
     /^(\p{L}+|\d+(?=[- /]))/u.exec(text)?.[0].toLowerCase() === block.toLowerCase();
   const inBlock = block && !(namesBlock && text.length > block.length) ? `${block}-${text}` : text;
-  return readText("unit", `${inBlock} ${street}`.trim(), LONGEST_UNIT);
+  const unit = readText("unit", `${inBlock} ${street}`.trim(), LONGEST_UNIT);
+  if (!THOUSANDS.test(text)) return unit;
+  // "1.001" may be unit 1001 with a thousands mark, or flat 001 of building 1.
+  const digits = text.replace(/\D/, "");
+  return { problem: `The unit stays ${quoted(text)}. If it means ${digits}, write it so`, ...unit };
 }
 
 export function readName(text: string): Reading {

@@ -2,7 +2,14 @@ import { Refusal, tooOften, wrongState } from "@/domain/api/refusal";
 import { DAY, HOUR, MINUTE, SECOND } from "@/domain/common/time";
 import type { MembershipStatus } from "@/domain/communities/types";
 import { namesAlike } from "./names";
-import type { Invitation, InvitationState, RosterProgress, StoredInvitation } from "./types";
+import type {
+  Invitation,
+  InvitationState,
+  RosterProgress,
+  RosterTally,
+  RowOutcome,
+  StoredInvitation,
+} from "./types";
 
 export const INVITATION_DAYS = 14;
 export const INVITATION_LIFE = INVITATION_DAYS * DAY;
@@ -94,4 +101,10 @@ export function needsApproval(
     earlier === "rejected" ||
     earlier === "removed"
   );
+}
+
+export function tally(rows: { outcome: RowOutcome }[]): RosterTally {
+  const counts = { invite: 0, update: 0, invited: 0, joined: 0, withdrawn: 0, skipped: 0 };
+  for (const { outcome } of rows) counts[outcome]++;
+  return counts;
 }

@@ -3,14 +3,7 @@ import { changedFields } from "@/domain/communities/membership";
 import { stateOf } from "./invitations";
 import { namesAlike, personKey } from "./names";
 import type { Entry, Steps } from "./reading";
-import type {
-  Invitee,
-  RosterPreview,
-  RosterTally,
-  RowOutcome,
-  RowPlace,
-  StoredInvitation,
-} from "./types";
+import type { Invitee, RosterPreview, RowOutcome, RowPlace, StoredInvitation } from "./types";
 
 /** Someone by name, unit, and every e-mail address and phone that is known of them. */
 export interface KnownPerson {
@@ -175,10 +168,4 @@ export function toPreview(rows: PlannedRow[], notes: string[]): RosterPreview {
     ),
     notes,
   };
-}
-
-export function tally(rows: { outcome: RowOutcome }[]): RosterTally {
-  const counts = { invite: 0, update: 0, invited: 0, joined: 0, withdrawn: 0, skipped: 0 };
-  for (const { outcome } of rows) counts[outcome]++;
-  return counts;
 }

@@ -1,18 +1,27 @@
 import type { ScreenTable } from "@/app/navigation";
-import { Unbuilt } from "@/app/navigation/Unbuilt";
+import type { Role } from "@/domain/communities/types";
+import { CommunitiesScreen } from "./CommunitiesScreen";
+import { CommunityScreen } from "./CommunityScreen";
+import { CreateCommunityScreen } from "./CreateCommunityScreen";
+import { JoinCommunityScreen } from "./JoinCommunityScreen";
+import { MembersScreen } from "./MembersScreen";
 
 export type CommunityParams = {
   Communities: undefined;
   JoinCommunity: { code?: string } | undefined;
   CreateCommunity: undefined;
   Community: { communityId: string };
-  Members: { communityId: string };
+  Members: { communityId: string; role?: Role };
 };
 
 export const communityScreens: ScreenTable<CommunityParams> = {
-  Communities: { path: "communities", title: "Communities", component: Unbuilt },
-  JoinCommunity: { path: "join", title: "Join a community", component: Unbuilt },
-  CreateCommunity: { path: "communities/new", title: "Create community", component: Unbuilt },
-  Community: { path: "communities/:communityId", title: "Community", component: Unbuilt },
-  Members: { path: "communities/:communityId/members", title: "Members", component: Unbuilt },
+  Communities: { path: "communities", title: "Communities", component: CommunitiesScreen },
+  JoinCommunity: { path: "join", title: "Join a community", component: JoinCommunityScreen },
+  CreateCommunity: {
+    path: "communities/new",
+    title: "Create community",
+    component: CreateCommunityScreen,
+  },
+  Community: { path: "communities/:communityId", title: "Community", component: CommunityScreen },
+  Members: { path: "communities/:communityId/members", title: "Members", component: MembersScreen },
 };

@@ -9,6 +9,7 @@ import type { Membership } from "@/domain/communities/types";
 import { cancelOpenPassesOf } from "@/server/src/passes/cancel";
 import type { CallerTransaction } from "@/server/src/platform/subject";
 import type { Transaction } from "@/server/src/platform/transaction";
+import { endRegularsOf } from "@/server/src/regulars/ending";
 import { usersWith } from "./access";
 import { announceMembership, recordMembership } from "./changes";
 import { lockManaged } from "./deciding";
@@ -25,6 +26,7 @@ async function endMembership(
   if (actorId === ended.userId) recordMembership(tx, ended, { action: "membership_left", actorId });
   else announceMembership(tx, ended, community.name, { action: "membership_removed", actorId });
   const host = { communityId: community.id, hostUserId: ended.userId, actorId };
+  await endRegularsOf(tx, host);
   await cancelOpenPassesOf(tx, host);
   return ended;
 }

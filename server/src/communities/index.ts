@@ -9,8 +9,10 @@ import {
 import { leaveCommunity, removeMembership } from "./ending";
 import { joinCommunity, listMyMemberships } from "./joining";
 import { countMembers, listMembers, searchDirectory } from "./people";
+import { getInvite } from "./poster";
 import { createCommunity, rotateInviteCode, updateCommunity } from "./settings";
 import { appointAdmin, listAdminless } from "./successor";
+import { listTimeZones } from "./zones";
 
 export const communitySubject: Subject<typeof communityRoutes> = {
   handlers: {
@@ -18,6 +20,8 @@ export const communitySubject: Subject<typeof communityRoutes> = {
     createCommunity,
     updateCommunity,
     rotateInviteCode,
+    getInvite,
+    listTimeZones,
     joinCommunity,
     approveMembership,
     rejectMembership,

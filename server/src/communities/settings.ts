@@ -1,4 +1,3 @@
-import { getTimezone } from "countries-and-timezones";
 import { notAllowed } from "@/domain/api/refusal";
 import type { Input } from "@/domain/api/routes";
 import { changedFields } from "@/domain/communities/membership";
@@ -15,14 +14,9 @@ import {
   openCommunity,
   saveMembership,
 } from "./records";
+import { countryOf } from "./zones";
 
 type Settings = Omit<CommunityRecord, "id" | "country" | "createdBy" | "createdAt">;
-
-function countryOf(timeZone: string): string | null {
-  // Intl takes a zone's name in any case; the table of countries knows only the proper one.
-  const proper = new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
-  return (getTimezone(timeZone) ?? getTimezone(proper))?.countries[0] ?? null;
-}
 
 const settingColumns = ({ vault }: Transaction, settings: Settings) => {
   const { name, address, inviteCode, timeZone } = settings;
@@ -68,12 +62,12 @@ export async function lockAsAdmin(tx: MemberTransaction): Promise<CommunityRecor
 
 export async function createCommunity(
   tx: CallerTransaction,
-  { requiresPassApproval = false, ...given }: Input<"createCommunity">,
+  { requiresPassApproval = false, allowsReentry = false, ...given }: Input<"createCommunity">,
 ): Promise<Community> {
   const { userId } = tx.caller;
   await holdAccount(tx, userId);
   const inviteCode = await unusedInviteCode(tx);
-  const settings = { ...given, requiresPassApproval, allowsReentry: false, inviteCode };
+  const settings = { ...given, requiresPassApproval, allowsReentry, inviteCode };
   const row = await tx.db
     .insertInto("communities")
     .values({

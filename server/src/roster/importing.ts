@@ -1,14 +1,8 @@
 import { tooOften } from "@/domain/api/refusal";
 import type { Input } from "@/domain/api/routes";
 import { notAWorkbook, WORKBOOK_TYPE } from "@/domain/roster/files";
-import { ROSTER_LIMITS } from "@/domain/roster/invitations";
-import {
-  type KnownPerson,
-  planImport,
-  type PlannedRow,
-  tally,
-  toPreview,
-} from "@/domain/roster/plan";
+import { ROSTER_LIMITS, tally } from "@/domain/roster/invitations";
+import { type KnownPerson, planImport, type PlannedRow, toPreview } from "@/domain/roster/plan";
 import { type Entry, readRoster, type Roster } from "@/domain/roster/reading";
 import type { RosterPreview, RosterTally } from "@/domain/roster/types";
 import { openContactDetails } from "@/server/src/accounts/contacts";

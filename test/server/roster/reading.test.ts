@@ -179,6 +179,7 @@ describe("a problem names its row and its cause", () => {
     ["sends no text messages", withCell(2, ""), "skipped"],
     ['shortened the phone to "2.348E+12"', withCell(3, "2.348E+12"), "invite"],
     ['"0803 123" is not a phone number', withCell(3, "0803 123"), "invite"],
+    ["If it means 1001", withCell(0, '"1,001"'), "invite"],
     ["is read as +44 7400 123456", withCell(3, "447400123456"), "invite"],
     ["only +234 803 123 4567 is used", withCell(3, "08031234567 / 08051234567"), "invite"],
   ])("%s", async (cause, file, outcome) => {

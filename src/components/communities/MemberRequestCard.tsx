@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { displayPhone } from "@/domain/common/phone";
+import { displayMoment } from "@/domain/common/time";
+import type { MemberDetails } from "@/domain/communities/types";
+import { namesAlike } from "@/domain/roster/names";
+import { Button } from "@/src/components/Button";
+import { Checkbox } from "@/src/components/Checkbox";
+import type { Fact } from "@/src/components/FactTiles";
+import { Notice } from "@/src/components/Notice";
+import { RequestCard } from "@/src/components/RequestCard";
+import { PlacePills } from "./badges";
+
+interface Props {
+  request: MemberDetails;
+  timeZone: string;
+  selected: boolean;
+  /** Left out where there is only one request. */
+  onSelect?: (selected: boolean) => void;
+  onApprove: () => void;
+  onReject: () => void;
+}
+
+export function MemberRequestCard({
+  request,
+  timeZone,
+  selected,
+  onSelect,
+  onApprove,
+  onReject,
+}: Props): ReactNode {
+  const { fullName, invitedAs } = request;
+  const rows: Fact[] = [
+    { label: "Phone", value: displayPhone(request.phone), icon: "phone-outline" },
+    { label: "E-mail", value: request.contactEmail, icon: "email-outline" },
+    {
+      label: invitedAs ? "Accepted invitation" : "Asked",
+      value: displayMoment(request.createdAt, timeZone),
+      icon: "clock-outline",
+    },
+  ];
+  return (
+    <RequestCard
+      name={fullName}
+      badges={<PlacePills {...request} />}
+      right={
+        onSelect && (
+          <Checkbox bare label={`Select ${fullName}`} value={selected} onChange={onSelect} />
+        )
+      }
+      rows={rows.filter(({ value }) => value)}
+      actions={
+        <>
+          <Button variant="dangerOutlined" size="small" label="Reject" onPress={onReject} />
+          <Button size="small" label="Approve" onPress={onApprove} />
+        </>
+      }
+    >
+      {!!invitedAs && !namesAlike(invitedAs, fullName) && (
+        <Notice
+          tone="warn"
+          message={`This invitation was for ${invitedAs}. Check that it reached the right person.`}
+        />
+      )}
+    </RequestCard>
+  );
+}
