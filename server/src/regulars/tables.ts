@@ -16,6 +16,7 @@ declare module "@/server/src/platform/tables" {
       due_at: Date | null;
       decided_by: string | null;
       sealed: Buffer;
+      search_tokens: number[];
       created_at: Date;
       updated_at: Date;
     };
