@@ -1,5 +1,8 @@
 import { type InferType, ValidationError } from "yup";
 import { list } from "@/domain/common/fields";
+import { HOUR } from "@/domain/common/time";
+import { windowFromNow } from "@/domain/passes/presets";
+import type { PassWindow } from "@/domain/passes/window";
 import {
   MOST_VISITORS,
   newPassSchema,
@@ -32,4 +35,9 @@ export function splitGuests<Guest>(guests: Guest[]): Guest[][] {
   return Array.from({ length: Math.ceil(guests.length / MOST_VISITORS) }, (_, pass) =>
     guests.slice(pass * MOST_VISITORS, (pass + 1) * MOST_VISITORS),
   );
+}
+
+/** Six hours, from the next full one. */
+export function partyWindow(now: Date): PassWindow {
+  return windowFromNow(new Date((Math.floor(now.getTime() / HOUR) + 1) * HOUR), 6 * HOUR);
 }

@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import type { Community } from "@/domain/communities/types";
+import { NotLoaded } from "@/src/components/shell/NotLoaded";
+import { useActiveMembership, useMemberships } from "@/src/hooks/memberships";
+import { JoinFirst } from "./JoinFirst";
+
+/** Gives a form the community that Home shows, or asks the user to join one first. */
+export function InHomeCommunity({
+  children,
+}: {
+  children: (community: Community) => ReactNode;
+}): ReactNode {
+  const { query } = useMemberships();
+  const active = useActiveMembership();
+  if (!query.data) return <NotLoaded query={query} />;
+  return active?.status === "approved" ? children(active.community) : <JoinFirst />;
+}

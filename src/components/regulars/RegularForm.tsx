@@ -1,0 +1,60 @@
+import { type ReactNode, useMemo } from "react";
+import { FormProvider } from "react-hook-form";
+import type { Community } from "@/domain/communities/types";
+import type { RegularDraft } from "@/domain/regulars/schemas";
+import { CardGrid } from "@/src/components/CardGrid";
+import { FormFooter } from "@/src/components/form/FormFooter";
+import { Notice } from "@/src/components/Notice";
+import { VisitFields } from "@/src/components/passes/VisitFields";
+import { Screen } from "@/src/components/Screen";
+import { SectionCard } from "@/src/components/SectionCard";
+import { Stack } from "@/src/components/Stack";
+import { useAppForm } from "@/src/hooks/form";
+import { regularFormSchema } from "@/src/validations/regulars";
+import { PersonSection } from "./PersonSection";
+import { ScheduleSection } from "./ScheduleSection";
+
+interface Props {
+  draft: RegularDraft;
+  community: Community;
+  submitLabel: string;
+  onSave: (draft: RegularDraft) => Promise<void>;
+  onCancel: () => void;
+}
+
+export function RegularForm({ draft, community, submitLabel, onSave, onCancel }: Props): ReactNode {
+  const { timeZone, country, requiresPassApproval } = community;
+  const schema = useMemo(() => regularFormSchema(timeZone), [timeZone]);
+  const form = useAppForm({ schema, defaultValues: draft, context: { country } });
+  const { isValid, isSubmitting } = form.formState;
+  return (
+    <Screen
+      footer={
+        <FormFooter
+          submitLabel={submitLabel}
+          onSubmit={form.submit(onSave)}
+          onCancel={onCancel}
+          loading={isSubmitting}
+          disabled={!isValid}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <CardGrid maxColumns={2}>
+          <Stack gap="cards">
+            <PersonSection />
+            <SectionCard title="Visits" icon="tag-outline">
+              <VisitFields />
+            </SectionCard>
+          </Stack>
+          <Stack gap="cards">
+            <ScheduleSection timeZone={timeZone} />
+            {requiresPassApproval && (
+              <Notice message="An admin approves a regular once, and again after each edit." />
+            )}
+          </Stack>
+        </CardGrid>
+      </FormProvider>
+    </Screen>
+  );
+}
