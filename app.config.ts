@@ -8,12 +8,14 @@ const UNUSED_PERMISSIONS = [
   "ACCESS_NOTIFICATION_POLICY",
   "BROADCAST_CLOSE_SYSTEM_DIALOGS",
   "FOREGROUND_SERVICE",
+  "FOREGROUND_SERVICE_DATA_SYNC",
   "READ_EXTERNAL_STORAGE",
   "RECORD_AUDIO",
   "SCHEDULE_EXACT_ALARM",
   "SYSTEM_ALERT_WINDOW",
   "USE_BIOMETRIC",
   "USE_FINGERPRINT",
+  "USE_FULL_SCREEN_INTENT",
   "WRITE_EXTERNAL_STORAGE",
 ];
 
@@ -37,6 +39,7 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: BRAND, lang: "en" },
   experiments: { baseUrl: "/app" },
   plugins: [
+    "./scripts/notification-icon-plugin.cjs",
     [
       "expo-camera",
       {

@@ -6,6 +6,7 @@ import notifee, {
   type Notification as Banner,
 } from "@notifee/react-native";
 import { Platform } from "react-native";
+import { LIGHT_PALETTE } from "@/domain/common/palette";
 import type { Notification } from "@/domain/inbox/types";
 import type { Alerts } from "@/src/device/alerts";
 
@@ -51,7 +52,12 @@ export function notifeeAlerts(): Alerts {
         title: asPlainText(notification.title),
         body: asPlainText(notification.body),
         data: { notification: JSON.stringify(notification) },
-        android: { channelId, pressAction: { id: "default" } },
+        android: {
+          channelId,
+          smallIcon: "notification_icon",
+          color: LIGHT_PALETTE.brand,
+          pressAction: { id: "default" },
+        },
         ios: { sound: "default" },
       });
       return true;
