@@ -24,6 +24,8 @@ export interface OpenStay {
   vehiclePlate: string | null;
   unitLabel: string;
   hostName: string;
+  /** The community's, in which these times are shown. */
+  timeZone: string;
   checkedInAt: Instant;
   checkedInBy: string;
   checkedInByName: string;

@@ -1,6 +1,137 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
+import { StyleSheet, type TextInput } from "react-native";
+import { useAppNavigation } from "@/app/navigation";
 import type { MyMembership } from "@/domain/communities/types";
+import { Button } from "@/src/components/Button";
+import { CodeOrSearchBox } from "@/src/components/gate/CodeOrSearchBox";
+import { ConsoleLayout } from "@/src/components/gate/ConsoleLayout";
+import { GateStats } from "@/src/components/gate/GateStats";
+import { KeyScanner } from "@/src/components/gate/KeyScanner";
+import { LookUpView } from "@/src/components/gate/LookUpView";
+import { RecentAdmissions } from "@/src/components/gate/RecentAdmissions";
+import { Scanner } from "@/src/components/gate/Scanner";
+import { SearchResults } from "@/src/components/gate/SearchResults";
+import { StayAwake } from "@/src/components/gate/StayAwake";
+import { Notice } from "@/src/components/Notice";
+import { Row } from "@/src/components/Row";
+import { WaitingWalkIns } from "@/src/components/walk-ins/WaitingWalkIns";
+import { useInView } from "@/src/hooks/camera";
+import { useAdmissions } from "@/src/hooks/gate-admissions";
+import { useLookUp, type Wanted } from "@/src/hooks/gate-look-up";
+import { useOffline } from "@/src/hooks/session";
+import { useWide } from "@/src/theme";
 
-export function GatePanel(_props: { membership: MyMembership }): ReactNode {
-  return null;
+/** The gate console. Every way of finding a pass ends in one verdict card, with no navigation. */
+export function GatePanel({ membership }: { membership: MyMembership }): ReactNode {
+  const { communityId } = membership;
+  const navigation = useAppNavigation();
+  const inView = useInView();
+  const offline = useOffline();
+  const wide = useWide();
+  const box = useRef<TextInput>(null);
+  const [typed, setTyped] = useState("");
+  const { lookUp, start, close } = useLookUp(communityId);
+  const { admissions, add, drop } = useAdmissions();
+
+  const find = useCallback(
+    (wanted: Wanted) => {
+      start(wanted);
+      setTyped("");
+      box.current?.blur();
+    },
+    [start],
+  );
+  const read = useCallback((code: string) => find({ code, via: "scan" }), [find]);
+
+  function type(text: string): void {
+    close();
+    setTyped(text);
+  }
+
+  function beginTyping(text: string): void {
+    type(text);
+    box.current?.focus();
+  }
+
+  function requestWalkIn(): void {
+    setTyped("");
+    navigation.navigate("NewWalkIn", { communityId });
+  }
+
+  // Kept from one look-up to the next, so that drawing a verdict doesn't wait for it.
+  const stats = useMemo(
+    () => (
+      <GateStats
+        communityId={communityId}
+        onOpenInside={() => navigation.navigate("Inside", { communityId })}
+      />
+    ),
+    [communityId, navigation],
+  );
+
+  // A typed code that is unknown stays in the box: it has a slip in it, or it is a name or a plate.
+  const unknown = lookUp?.answer?.verdict === "unknown_code" ? lookUp.wanted : null;
+  const text = unknown?.via === "typed" ? unknown.code : typed;
+  const verdict = lookUp && (
+    <LookUpView key={lookUp.id} lookUp={lookUp} onLookUp={find} onAdmitted={add} onClose={close} />
+  );
+  const task = text.trim() ? (
+    <SearchResults
+      communityId={communityId}
+      typed={text}
+      otherwise={verdict}
+      onLookUp={find}
+      onWalkIn={requestWalkIn}
+    />
+  ) : (
+    verdict
+  );
+
+  return (
+    <>
+      {inView && <StayAwake />}
+      {inView && <KeyScanner onRead={read} onTyping={beginTyping} />}
+      <ConsoleLayout
+        stats={stats}
+        scanner={<Scanner inView={inView} crowded={!wide && !!task} onRead={read} />}
+        walkIns={
+          <WaitingWalkIns
+            communityId={communityId}
+            onOpen={(pass) => find({ passId: pass.id, via: "walk_in" })}
+          />
+        }
+        shortcuts={
+          <Row wrap>
+            <Button
+              label="Ban list"
+              variant="outlined"
+              onPress={() => navigation.navigate("Bans", { communityId })}
+            />
+            <Button
+              label="Walk-in request"
+              icon="walk"
+              onPress={requestWalkIn}
+              style={styles.grow}
+            />
+          </Row>
+        }
+        notices={
+          <>
+            {offline && !task && (
+              <Notice
+                tone="warn"
+                icon="wifi-off"
+                message="Passes can't be verified until the connection is back."
+              />
+            )}
+            {admissions.length > 0 && <RecentAdmissions admissions={admissions} onUndone={drop} />}
+          </>
+        }
+        task={task}
+        box={<CodeOrSearchBox ref={box} value={text} onChange={type} onLookUp={find} />}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

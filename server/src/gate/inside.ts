@@ -20,11 +20,12 @@ export async function listInside(
   const rows = await ctx.db
     .selectFrom("stays as s")
     .innerJoin("passes as p", "p.id", "s.pass_id")
+    .innerJoin("communities as c", "c.id", "s.community_id")
     .innerJoin("users as h", "h.id", "p.host_user_id")
     .innerJoin("users as g", "g.id", "s.in_by")
     .select(["s.id", "s.pass_id", "s.visitor_id", "s.in_at", "s.in_by"])
     .select(["p.host_user_id", "p.status", "p.start_at", "p.end_at", "p.over_at", "p.sealed"])
-    .select(["h.sealed_name as host_name", "g.sealed_name as guard_name"])
+    .select(["c.time_zone", "h.sealed_name as host_name", "g.sealed_name as guard_name"])
     .where("s.community_id", "=", ctx.member.communityId)
     .where("s.out_at", "is", null)
     .where("s.undone_at", "is", null)
@@ -48,6 +49,7 @@ export async function listInside(
       vehiclePlate: guest.vehiclePlate,
       unitLabel,
       hostName: nameOf(row.host_user_id, row.host_name),
+      timeZone: row.time_zone,
       checkedInAt: toInstant(row.in_at),
       checkedInBy: row.in_by,
       checkedInByName: nameOf(row.in_by, row.guard_name),

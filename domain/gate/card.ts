@@ -1,0 +1,12 @@
+import type { Pass, Verdict, Visitor } from "@/domain/passes/types";
+import { VERDICT_LABELS } from "@/domain/passes/verdict";
+
+export function isInside(visitor: Visitor): boolean {
+  return visitor.checkedInAt !== null && visitor.checkedOutAt === null;
+}
+
+/** The server's verdict on a pass that it has just sent: any but "valid" refuses every visitor. */
+export function verdictOn(pass: Pass): Verdict {
+  const refusal = pass.visitors[0]?.refusal;
+  return refusal && refusal in VERDICT_LABELS ? (refusal as Verdict) : "valid";
+}

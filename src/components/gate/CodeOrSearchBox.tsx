@@ -1,0 +1,33 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { createBurstWatch, looksLikeCode } from "@/domain/gate/reading";
+import { SearchBox } from "@/src/components/SearchBox";
+import type { TextInput } from "react-native";
+import type { Wanted } from "@/src/hooks/gate-look-up";
+
+interface Props {
+  value: string;
+  onChange: (text: string) => void;
+  onLookUp: (wanted: Wanted) => void;
+  ref: Ref<TextInput>;
+}
+
+/** Searches as the guard types. Enter checks a code, whether a person or a scanner typed it. */
+export function CodeOrSearchBox({ value, onChange, onLookUp, ref }: Props): ReactNode {
+  const [burst] = useState(createBurstWatch);
+  return (
+    <SearchBox
+      ref={ref}
+      label="Code, name, unit or plate"
+      value={value}
+      onChange={(text) => {
+        burst.changed(value, performance.now());
+        onChange(text);
+      }}
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        const scanned = burst.scanned(text);
+        if (scanned) onLookUp({ code: scanned, via: "scan" });
+        else if (looksLikeCode(text)) onLookUp({ code: text, via: "typed" });
+      }}
+    />
+  );
+}

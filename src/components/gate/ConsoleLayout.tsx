@@ -1,0 +1,102 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { Keyboard, View } from "react-native";
+import { useBottomInset } from "@/src/components/bottom-inset";
+import { Card } from "@/src/components/Card";
+import { EmptyState } from "@/src/components/EmptyState";
+import { KeyboardSafe } from "@/src/components/KeyboardSafe";
+import { Scroller } from "@/src/components/Scroller";
+import { makeStyles, space, useSidePadding, useWide } from "@/src/theme";
+
+interface Props {
+  stats: ReactNode;
+  scanner: ReactNode;
+  walkIns: ReactNode;
+  shortcuts: ReactNode;
+  notices: ReactNode;
+  /** A verdict or search results. On a phone, all but the camera makes way for it. */
+  task: ReactNode;
+  box: ReactNode;
+}
+
+function useKeyboardOpen(): boolean {
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      // With a scanner connected, iOS shows only a thin bar, or nothing, and still reports it.
+      Keyboard.addListener("keyboardDidShow", (event) =>
+        setOpen(event.endCoordinates.height > 120),
+      ),
+      Keyboard.addListener("keyboardDidHide", () => setOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return open;
+}
+
+/** On a phone, it is built up from the foot, so that the same button is always in the same place. */
+export function ConsoleLayout(parts: Props): ReactNode {
+  const { stats, scanner, walkIns, shortcuts, notices, task, box } = parts;
+  const styles = useStyles();
+  const wide = useWide();
+  const inset = useBottomInset();
+  const padding = {
+    paddingHorizontal: useSidePadding("wide") - space.gutter,
+    paddingBottom: (useKeyboardOpen() ? 0 : inset) + space.sm,
+  };
+  const crowded = !wide && !!task;
+
+  return (
+    <KeyboardSafe style={styles.page}>
+      <View style={[styles.fill, wide && styles.columns, padding]}>
+        <Scroller
+          style={styles.fill}
+          contentContainerStyle={[styles.watch, crowded && styles.squeezed]}
+        >
+          <View style={crowded && styles.away}>{stats}</View>
+          <View style={[styles.scanner, !crowded && styles.roomy]}>{scanner}</View>
+          {!wide && !crowded && walkIns}
+          {wide && shortcuts}
+        </Scroller>
+        {wide ? (
+          <View style={[styles.desk, styles.fill]}>
+            {box}
+            {notices}
+            {task || (
+              <Scroller contentContainerStyle={styles.idle}>
+                {walkIns}
+                <Card style={styles.ready}>
+                  <EmptyState
+                    icon="boom-gate-outline"
+                    title="Ready for the next visitor"
+                    message="Scan a pass, or just start typing."
+                  />
+                </Card>
+              </Scroller>
+            )}
+          </View>
+        ) : (
+          <View style={styles.dock}>
+            {notices}
+            {task || shortcuts}
+            {box}
+          </View>
+        )}
+      </View>
+    </KeyboardSafe>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { backgroundColor: colors.page },
+  fill: { flex: 1 },
+  columns: { flexDirection: "row" },
+  watch: { flexGrow: 1, gap: space.md, paddingTop: space.md, paddingHorizontal: space.gutter },
+  squeezed: { flex: 1, paddingTop: space.sm },
+  away: { display: "none" },
+  scanner: { flexGrow: 1 },
+  roomy: { minHeight: 132 },
+  dock: { flexShrink: 1, gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
+  desk: { gap: space.md, paddingTop: space.md, paddingRight: space.gutter },
+  idle: { flexGrow: 1, gap: space.md },
+  ready: { flexGrow: 1, justifyContent: "center" },
+}));

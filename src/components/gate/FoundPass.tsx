@@ -1,0 +1,41 @@
+import { memo, type ReactNode } from "react";
+import { searchFor } from "@/domain/common/search";
+import { verdictOn } from "@/domain/gate/card";
+import type { Pass, Visitor } from "@/domain/passes/types";
+import { visitorsTitle } from "@/domain/passes/wording";
+import { PersonCard } from "@/src/components/PersonCard";
+import { Pill } from "@/src/components/Pill";
+import { StatusBadge } from "@/src/components/StatusBadge";
+import type { Wanted } from "@/src/hooks/gate-look-up";
+import { standingOf } from "./standing";
+
+interface Props {
+  pass: Pass;
+  query: string;
+  onLookUp: (wanted: Wanted) => void;
+}
+
+/** A search result, led by the visitor whom the guard asked for. */
+export const FoundPass = memo(function FoundPass({ pass, query, onLookUp }: Props): ReactNode {
+  const matches = searchFor(query);
+  const rank = ({ name, vehiclePlate }: Visitor): number =>
+    matches({ texts: [name, pass.unitLabel, pass.hostName], plates: [vehiclePlate] }) ? 0 : 1;
+  const visitors = [...pass.visitors].sort((one, other) => rank(one) - rank(other));
+  const plate = visitors.find(({ vehiclePlate }) => vehiclePlate)?.vehiclePlate;
+  const verdict = verdictOn(pass);
+  const { title, line, tone, icon } = standingOf({ verdict, pass }, new Date());
+  return (
+    <PersonCard
+      name={visitors[0]?.name ?? ""}
+      title={visitorsTitle(visitors)}
+      line={[pass.unitLabel, pass.hostName, pass.purpose].filter(Boolean).join(" · ")}
+      badges={
+        <>
+          <StatusBadge label={verdict === "not_yet_valid" ? line : title} tone={tone} icon={icon} />
+          {!!plate && <Pill label={plate} icon="car-outline" />}
+        </>
+      }
+      onPress={() => onLookUp({ passId: pass.id, via: "search" })}
+    />
+  );
+});

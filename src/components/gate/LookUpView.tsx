@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/src/components/Button";
+import { ButtonRow } from "@/src/components/ButtonRow";
+import { Card } from "@/src/components/Card";
+import { Notice } from "@/src/components/Notice";
+import { Spinner } from "@/src/components/Spinner";
+import { Stack } from "@/src/components/Stack";
+import { Text } from "@/src/components/Text";
+import type { CardEvents } from "@/src/hooks/gate-card";
+import type { LookUp, Wanted } from "@/src/hooks/gate-look-up";
+import { standingOf } from "./standing";
+import { VerdictBanner } from "./VerdictBanner";
+import { VerdictCard } from "./VerdictCard";
+
+interface Props extends CardEvents {
+  lookUp: LookUp;
+  onLookUp: (wanted: Wanted) => void;
+}
+
+/** A look-up under way, its verdict, or why there is none. */
+export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
+  const { answer, problem } = lookUp;
+  const close = (
+    <Button label="Close" variant="tonal" size="large" onPress={() => events.onClose(lookUp.id)} />
+  );
+
+  if (problem) {
+    return (
+      <Stack gap="sm">
+        <Notice tone="danger" title="This pass was not checked" message={problem} />
+        <ButtonRow>
+          {close}
+          <Button label="Try again" size="large" onPress={() => onLookUp(lookUp.wanted)} />
+        </ButtonRow>
+      </Stack>
+    );
+  }
+  if (!answer) {
+    return (
+      <Card style={styles.checking}>
+        <Spinner />
+        <Text variant="heading">Checking…</Text>
+      </Card>
+    );
+  }
+  const { pass } = answer;
+  return (
+    <Stack role="group" aria-label="Verdict" gap="sm" style={styles.verdict}>
+      {pass ? (
+        <VerdictCard lookUp={lookUp} first={{ ...answer, pass }} {...events} />
+      ) : (
+        <>
+          <VerdictBanner standing={standingOf(answer, new Date())}>
+            <Text>Check the code, or search by the visitor's name, unit or plate.</Text>
+          </VerdictBanner>
+          {close}
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  checking: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  verdict: { flexShrink: 1 },
+});

@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { SECOND } from "@/domain/common/time";
+import { Button } from "@/src/components/Button";
+import { Icon } from "@/src/components/Icon";
+import { IconButton } from "@/src/components/IconButton";
+import { Scroller } from "@/src/components/Scroller";
+import { Text } from "@/src/components/Text";
+import { useUndoCheckIn } from "@/src/hooks/gate";
+import type { Admission } from "@/src/hooks/gate-admissions";
+import { useNow } from "@/src/hooks/time";
+import { makeStyles } from "@/src/theme";
+import { useSteady } from "./steady";
+
+interface Props {
+  /** Oldest first. */
+  admissions: Admission[];
+  onUndone: (admission: Admission) => void;
+}
+
+/** Confirms the latest check-in, and keeps each one's Undo at hand for its two minutes. */
+export function RecentAdmissions({ admissions, onUndone }: Props): ReactNode {
+  const styles = useStyles();
+  const [unfolded, setUnfolded] = useState(false);
+  const [undone, setUndone] = useState<string>();
+  // An undo moves another check-in's button to where the thumb is.
+  const steady = useSteady(undone);
+  const undo = useUndoCheckIn();
+  const earlier = admissions.length - 1;
+
+  async function takeBack(admission: Admission): Promise<void> {
+    if (!(await undo.send(admission.input))) return;
+    setUndone(admission.key);
+    onUndone(admission);
+  }
+
+  return (
+    <Scroller style={styles.list} contentContainerStyle={styles.rows}>
+      {admissions.slice(unfolded ? 0 : -1).map((admission) => (
+        <View key={admission.key} style={styles.row}>
+          <Icon name="check-circle" size={24} tone="good" />
+          <View style={styles.words}>
+            <Text role="status" variant="label" numberOfLines={1}>
+              {admission.title}
+            </Text>
+            <TimeLeft until={admission.undoUntil} />
+          </View>
+          {earlier > 0 && admission === admissions.at(-1) && (
+            <IconButton
+              icon={unfolded ? "chevron-down" : "history"}
+              label={`Earlier check-ins: ${earlier}`}
+              aria-expanded={unfolded}
+              onPress={() => setUnfolded(!unfolded)}
+            />
+          )}
+          <Button
+            label="Undo"
+            aria-label={`Undo for ${admission.title}`}
+            variant="outlined"
+            size="small"
+            loading={undo.pendingInput === admission.input}
+            disabled={!steady}
+            onPress={() => takeBack(admission)}
+          />
+        </View>
+      ))}
+    </Scroller>
+  );
+}
+
+function TimeLeft({ until }: { until: number }): ReactNode {
+  const seconds = Math.max(0, Math.round((until - useNow(SECOND).getTime()) / SECOND));
+  return (
+    <Text variant="caption" tone="soft" numberOfLines={1}>
+      Checked in · {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, "0")} to undo
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  list: { flexGrow: 0, flexShrink: 0, maxHeight: 200 },
+  rows: { gap: space.xs },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: 6,
+    paddingLeft: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.goodTint,
+  },
+  words: { flex: 1, marginHorizontal: space.sm },
+}));

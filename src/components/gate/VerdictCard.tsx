@@ -1,0 +1,114 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { isInside } from "@/domain/gate/card";
+import type { Visitor } from "@/domain/passes/types";
+import { VISIT_TYPE_LABELS } from "@/domain/passes/wording";
+import { Button } from "@/src/components/Button";
+import { FactTiles } from "@/src/components/FactTiles";
+import { IconButton } from "@/src/components/IconButton";
+import { Row } from "@/src/components/Row";
+import { Text } from "@/src/components/Text";
+import {
+  type CardEvents,
+  type Movement,
+  type PassAnswer,
+  useGateCard,
+} from "@/src/hooks/gate-card";
+import type { LookUp } from "@/src/hooks/gate-look-up";
+import { radius } from "@/src/theme";
+import { GateVisitor } from "./GateVisitor";
+import { standingOf } from "./standing";
+import { REACTION_MS, useJustShown, useSteady } from "./steady";
+import { VerdictBanner } from "./VerdictBanner";
+
+/** What the one tap does: it admits all who may enter, or else lets out all who are in. */
+function mainMovement(visitors: Visitor[]): Movement | null {
+  const arriving = visitors.filter(({ canEnter }) => canEnter);
+  if (arriving.length > 0) return { way: "in", visitors: arriving };
+  const leaving = visitors.filter(isInside);
+  return leaving.length > 0 ? { way: "out", visitors: leaving } : null;
+}
+
+function labelOf({ way, visitors: { length } }: Movement, onPass: number): string {
+  if (onPass === 1) return `Check ${way}`;
+  if (length < onPass) return `Check ${way} ${length} of ${onPass}`;
+  return `Check ${way} ${length === 2 ? "both" : `all ${length}`}`;
+}
+
+/** A scan can put this card under a thumb that is on its way to something else. */
+function deafFor({ interrupts, wanted }: LookUp): number {
+  if (wanted.via !== "scan") return 0;
+  return interrupts ? 1.5 * REACTION_MS : REACTION_MS / 2;
+}
+
+interface Props extends CardEvents {
+  lookUp: LookUp;
+  first: PassAnswer;
+}
+
+export function VerdictCard({ lookUp, first, ...events }: Props): ReactNode {
+  const { answer, move, moving, unanswered } = useGateCard(lookUp, first, events);
+  const { pass, regular } = answer;
+  const { visitors } = pass;
+  const main = unanswered ?? mainMovement(visitors);
+  const steady = useSteady(main?.way);
+  const deaf = useJustShown(deafFor(lookUp));
+  const held = deaf && lookUp.interrupts;
+  const now = new Date();
+  const close = (): void => events.onClose(lookUp.id);
+  const kind = pass.origin === "walk_in" ? "Walk-in" : VISIT_TYPE_LABELS[pass.visitType];
+
+  return (
+    <>
+      <VerdictBanner standing={standingOf(answer, now)}>
+        <FactTiles
+          large
+          facts={[
+            { label: "Unit", value: pass.unitLabel || "None", icon: "home-outline" },
+            { label: "Host", value: pass.hostName, icon: "account-outline" },
+          ]}
+        />
+        <Text tone="soft">
+          {kind} · {pass.purpose}
+          {regular && `\nRegular: ${regular.schedule}${regular.paused ? " (paused)" : ""}`}
+        </Text>
+        {[...visitors]
+          .sort((one, other) => Number(!one.ban) - Number(!other.ban))
+          .map((visitor) => (
+            <GateVisitor
+              key={visitor.id}
+              pass={pass}
+              visitor={visitor}
+              now={now}
+              busy={moving?.visitors.length === 1 && moving.visitors[0]?.id === visitor.id}
+              disabled={held || moving !== null}
+              onMove={visitors.length > 1 ? move : undefined}
+            />
+          ))}
+      </VerdictBanner>
+      {main ? (
+        <Row>
+          <IconButton icon="close" label="Close" tinted onPress={close} style={styles.close} />
+          <Button
+            label={unanswered ? "Try again" : labelOf(main, visitors.length)}
+            icon={main.way === "in" ? "login" : "logout"}
+            variant={main.way === "in" ? "good" : "filled"}
+            size="large"
+            loading={moving !== null}
+            disabled={held || !steady}
+            onPress={() => move(main)}
+            style={styles.main}
+          />
+        </Row>
+      ) : (
+        <Button label="Close" variant="tonal" size="large" onPress={close} />
+      )}
+      {deaf && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: { width: 60, height: 60, borderRadius: radius.card },
+  main: { flex: 1, minHeight: 60 },
+});
