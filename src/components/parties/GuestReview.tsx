@@ -35,7 +35,7 @@ export const GuestReview = memo(function GuestReview({
 
   function list(shown: typeof rows, explained: boolean): ReactNode {
     return (
-      <Stack gap="xs">
+      <Stack gap={explained ? "md" : "xs"}>
         {shown.map(({ guest: { name, phone, vehiclePlate, note }, at, problem }) => (
           <Row key={at} gap={0}>
             <Stack gap={0} grow>

@@ -71,6 +71,9 @@ export function PartyForm({ community, onSave, onCancel }: Props): ReactNode {
               <SectionCard title="When" icon="calendar-clock-outline">
                 <WindowFields zone={timeZone} fromNow={false} />
               </SectionCard>
+              {read.skipped.length > 0 && (
+                <Notice title="Not read as guests" message={read.skipped.join("\n")} />
+              )}
               <GuestReview
                 guests={guests}
                 problems={problems}
@@ -79,9 +82,6 @@ export function PartyForm({ community, onSave, onCancel }: Props): ReactNode {
               />
             </Stack>
             <Stack gap="cards">
-              {read.skipped.length > 0 && (
-                <Notice title="Not read as guests" message={read.skipped.join("\n")} />
-              )}
               <SectionCard title="Occasion" icon="tag-outline">
                 <VisitFields />
               </SectionCard>
