@@ -48,7 +48,9 @@ export function useRecord(
     ...list,
     loading: list.loading || (searching && count === 0),
     loadingMore: searching && count > 0,
-    onLoadMore: () => setAsked({ firstPage, count }),
+    onLoadMore() {
+      if (hasMore && !unanswered) setAsked({ firstPage, count });
+    },
   };
 }
 

@@ -43,11 +43,11 @@ export function RecordRow({ line, zone, onOpenPass }: Props): ReactNode {
             <Text variant="label" tone={tone}>
               {title}
             </Text>
-            <Second text={time} />
+            <Second text={joined(mark, time)} />
           </Row>
           {!!(names || plates) && <Text variant="cardTitle">{joined(names, plates)}</Text>}
           <Second text={joined(unitLabel, hostName, purpose)} />
-          <Second text={joined(by, note, mark)} />
+          <Second text={joined(by, note)} />
         </View>
       )}
     </Card>

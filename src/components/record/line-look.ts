@@ -44,7 +44,7 @@ function eventLook(event: RecordEvent, zone: string): LineLook {
     note: eventNote(event),
     by: `By ${event.actorName ?? AUTOMATIC}`,
     time: formatInZone(event.at, zone, "HH:mm:ss"),
-    mark: `Event ${event.seq}`,
+    mark: `No. ${event.seq}`,
   };
 }
 
