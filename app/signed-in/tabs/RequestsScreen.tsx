@@ -1,5 +1,88 @@
-import type { ReactNode } from "react";
+import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs";
+import { type RouteProp, useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
+import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from "react";
+import { View } from "react-native";
+import type { RequestSegment, TabParams } from "@/app/navigation/types";
+import { MemberRequestsPanel } from "@/app/signed-in/communities/MemberRequestsPanel";
+import { PassRequestsPanel } from "@/app/signed-in/passes/PassRequestsPanel";
+import { RegularRequestsPanel } from "@/app/signed-in/regulars/RegularRequestsPanel";
+import { WaitingElsewhere } from "@/src/components/requests/WaitingElsewhere";
+import { SectionTitle } from "@/src/components/SectionTitle";
+import { Segments } from "@/src/components/Segments";
+import { MyWalkIns } from "@/src/components/walk-ins/MyWalkIns";
+import { useActiveMembership } from "@/src/hooks/memberships";
+import { useApprovals, useRequestCounts } from "@/src/hooks/requests";
+import { useSidePadding } from "@/src/theme";
+
+interface Segment {
+  value: RequestSegment;
+  label: string;
+  count: number | undefined;
+  Panel: ComponentType<{ communityId: string }>;
+}
+
+const WalkInsPanel = (): ReactNode => <MyWalkIns />;
 
 export function RequestsScreen(): ReactNode {
-  return null;
+  const membership = useActiveMembership();
+  return (
+    <>
+      <WaitingElsewhere />
+      {membership?.status === "approved" && membership.role === "admin" ? (
+        <AdminRequests key={membership.communityId} communityId={membership.communityId} />
+      ) : (
+        <MyWalkIns header={<SectionTitle large title="Requests" />} />
+      )}
+    </>
+  );
+}
+
+function AdminRequests({ communityId }: { communityId: string }): ReactNode {
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams, "Requests">>();
+  const { params } = useRoute<RouteProp<TabParams, "Requests">>();
+  const paddingHorizontal = useSidePadding("wide");
+  const walkIns = useRequestCounts()?.walkIns;
+  const approvals = useApprovals(communityId);
+  const segments: [Segment, ...Segment[]] = [
+    { value: "walk-ins", label: "Walk-ins", count: walkIns, Panel: WalkInsPanel },
+    { value: "passes", label: "Passes", count: approvals?.passes, Panel: PassRequestsPanel },
+    {
+      value: "members",
+      label: "Members",
+      count: approvals?.memberships,
+      Panel: MemberRequestsPanel,
+    },
+    {
+      value: "regulars",
+      label: "Regulars",
+      count: approvals?.regulars,
+      Panel: RegularRequestsPanel,
+    },
+  ];
+  const firstBusy = segments.find(({ count }) => count);
+  const shown = segments.find(({ value }) => value === params?.segment) ?? firstBusy ?? segments[0];
+
+  // On arrival the tab turns to what is waiting. After that it stays put, so that the last
+  // decision of one list never puts another list's buttons under the admin's thumb.
+  const arrived = useIsFocused() && approvals !== undefined;
+  const settle = useEffectEvent(() =>
+    navigation.setParams({ segment: (shown.count ? shown : (firstBusy ?? shown)).value }),
+  );
+  useEffect(() => {
+    if (arrived) settle();
+  }, [arrived]);
+
+  return (
+    <>
+      <View style={{ paddingHorizontal }}>
+        <Segments
+          label="Requests"
+          options={segments}
+          value={shown.value}
+          onChange={(segment) => navigation.setParams({ segment })}
+        />
+      </View>
+      <shown.Panel communityId={communityId} />
+    </>
+  );
 }

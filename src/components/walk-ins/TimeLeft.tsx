@@ -7,18 +7,21 @@ import { useNow } from "@/src/hooks/time";
 
 const NEARLY_UP = 5 * MINUTE;
 
+/** "1:05". */
+export function countdownText(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}
+
 /** Counts down a host's time to answer. Only this pill is drawn again each second. */
 export function TimeLeft({ until }: { until: Instant }): ReactNode {
   const now = useNow(SECOND);
   const left = Math.min(Date.parse(until) - now.getTime(), TIME_TO_ANSWER);
-  const seconds = Math.ceil(left / SECOND);
-  const clock = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
   return (
     <View role="timer">
       <Pill
         icon="timer-sand"
         tone={left > NEARLY_UP ? "warn" : "danger"}
-        label={left > 0 ? `${clock} left` : "Time is up"}
+        label={left > 0 ? `${countdownText(Math.ceil(left / SECOND))} left` : "Time is up"}
       />
     </View>
   );

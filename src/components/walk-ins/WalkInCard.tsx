@@ -5,7 +5,7 @@ import { visitorsTitle } from "@/domain/passes/wording";
 import { WALK_IN_LABELS, walkInState } from "@/domain/walk-ins/rules";
 import type { WalkIn, WalkInState } from "@/domain/walk-ins/types";
 import { Button } from "@/src/components/Button";
-import { Notice } from "@/src/components/Notice";
+import { BanNotice } from "@/src/components/gate/BanNotice";
 import { RequestCard } from "@/src/components/RequestCard";
 import { StatusBadge } from "@/src/components/StatusBadge";
 import { showToast } from "@/src/components/toast";
@@ -40,7 +40,7 @@ export function WalkInCard({ walkIn, onOpen }: { walkIn: WalkIn; onOpen: () => v
       rows={hostPhone ? [{ label: "Host's phone", value: displayPhone(hostPhone) }] : []}
       actions={state === "waiting" && <WhileWaiting walkIn={walkIn} />}
     >
-      {banned?.ban && <Notice tone="danger" title="On the ban list" message={banned.ban.reason} />}
+      {banned && <BanNotice pass={walkIn} visitor={banned} />}
       {admissible && <Button variant="good" icon="login" label="Open pass" onPress={onOpen} />}
     </RequestCard>
   );
