@@ -4,6 +4,7 @@ import { SECOND } from "@/domain/common/time";
 import { DEVICE_PLATFORMS, type Notification } from "@/domain/inbox/types";
 import { createRefresher } from "@/src/api/refresher";
 import { useServices } from "@/src/context";
+import { addToInbox } from "./inbox";
 import { useOffline } from "./session";
 
 const PROBE_INTERVAL = 5 * SECOND;
@@ -21,7 +22,9 @@ export function useLiveNews(onNotification: (notification: Notification) => void
     function receive(notification: Notification): void {
       if (seen.includes(notification.id)) return;
       seen = [notification.id, ...seen].slice(0, REMEMBERED_IDS);
-      refresher.request("all");
+      const added = addToInbox(queryClient, notification);
+      // An update reaches every member at one moment, and they mustn't all read everything then.
+      if (!added || notification.type !== "community_update") refresher.request("all");
       announce(notification);
     }
 

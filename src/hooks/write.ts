@@ -1,5 +1,5 @@
-import { replaceEqualDeep, useMutation, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
 import { isWrite } from "@/domain/api/route";
 import { type Input, type Result, type RouteName, routes } from "@/domain/api/routes";
 import { callRoute } from "@/src/api/api";
@@ -7,6 +7,7 @@ import { refreshQueries } from "@/src/api/cache";
 import { isRefusal } from "@/src/api/errors";
 import { useServices } from "@/src/context";
 import { useFeedback } from "@/src/context/feedback";
+import { useRetryKeys } from "./retry-keys";
 
 /** These refusals mean that the screen was showing something that is no longer so. */
 const OUT_OF_DATE = [403, 404, 409];
@@ -40,10 +41,10 @@ export function useWrite<Name extends RouteName>(
   name: Name,
   { done, onSuccess, refreshes, quiet }: WriteOptions<Name> = {},
 ): Write<Name> {
-  const { api, randomId } = useServices();
+  const { api } = useServices();
   const feedback = useFeedback();
   const client = useQueryClient();
-  const [unfinished] = useState(() => new Set<{ input: Input<Name>; key: string }>());
+  const keyFor = useRetryKeys(name);
 
   function refresh(): void {
     if (!isWrite(routes[name])) return;
@@ -54,14 +55,11 @@ export function useWrite<Name extends RouteName>(
   }
 
   const { mutateAsync, isPending, variables } = useMutation<Result<Name>, Error, Input<Name>>({
+    mutationKey: [name],
     async mutationFn(input) {
-      const call = [...unfinished].find(
-        (earlier) => replaceEqualDeep(earlier.input, input) === earlier.input,
-      ) ?? { input, key: randomId() };
-      unfinished.add(call);
-      const idempotencyKey = isWrite(routes[name]) ? call.key : undefined;
-      const result = await callRoute(api, name, call.input, { idempotencyKey });
-      unfinished.delete(call);
+      const call = isWrite(routes[name]) ? keyFor(input) : undefined;
+      const result = await callRoute(api, name, input, { idempotencyKey: call?.key });
+      call?.finish();
       return result as Result<Name>;
     },
     async onSuccess(result, input) {

@@ -13,7 +13,7 @@ import { Segments } from "@/src/components/Segments";
 import { CrashBoundary } from "@/src/components/shell/CrashBoundary";
 import { NotLoaded } from "@/src/components/shell/NotLoaded";
 import { useActiveMembership, useMemberships } from "@/src/hooks/memberships";
-import { space, useSidePadding } from "@/src/theme";
+import { space, useSidePadding, useWide } from "@/src/theme";
 import { AwaitingApproval, NoCommunity } from "./Newcomer";
 
 const PANELS: Record<
@@ -46,18 +46,22 @@ function MemberHome({ membership }: { membership: MyMembership }): ReactNode {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, "Home">>();
   const { params } = useRoute<RouteProp<TabParams, "Home">>();
   const paddingHorizontal = useSidePadding("wide");
+  const wide = useWide();
   const offered = SEGMENTS[membership.role];
   const shown = offered.find((segment) => segment === params?.segment) ?? offered[0];
   const { Panel } = PANELS[shown];
   return (
     <>
       <View style={{ paddingHorizontal, gap: space.md }}>
-        <Segments
-          label="Home sections"
-          options={offered.map((value) => ({ value, label: PANELS[value].label }))}
-          value={shown}
-          onChange={(segment) => navigation.setParams({ segment })}
-        />
+        {/* Four of them need a small phone's whole width. */}
+        <View style={!wide && { marginHorizontal: -space.gutter }}>
+          <Segments
+            label="Home sections"
+            options={offered.map((value) => ({ value, label: PANELS[value].label }))}
+            value={shown}
+            onChange={(segment) => navigation.setParams({ segment })}
+          />
+        </View>
         {shown !== "gate" && <ConfirmEmailBanner />}
       </View>
       <CrashBoundary key={`${membership.communityId} ${shown}`}>

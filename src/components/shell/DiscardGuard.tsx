@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { ConfirmDialog } from "@/src/components/ConfirmDialog";
 import { type HoldScreen, ScreenHold } from "@/src/context/screen";
 
@@ -14,10 +15,19 @@ export function DiscardGuard({ children }: { children: ReactNode }): ReactNode {
     return () => setHolders((all) => all.filter((holder) => holder !== mayClose));
   }, []);
 
-  usePreventRemove(holders.length > 0, ({ data: { action } }) => {
+  const held = holders.length > 0;
+  usePreventRemove(held, ({ data: { action } }) => {
     if (holders.every((mayClose) => mayClose())) navigation.dispatch(action);
     else setLeaving(action);
   });
+
+  // Before a reload or the tab's closing, only the browser itself can ask.
+  useEffect(() => {
+    if (!held || Platform.OS !== "web") return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener("beforeunload", ask);
+    return () => window.removeEventListener("beforeunload", ask);
+  }, [held]);
 
   function discard(): void {
     setLeaving(null);

@@ -64,7 +64,7 @@ test('a 422 shows at its field, and a 403 as "not allowed"', async ({ estate, op
   await expect(page.getByRole("alert")).toContainText("not allowed");
 });
 
-test("leaving a form with changes asks first, by the browser's Back too", async ({
+test("leaving a form with changes asks first, by the browser's reload and Back too", async ({
   estate,
   open,
 }) => {
@@ -72,6 +72,10 @@ test("leaving a form with changes asks first, by the browser's Back too", async 
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await expect(page.getByLabel("Title")).toHaveValue("Water");
+
+  const asking = page.waitForEvent("dialog");
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asking).dismiss();
 
   await page.evaluate(() => history.back());
   await button(page, "Discard").click();

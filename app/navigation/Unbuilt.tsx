@@ -1,3 +1,0 @@
-export function Unbuilt(): null {
-  return null;
-}
