@@ -1,6 +1,16 @@
 import { Socket } from "node:net";
 import type pg from "pg";
 
+const SESSION_SETTINGS = [
+  // Compiling a query takes longer than any of ours takes to run.
+  "jit=off",
+  // A process whose machine vanishes must not keep a pass, a record or a job locked.
+  "idle_in_transaction_session_timeout=30s",
+  "tcp_keepalives_idle=30",
+  "tcp_keepalives_interval=10",
+  "tcp_keepalives_count=3",
+];
+
 /**
  * Every socket from this process to PostgreSQL. A database that falls silent closes none of them,
  * so they are cut from this side, and whatever waits on them fails at once.
@@ -26,10 +36,7 @@ export function openLink(connectionString: string): DatabaseLink {
       connectionTimeoutMillis: 5000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 30_000,
-      // A process that vanishes in mid-transaction must not keep a pass or a record locked.
-      idle_in_transaction_session_timeout: 30_000,
-      // Compiling a query takes longer than any of ours takes to run.
-      options: "-c jit=off",
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
       stream() {
         const socket = new Socket();
         sockets.add(socket.once("close", () => sockets.delete(socket)));

@@ -8,6 +8,7 @@ import { repeat } from "./repeat";
 
 const PAUSE_MS = 2000;
 const JOBS_AT_ONCE = 4;
+const AHEAD_OF_MAIL = -1;
 
 /** Left alone, the queue keeps a dead worker's jobs locked for four hours. */
 const FREE_ORPHANS = `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
@@ -25,7 +26,9 @@ const SHORTEN_PAUSES = `select count(*) from graphile_worker.reschedule_jobs(
 async function workShift(platform: Platform, jobs: Job[], signal: AbortSignal): Promise<void> {
   const pgPool = openPool({ ...platform.link.config, max: 4 });
   const schedules = jobs.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule, options: { backfillPeriod: 0, jobKey: name } }] : [],
+    schedule
+      ? [{ task: name, match: schedule, options: { jobKey: name, priority: AHEAD_OF_MAIL } }]
+      : [],
   );
   const events: WorkerEvents = new EventEmitter();
   let name = "";
