@@ -13,7 +13,7 @@ export interface Narrowing {
   passIds: string[] | null;
   /** Whether the pass `p` may match. */
   passFits: RawBuilder<SqlBool>;
-  /** The memberships, regulars and bans that may match. */
+  /** The memberships, invitations, regulars and bans that may match. */
   subjectIds: string[];
 }
 
@@ -38,6 +38,20 @@ function membersFitting(ctx: Context, { communityId, unit, query }: Sought) {
     .execute();
 }
 
+/** Bans are few, so all are candidates. */
+function otherSubjects(ctx: Context, sought: Sought, hostIds: string[]): RawBuilder<unknown> {
+  const { communityId, unit, query } = sought;
+  const visitor = queryTokens(ctx.vault, communityId, query);
+  return sql`
+    select subject_id from audit_events where community_id = ${communityId} and action = 'ban_added'
+    union all
+    select id from invitations where community_id = ${communityId}
+      and search_tokens @> ${queryTokens(ctx.vault, PEOPLE, `${unit} ${query}`)}::integer[]
+    union all
+    select id from regulars where host_user_id = any(${hostIds}::uuid[])
+      or search_tokens @> ${visitor.length > 0 ? visitor : null}::integer[]`;
+}
+
 /** Null for a filter with neither a unit nor a query. */
 export async function narrow(
   ctx: Context,
@@ -51,19 +65,19 @@ export async function narrow(
   const tokens = [...unitTokens, ...queryTokens(ctx.vault, communityId, query)];
   if (tokens.length === 0) return { passIds: [], passFits: sql`false`, subjectIds: [] };
 
-  const members = await membersFitting(ctx, { communityId, unit, query });
+  const sought = { communityId, unit, query };
+  const members = await membersFitting(ctx, sought);
+  const hostIds = members.map((member) => member.user_id);
   // As a sub-select the tokens are hidden from the planner, which would scan for a common one.
   const byTokens = sql`p.search_tokens @> (select ${tokens}::integer[])`;
-  const byHost = sql`p.host_user_id = any(${members.map((member) => member.user_id)}::uuid[])
+  const byHost = sql`p.host_user_id = any(${hostIds}::uuid[])
     ${unit ? sql`and ${unitTokens[0]} = any(p.search_tokens)` : sql``}`;
   const { rows } = await sql<{ passes: string[]; others: string[] }>`
     with fitting as materialized (
       select id from passes p where ${byTokens} union all select id from passes p where ${byHost})
     select
       to_json(array(select id from fitting limit ${MOST_LISTED_PASSES + 1})) as passes,
-      to_json(array(
-        select subject_id from audit_events
-        where community_id = ${communityId} and action = 'ban_added')) as others`.execute(ctx.db);
+      to_json(array(${otherSubjects(ctx, sought, hostIds)})) as others`.execute(ctx.db);
   const { passes = [], others = [] } = rows[0] ?? {};
   return {
     passIds: passes.length > MOST_LISTED_PASSES ? null : passes,

@@ -8,6 +8,7 @@ import { eventNote } from "@/domain/record/wording";
 import { MOST_LISTED_PASSES } from "@/server/src/record/narrowing";
 import { type Estate, makeEstate } from "@/test/support/estate";
 import { serverForFile } from "@/test/support/file-server";
+import { makeCleaner } from "@/test/support/regulars";
 import { arrive } from "./support";
 
 const server = await serverForFile();
@@ -110,6 +111,16 @@ test("a name finds that visitor's entry, and not those of the others on the pass
   await estate.guard.api.checkInTogether({ passId: pass.id, visitorIds });
   const events = await eventsOf(estate, { query: "femi", kinds: ["entry"] });
   expect(summary(events)).toEqual(["check_in Femi Ade"]);
+});
+
+test("a regular's own events name the visitor, and are found by their plate", async () => {
+  const estate = await makeEstate(server, { requiresPassApproval: true });
+  const visitor = { name: "Grace Eze", vehiclePlate: "ABJ 311 XA" };
+  const { id: regularId } = await makeCleaner(estate, { visitor });
+  await estate.admin.api.rejectRegular({ regularId, reason: "No parking" });
+  const events = await eventsOf(estate, { query: "311xa" });
+  expect(summary(events)).toEqual(["regular_rejected Grace Eze", "regular_created Grace Eze"]);
+  expect(events.map(eventNote)).toEqual(["Reason: No parking", "Waits for approval"]);
 });
 
 test("a name on too many passes to list is still found on each, once", async () => {
