@@ -11,8 +11,14 @@ export interface GateAnswer {
   verdict: Verdict;
   /** Absent for an unknown code. */
   pass?: Pass;
-  /** Set when the code is a regular's. `schedule` reads like "Mon to Fri, 08:00 – 17:00". */
-  regular?: { schedule: string; paused: boolean };
+  /** Set when the code is a regular's. */
+  regular?: {
+    /** Its days and hours, in words. */
+    schedule: string;
+    paused: boolean;
+    /** A stay with no check-out on an earlier day's pass, as when they leave after hours. */
+    openStay?: Pick<OpenStay, "passId" | "visitorId" | "checkedInAt">;
+  };
 }
 
 /** Someone who has come in and not gone out. */

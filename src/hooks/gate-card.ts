@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { SECOND } from "@/domain/common/time";
-import { isInside, verdictOn } from "@/domain/gate/card";
+import { isInside, isStored, verdictOn } from "@/domain/gate/card";
 import type { GateAnswer } from "@/domain/gate/types";
 import type { Pass, Visitor } from "@/domain/passes/types";
 import { NoConnection } from "@/src/api/errors";
@@ -15,6 +15,8 @@ export type PassAnswer = GateAnswer & { pass: Pass };
 
 export interface Movement {
   way: "in" | "out";
+  /** The card's pass, or the earlier day's pass on which a regular is still inside. */
+  passId: string;
   visitors: Visitor[];
 }
 
@@ -32,6 +34,11 @@ interface GateCard {
   unanswered: Movement | null;
 }
 
+function withPass(answer: PassAnswer, pass: Pass): PassAnswer {
+  if (pass.id === answer.pass.id) return { ...answer, pass, verdict: verdictOn(pass) };
+  return { ...answer, regular: answer.regular && { ...answer.regular, openStay: undefined } };
+}
+
 /** Keeps an open card true to its pass, and moves its visitors. It closes when none is left. */
 export function useGateCard(lookUp: LookUp, first: PassAnswer, events: CardEvents): GateCard {
   const { api } = useServices();
@@ -45,11 +52,9 @@ export function useGateCard(lookUp: LookUp, first: PassAnswer, events: CardEvent
 
   // A key of its own, so that a screen that keeps its pass for offline use never keeps this.
   const queryKey = ["getPass", { passId }, "gate", lookUp.id];
-  // Outside a regular's hours, the verdict is not that of any stored pass.
-  const stored = !first.regular || first.verdict === "valid";
   const { data: answer = first } = useQuery<PassAnswer>({
     ...useReadSettings({
-      enabled: stored && !moving && !unanswered,
+      enabled: isStored(first.pass) && !moving && !unanswered,
       staleTime: Infinity,
       refetchInterval: 15 * SECOND,
     }),
@@ -64,17 +69,19 @@ export function useGateCard(lookUp: LookUp, first: PassAnswer, events: CardEvent
 
   async function move(movement: Movement): Promise<void> {
     const { way, visitors } = movement;
-    const input = { passId, visitorIds: visitors.map(({ id }) => id) };
+    const input = { passId: movement.passId, visitorIds: visitors.map(({ id }) => id) };
     setMoving(movement);
     try {
       const pass = await (way === "in"
         ? checkIn.attempt({ ...input, via: lookUp.wanted.via })
         : checkOut.attempt(input));
+      const next = withPass(answer, pass);
       await client.cancelQueries({ queryKey });
-      client.setQueryData<PassAnswer>(queryKey, (shown) => shown && { ...shown, pass });
+      client.setQueryData<PassAnswer>(queryKey, (stillShown) => stillShown && next);
       setUnanswered(null);
       if (way === "in") events.onAdmitted(pass, visitors);
-      const more = pass.visitors.some(way === "in" ? ({ canEnter }) => canEnter : isInside);
+      const leaving = way === "out" && pass.id === passId;
+      const more = next.pass.visitors.some(leaving ? isInside : ({ canEnter }) => canEnter);
       if (!more) events.onClose(lookUp.id);
     } catch (error) {
       setUnanswered(error instanceof NoConnection ? movement : null);

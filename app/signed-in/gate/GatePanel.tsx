@@ -124,7 +124,9 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
                 message="Passes can't be verified until the connection is back."
               />
             )}
-            {admissions.length > 0 && <RecentAdmissions admissions={admissions} onUndone={drop} />}
+            {admissions.length > 0 && (
+              <RecentAdmissions admissions={admissions} past={!!task} onUndone={drop} />
+            )}
           </>
         }
         task={task}

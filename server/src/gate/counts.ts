@@ -2,6 +2,7 @@ import { endOfToday } from "@/domain/gate/today";
 import type { GateCounts } from "@/domain/gate/types";
 import { statement } from "@/server/src/platform/database";
 import type { MemberContext } from "@/server/src/platform/subject";
+import { makeDuePasses } from "@/server/src/regulars/day-passes";
 
 const COUNT = statement<GateCounts>(
   "count-at-gate",
@@ -24,6 +25,7 @@ const COUNT = statement<GateCounts>(
 
 export async function countAtGate(ctx: MemberContext): Promise<GateCounts> {
   const { communityId } = ctx.member;
+  await makeDuePasses(ctx, communityId);
   const community = await ctx.db
     .selectFrom("communities")
     .select("time_zone")

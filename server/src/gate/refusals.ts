@@ -1,3 +1,4 @@
+import { isStored } from "@/domain/gate/card";
 import type { RefusedEntry } from "@/domain/gate/look-up";
 import { banMatchNotice } from "@/domain/gate/notices";
 import type { PassRecord } from "@/domain/passes/types";
@@ -34,13 +35,14 @@ export async function recordRefusals(
   pass: PassRecord | undefined,
   entries: RefusedEntry[],
 ): Promise<void> {
+  const regularId = pass && !isStored(pass) ? pass.id : undefined;
   for (const { reason, visitorId } of entries) {
     audit(tx, {
       communityId,
       action: "entry_refused",
       actorId: tx.caller.userId,
-      passId: pass?.id,
-      subjectId: visitorId,
+      passId: regularId ? undefined : pass?.id,
+      subjectId: regularId ?? visitorId,
       detail: { reason },
     });
   }

@@ -8,6 +8,7 @@ import { PASS_COLUMNS, PASS_TABLES, passReader, type PassRow } from "@/server/sr
 import { PAGE_SIZE, pageOf, type Position, readCursor } from "@/server/src/platform/paging";
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext } from "@/server/src/platform/subject";
+import { makeDuePasses } from "@/server/src/regulars/day-passes";
 
 /** Passes that aren't over and may hold every word, those that have started first. */
 async function findCandidates(
@@ -39,6 +40,7 @@ export async function searchGate(
   const words = [...new Set(searchWords(query))];
   if (words.length === 0) return { items: [], nextCursor: null };
   const matches = searchFor(query);
+  await makeDuePasses(ctx, ctx.member.communityId);
 
   let page: Page<Pass> = { items: [], nextCursor: cursor ?? null };
   // Tokens find a few rows too many, and a page of only those must not read as "no match".

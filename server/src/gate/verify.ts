@@ -15,6 +15,7 @@ import { statement } from "@/server/src/platform/database";
 import { counterKey, spend } from "@/server/src/platform/limits";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { transact } from "@/server/src/platform/transaction";
+import { regularAtGate } from "@/server/src/regulars/at-gate";
 import { recordRefusals } from "./refusals";
 
 // A guard who has reached the limit finds nothing, and so is refused as for an unknown code.
@@ -37,14 +38,17 @@ async function answerFor(ctx: MemberContext, pass: PassRecord | undefined): Prom
 
 export async function verifyCode(ctx: MemberContext, input: { code: string }): Promise<GateAnswer> {
   const { communityId, userId } = ctx.member;
-  const code = readCode(input.code);
+  const hash = codeHash(ctx.vault, readCode(input.code));
   const [row] = await ctx.run(FIND_BY_CODE, [
-    codeHash(ctx.vault, code),
+    hash,
     communityId,
     counterKey(ctx.vault, UNKNOWN_CODES, userId),
     ctx.now,
   ]);
   if (row) return answerFor(ctx, passReader(ctx)(row));
+
+  const found = await regularAtGate(ctx, hash);
+  if (found) return { ...(await answerFor(ctx, found.pass)), regular: found.regular };
 
   await spend(ctx, UNKNOWN_CODES, userId);
   return answerFor(ctx, undefined);

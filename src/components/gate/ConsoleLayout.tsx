@@ -6,6 +6,7 @@ import { EmptyState } from "@/src/components/EmptyState";
 import { KeyboardSafe } from "@/src/components/KeyboardSafe";
 import { Scroller } from "@/src/components/Scroller";
 import { makeStyles, space, useSidePadding, useWide } from "@/src/theme";
+import { useShort } from "./short";
 
 interface Props {
   stats: ReactNode;
@@ -38,12 +39,14 @@ export function ConsoleLayout(parts: Props): ReactNode {
   const { stats, scanner, walkIns, shortcuts, notices, task, box } = parts;
   const styles = useStyles();
   const wide = useWide();
+  const short = useShort();
   const inset = useBottomInset();
   const padding = {
     paddingHorizontal: useSidePadding("wide") - space.gutter,
     paddingBottom: (useKeyboardOpen() ? 0 : inset) + space.sm,
   };
   const crowded = !wide && !!task;
+  const counts = <View style={crowded && styles.away}>{stats}</View>;
 
   return (
     <KeyboardSafe style={styles.page}>
@@ -52,31 +55,32 @@ export function ConsoleLayout(parts: Props): ReactNode {
           style={styles.fill}
           contentContainerStyle={[styles.watch, crowded && styles.squeezed]}
         >
-          <View style={crowded && styles.away}>{stats}</View>
-          <View style={[styles.scanner, !crowded && styles.roomy]}>{scanner}</View>
-          {!wide && !crowded && walkIns}
+          {!short && counts}
+          <View style={[styles.scanner, !crowded && { minHeight: wide ? 220 : 132 }]}>
+            {scanner}
+          </View>
           {wide && shortcuts}
+          {!crowded && walkIns}
+          {short && counts}
         </Scroller>
         {wide ? (
           <View style={[styles.desk, styles.fill]}>
             {box}
             {notices}
             {task || (
-              <Scroller contentContainerStyle={styles.idle}>
-                {walkIns}
-                <Card style={styles.ready}>
-                  <EmptyState
-                    icon="boom-gate-outline"
-                    title="Ready for the next visitor"
-                    message="Scan a pass, or just start typing."
-                  />
-                </Card>
-              </Scroller>
+              <Card style={styles.ready}>
+                <EmptyState
+                  compact={short}
+                  icon="boom-gate-outline"
+                  title="Ready for the next visitor"
+                  message="Scan a pass, type its code or search."
+                />
+              </Card>
             )}
           </View>
         ) : (
           <View style={styles.dock}>
-            {notices}
+            {!(crowded && short) && notices}
             {task || shortcuts}
             {box}
           </View>
@@ -94,9 +98,7 @@ const useStyles = makeStyles(({ colors }) => ({
   squeezed: { flex: 1, paddingTop: space.sm },
   away: { display: "none" },
   scanner: { flexGrow: 1 },
-  roomy: { minHeight: 132 },
   dock: { flexShrink: 1, gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
   desk: { gap: space.md, paddingTop: space.md, paddingRight: space.gutter },
-  idle: { flexGrow: 1, gap: space.md },
-  ready: { flexGrow: 1, justifyContent: "center" },
+  ready: { flex: 1, overflow: "hidden", justifyContent: "center" },
 }));

@@ -32,6 +32,9 @@ export const FoundPass = memo(function FoundPass({ pass, query, onLookUp }: Prop
       badges={
         <>
           <StatusBadge label={verdict === "not_yet_valid" ? line : title} tone={tone} icon={icon} />
+          {tone !== "danger" && visitors.some(({ ban }) => ban) && (
+            <StatusBadge label="Banned visitor" tone="danger" icon="cancel" />
+          )}
           {!!plate && <Pill label={plate} icon="car-outline" />}
         </>
       }

@@ -52,7 +52,7 @@ export function GateVisitor({ pass, visitor, now, busy, disabled, onMove }: Prop
             variant={way === "in" ? "tonal" : "outlined"}
             loading={busy}
             disabled={disabled || !steady}
-            onPress={() => onMove({ way, visitors: [visitor] })}
+            onPress={() => onMove({ way, passId: pass.id, visitors: [visitor] })}
             style={styles.button}
           />
         )}

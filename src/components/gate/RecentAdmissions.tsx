@@ -15,17 +15,21 @@ import { useSteady } from "./steady";
 interface Props {
   /** Oldest first. */
   admissions: Admission[];
+  /** The next visitor is on screen, and nothing green may seem to be about them. */
+  past: boolean;
   onUndone: (admission: Admission) => void;
 }
 
 /** Confirms the latest check-in, and keeps each one's Undo at hand for its two minutes. */
-export function RecentAdmissions({ admissions, onUndone }: Props): ReactNode {
+export function RecentAdmissions({ admissions, past, onUndone }: Props): ReactNode {
   const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
   const [undone, setUndone] = useState<string>();
   // An undo moves another check-in's button to where the thumb is.
   const steady = useSteady(undone);
   const undo = useUndoCheckIn();
+  const latest = admissions.at(-1);
+  useAnnouncement(latest && `${latest.title} checked in`);
   const earlier = admissions.length - 1;
 
   async function takeBack(admission: Admission): Promise<void> {
@@ -37,15 +41,15 @@ export function RecentAdmissions({ admissions, onUndone }: Props): ReactNode {
   return (
     <Scroller style={styles.list} contentContainerStyle={styles.rows}>
       {admissions.slice(unfolded ? 0 : -1).map((admission) => (
-        <View key={admission.key} style={styles.row}>
-          <Icon name="check-circle" size={24} tone="good" />
+        <View key={admission.key} style={[styles.row, past && styles.past]}>
+          {!past && <Icon name="check-circle" size={24} tone="good" />}
           <View style={styles.words}>
-            <Text role="status" variant="label" numberOfLines={1}>
+            <Text role="status" variant="label" tone={past ? "soft" : "ink"} numberOfLines={1}>
               {admission.title}
             </Text>
             <TimeLeft until={admission.undoUntil} />
           </View>
-          {earlier > 0 && admission === admissions.at(-1) && (
+          {earlier > 0 && admission === latest && (
             <IconButton
               icon={unfolded ? "chevron-down" : "history"}
               label={`Earlier check-ins: ${earlier}`}
@@ -88,5 +92,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.goodTint,
   },
+  past: { paddingLeft: space.sm, backgroundColor: colors.quietTint },
   words: { flex: 1, marginHorizontal: space.sm },
 }));

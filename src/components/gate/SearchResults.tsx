@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { displayCode, readCode } from "@/domain/common/codes";
 import { looksLikeCode } from "@/domain/gate/reading";
+import type { Pass } from "@/domain/passes/types";
 import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
 import { SCROLL_MANNERS } from "@/src/components/Scroller";
@@ -19,6 +20,8 @@ interface Props {
   /** Shown instead, for as long as nothing is found. */
   otherwise?: ReactNode;
 }
+
+const admits = (pass: Pass): boolean => pass.visitors.some(({ canEnter }) => canEnter);
 
 export function SearchResults({
   communityId,
@@ -56,7 +59,7 @@ export function SearchResults({
         {...SCROLL_MANNERS}
         aria-label="Matching passes"
         role="group"
-        data={items}
+        data={[...items].sort((one, other) => Number(admits(other)) - Number(admits(one)))}
         initialNumToRender={5}
         windowSize={3}
         renderItem={({ item }) => <FoundPass pass={item} query={query} onLookUp={onLookUp} />}

@@ -1,14 +1,17 @@
 import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { UNDO_WINDOW } from "@/domain/gate/entry";
 import type { OpenStay } from "@/domain/gate/types";
 import { gateTime } from "@/domain/gate/wording";
+import { Avatar } from "@/src/components/Avatar";
 import { Button } from "@/src/components/Button";
 import { Card } from "@/src/components/Card";
 import { Checkbox } from "@/src/components/Checkbox";
-import { MemberRow } from "@/src/components/MemberRow";
 import { Pill } from "@/src/components/Pill";
 import { Row } from "@/src/components/Row";
+import { Stack } from "@/src/components/Stack";
 import { StatusBadge } from "@/src/components/StatusBadge";
+import { Text } from "@/src/components/Text";
 import { useCheckOut, useUndoCheckIn } from "@/src/hooks/gate";
 
 interface Props {
@@ -21,6 +24,8 @@ interface Props {
 
 export function StayCard({ stay, userId, now, tick }: Props): ReactNode {
   const { visitorName: name } = stay;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= 360;
   const checkOut = useCheckOut();
   const undo = useUndoCheckIn();
   const input = { passId: stay.passId, visitorIds: [stay.visitorId] };
@@ -31,25 +36,28 @@ export function StayCard({ stay, userId, now, tick }: Props): ReactNode {
 
   return (
     <Card aria-label={name}>
-      <MemberRow
-        name={name}
-        line={[stay.unitLabel, stay.hostName].filter(Boolean).join(" · ")}
-        tone={stay.overstay ? "danger" : undefined}
-        right={
-          tick ? (
-            <Checkbox bare label={`${name} is accounted for`} {...tick} />
-          ) : (
-            <Button
-              label="Check out"
-              aria-label={`Check out ${name}`}
-              variant="tonal"
-              size="small"
-              loading={checkOut.pending}
-              onPress={() => checkOut.send(input)}
-            />
-          )
-        }
-      />
+      <Row gap="md">
+        {roomy && <Avatar name={name} size={46} tone={stay.overstay ? "danger" : undefined} />}
+        <Stack grow gap={0}>
+          <Text variant="cardTitle">{name}</Text>
+          <Text variant="small" tone="soft">
+            {[stay.unitLabel, stay.hostName].filter(Boolean).join(" · ")}
+          </Text>
+        </Stack>
+        {tick ? (
+          <Checkbox bare label={`${name} is accounted for`} {...tick} />
+        ) : (
+          <Button
+            label="Check out"
+            aria-label={`Check out ${name}`}
+            variant="tonal"
+            size="small"
+            loading={checkOut.pending}
+            onPress={() => checkOut.send(input)}
+            style={styles.checkOut}
+          />
+        )}
+      </Row>
       <Row wrap gap="xs">
         {stay.overstay && (
           <StatusBadge label={`Overstay: ${over}`} tone="danger" icon="clock-alert-outline" />
@@ -66,9 +74,14 @@ export function StayCard({ stay, userId, now, tick }: Props): ReactNode {
           size="small"
           loading={undo.pending}
           onPress={() => undo.send(input)}
-          style={{ alignSelf: "flex-start", margin: -10 }}
+          style={styles.undo}
         />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  checkOut: { maxWidth: "50%" },
+  undo: { alignSelf: "flex-start", margin: -10 },
+});

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { isInside } from "@/domain/gate/card";
-import type { Visitor } from "@/domain/passes/types";
+import { gateTime } from "@/domain/gate/wording";
 import { VISIT_TYPE_LABELS } from "@/domain/passes/wording";
 import { Button } from "@/src/components/Button";
 import { FactTiles } from "@/src/components/FactTiles";
 import { IconButton } from "@/src/components/IconButton";
+import { Notice } from "@/src/components/Notice";
 import { Row } from "@/src/components/Row";
 import { Text } from "@/src/components/Text";
 import {
@@ -17,16 +18,25 @@ import {
 import type { LookUp } from "@/src/hooks/gate-look-up";
 import { radius } from "@/src/theme";
 import { GateVisitor } from "./GateVisitor";
+import { useShort } from "./short";
 import { standingOf } from "./standing";
 import { REACTION_MS, useJustShown, useSteady } from "./steady";
 import { VerdictBanner } from "./VerdictBanner";
 
+/** The check-out that a regular still owes on an earlier day's pass. */
+function lateExit({ pass, regular }: PassAnswer): Movement | null {
+  if (!regular?.openStay) return null;
+  const { passId, visitorId: id } = regular.openStay;
+  return { way: "out", passId, visitors: pass.visitors.map((visitor) => ({ ...visitor, id })) };
+}
+
 /** What the one tap does: it admits all who may enter, or else lets out all who are in. */
-function mainMovement(visitors: Visitor[]): Movement | null {
+function mainMovement(answer: PassAnswer): Movement | null {
+  const { id: passId, visitors } = answer.pass;
   const arriving = visitors.filter(({ canEnter }) => canEnter);
-  if (arriving.length > 0) return { way: "in", visitors: arriving };
+  if (arriving.length > 0) return { way: "in", passId, visitors: arriving };
   const leaving = visitors.filter(isInside);
-  return leaving.length > 0 ? { way: "out", visitors: leaving } : null;
+  return leaving.length > 0 ? { way: "out", passId, visitors: leaving } : lateExit(answer);
 }
 
 function labelOf({ way, visitors: { length } }: Movement, onPass: number): string {
@@ -53,25 +63,36 @@ export function VerdictCard({ lookUp, first, ...events }: Props): ReactNode {
   const main = unanswered ?? mainMovement(visitors);
   const steady = useSteady(main?.way);
   const deaf = useJustShown(deafFor(lookUp));
+  const short = useShort();
   const held = deaf && lookUp.interrupts;
   const now = new Date();
   const close = (): void => events.onClose(lookUp.id);
   const kind = pass.origin === "walk_in" ? "Walk-in" : VISIT_TYPE_LABELS[pass.visitType];
+  const exit = lateExit(answer);
+  const occasion = (
+    <Text tone="soft">
+      {kind} · {pass.purpose}
+      {regular && `\nRegular: ${regular.schedule}`}
+    </Text>
+  );
 
   return (
     <>
       <VerdictBanner standing={standingOf(answer, now)}>
-        <FactTiles
-          large
-          facts={[
-            { label: "Unit", value: pass.unitLabel || "None", icon: "home-outline" },
-            { label: "Host", value: pass.hostName, icon: "account-outline" },
-          ]}
-        />
-        <Text tone="soft">
-          {kind} · {pass.purpose}
-          {regular && `\nRegular: ${regular.schedule}${regular.paused ? " (paused)" : ""}`}
-        </Text>
+        {short || visitors.length > 2 ? (
+          <Text variant="heading">
+            {[pass.unitLabel, pass.hostName].filter(Boolean).join(" · ")}
+          </Text>
+        ) : (
+          <FactTiles
+            large
+            facts={[
+              { label: "Unit", value: pass.unitLabel || "None", icon: "home-outline" },
+              { label: "Host", value: pass.hostName, icon: "account-outline" },
+            ]}
+          />
+        )}
+        {!short && occasion}
         {[...visitors]
           .sort((one, other) => Number(!one.ban) - Number(!other.ban))
           .map((visitor) => (
@@ -85,6 +106,16 @@ export function VerdictCard({ lookUp, first, ...events }: Props): ReactNode {
               onMove={visitors.length > 1 ? move : undefined}
             />
           ))}
+        {short && occasion}
+        {regular?.openStay && exit && (
+          <Notice
+            tone="warn"
+            message={`Inside since ${gateTime(regular.openStay.checkedInAt, pass.timeZone, now)}`}
+            action={
+              main?.way === "in" ? { label: "Check out", onPress: () => move(exit) } : undefined
+            }
+          />
+        )}
       </VerdictBanner>
       {main ? (
         <Row>

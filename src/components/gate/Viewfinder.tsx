@@ -111,7 +111,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderTopWidth: 4,
     borderLeftWidth: 4,
     borderTopLeftRadius: radius.card,
-    borderColor: colors.brandEnd,
+    borderColor: colors.onFill,
   },
   hint: {
     position: "absolute",

@@ -44,13 +44,12 @@ export function standingOf({ verdict, pass, regular }: GateAnswer, now: Date): S
   const wait = (line: string): Standing => ({ title, line, tone: "warn", icon: "clock" });
   const stop = (line: string): Standing => ({ title, line, tone: "danger", icon: "close-circle" });
   const walkIn = pass.origin === "walk_in";
+  if (regular?.paused) return (verdict === "cancelled" ? stop : wait)("Paused by the host");
   switch (verdict) {
     case "valid":
       return standingOfValid(pass, now);
     case "not_yet_valid":
-      return wait(
-        regular?.paused ? "The host has paused these visits" : `From ${at(pass.startAt)}`,
-      );
+      return wait(`From ${at(pass.startAt)}`);
     case "pending_approval":
       return wait(walkIn ? "The host has not answered yet" : "An admin has yet to decide");
     case "expired":
