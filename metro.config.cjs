@@ -5,4 +5,8 @@ const config = getDefaultConfig(__dirname);
 // The browser's QR decoder is served with the app.
 config.resolver.assetExts.push("wasm");
 
+// These are compiled into the bundle, and Metro's cache doesn't notice when they change.
+const { EXPO_PUBLIC_API_URL = "", EXPO_PUBLIC_SENTRY_DSN = "" } = process.env;
+config.cacheVersion += EXPO_PUBLIC_API_URL + EXPO_PUBLIC_SENTRY_DSN;
+
 module.exports = config;
