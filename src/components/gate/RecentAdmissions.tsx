@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { SECOND } from "@/domain/common/time";
+import { useAnnouncement } from "@/src/components/announce";
 import { Button } from "@/src/components/Button";
 import { Icon } from "@/src/components/Icon";
 import { IconButton } from "@/src/components/IconButton";
 import { Scroller } from "@/src/components/Scroller";
 import { Text } from "@/src/components/Text";
+import { countdownText } from "@/src/components/walk-ins/TimeLeft";
 import { useUndoCheckIn } from "@/src/hooks/gate";
 import type { Admission } from "@/src/hooks/gate-admissions";
 import { useNow } from "@/src/hooks/time";
@@ -47,7 +49,7 @@ export function RecentAdmissions({ admissions, past, onUndone }: Props): ReactNo
             <Text role="status" variant="label" tone={past ? "soft" : "ink"} numberOfLines={1}>
               {admission.title}
             </Text>
-            <TimeLeft until={admission.undoUntil} />
+            <UndoTime until={admission.undoUntil} />
           </View>
           {earlier > 0 && admission === latest && (
             <IconButton
@@ -72,11 +74,11 @@ export function RecentAdmissions({ admissions, past, onUndone }: Props): ReactNo
   );
 }
 
-function TimeLeft({ until }: { until: number }): ReactNode {
+function UndoTime({ until }: { until: number }): ReactNode {
   const seconds = Math.max(0, Math.round((until - useNow(SECOND).getTime()) / SECOND));
   return (
     <Text variant="caption" tone="soft" numberOfLines={1}>
-      Checked in · {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, "0")} to undo
+      Checked in · {countdownText(seconds)} to undo
     </Text>
   );
 }

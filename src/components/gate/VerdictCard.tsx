@@ -60,7 +60,7 @@ export function VerdictCard({ lookUp, first, ...events }: Props): ReactNode {
   const { answer, move, moving, unanswered } = useGateCard(lookUp, first, events);
   const { pass, regular } = answer;
   const { visitors } = pass;
-  const main = unanswered ?? mainMovement(visitors);
+  const main = unanswered ?? mainMovement(answer);
   const steady = useSteady(main?.way);
   const deaf = useJustShown(deafFor(lookUp));
   const short = useShort();
