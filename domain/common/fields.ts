@@ -17,16 +17,21 @@ export function ruleContext(test: yup.TestContext): RuleContext & { now: Date } 
 }
 
 const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
+const INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):?[0-5]\d)$/;
 const EMAIL = /^[^\s@<>()[\],;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 
 export function isId(text: string): boolean {
   return ID.test(text);
 }
 
+/** yup's own transform reads this from the schema that it was built with, not from a copy. */
+function uncoerced<Schema extends yup.Schema>(schema: Schema): Schema {
+  return schema.withMutation((same) => same.clone({ coerce: false }));
+}
+
 /** Text exactly as sent. Other JSON values are refused, not turned into text. */
 export function exactText() {
-  return yup.string().clone({ coerce: false }).typeError("Must be text");
+  return uncoerced(yup.string()).typeError("Must be text");
 }
 
 /** Text that `tidy` rewrites before any rule sees it. */
@@ -66,14 +71,12 @@ export function choice<const Option extends string>(options: readonly Option[]) 
 }
 
 export function flag() {
-  return yup.boolean().clone({ coerce: false }).typeError("Must be true or false");
+  return uncoerced(yup.boolean()).typeError("Must be true or false");
 }
 
 export function wholeNumber(min: number, max: number) {
   const problem = `Must be a whole number from ${min} to ${max}`;
-  return yup
-    .number()
-    .clone({ coerce: false })
+  return uncoerced(yup.number())
     .typeError(problem)
     .integer(problem)
     .min(min, problem)
