@@ -1,6 +1,5 @@
 import { Refusal, tooOften, wrongState } from "@/domain/api/refusal";
 import { DAY, HOUR, MINUTE, SECOND } from "@/domain/common/time";
-import type { MembershipStatus } from "@/domain/communities/types";
 import { namesAlike } from "./names";
 import type {
   Invitation,
@@ -93,13 +92,10 @@ export function checkCanResend(invitation: StoredInvitation, now: Date): void {
 export function needsApproval(
   invitation: StoredInvitation,
   accountName: string,
-  earlier: MembershipStatus | undefined,
+  turnedAway: boolean,
 ): boolean {
   return (
-    invitation.role !== "resident" ||
-    !namesAlike(invitation.fullName, accountName) ||
-    earlier === "rejected" ||
-    earlier === "removed"
+    invitation.role !== "resident" || !namesAlike(invitation.fullName, accountName) || turnedAway
   );
 }
 

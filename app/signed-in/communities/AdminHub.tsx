@@ -117,7 +117,7 @@ function Manage({ community }: Pick<Props, "community">): ReactNode {
 
   function openRequests(): void {
     choose(communityId);
-    navigation.popTo("Tabs", { screen: "Requests" });
+    navigation.popTo("Tabs", { screen: "Requests", params: { segment: "members" } });
   }
 
   return (

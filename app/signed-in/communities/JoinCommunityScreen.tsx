@@ -44,7 +44,7 @@ export function JoinCommunityScreen({
       <SectionCard
         icon="key-outline"
         title="Ask to join"
-        subtitle="Your admin has the code, and it may be on a poster."
+        subtitle="Get the code from your admin or a poster."
       >
         <TextField
           control={control}

@@ -38,6 +38,21 @@ async function findInvitation(ctx: CallerContext, secret: string): Promise<Invit
   return openInvitation(ctx.vault, row);
 }
 
+/** Read from the record, since a new request by invite code wipes the membership's old status. */
+async function wasTurnedAway(
+  ctx: CallerContext,
+  { id, communityId }: Membership,
+): Promise<boolean> {
+  const event = await ctx.db
+    .selectFrom("audit_events")
+    .select("seq")
+    .where("community_id", "=", communityId)
+    .where("action", "in", ["membership_rejected", "membership_removed"])
+    .where("subject_id", "=", id)
+    .executeTakeFirst();
+  return event !== undefined;
+}
+
 /** What accepting would do for the caller, or why they can't. */
 async function weigh(ctx: CallerContext, secret: string): Promise<Prospect> {
   const { userId } = ctx.caller;
@@ -51,7 +66,8 @@ async function weigh(ctx: CallerContext, secret: string): Promise<Prospect> {
     .select("sealed_name")
     .where("id", "=", userId)
     .executeTakeFirstOrThrow();
-  const waits = needsApproval(invitation, openName(ctx.vault, user.sealed_name), earlier?.status);
+  const turnedAway = earlier !== undefined && (await wasTurnedAway(ctx, earlier));
+  const waits = needsApproval(invitation, openName(ctx.vault, user.sealed_name), turnedAway);
   return { invitation, earlier, waits };
 }
 

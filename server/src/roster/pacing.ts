@@ -32,12 +32,16 @@ export function pacedMap<Item, Result>(
   return paced(mapInSteps(items, turn));
 }
 
-const PIECE_BYTES = 8 * 1024;
+/** Small, since a row can be two bytes long and still cost the CSV parser 40 µs. */
+const PIECE_BYTES = 512;
 
 /** Hands bytes to a parser in small pieces, and gives the event loop back between them. */
 export async function* inPieces(bytes: Uint8Array): AsyncGenerator<Uint8Array> {
+  let until = performance.now() + SLICE_MS;
   for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
     yield bytes.subarray(start, start + PIECE_BYTES);
+    if (performance.now() < until) continue;
     await letOthersRun();
+    until = performance.now() + SLICE_MS;
   }
 }

@@ -37,7 +37,7 @@ export function InviteCard({ community }: { community: Community }): ReactNode {
     <SectionCard
       title="Invite code"
       icon="key-outline"
-      subtitle="People ask to join with it, and you approve them."
+      subtitle="You approve everyone who enters it."
     >
       {wide && invite && <Qr value={invite.link} label="QR code of the link to join" size={174} />}
       <Row spread wrap style={styles.code}>

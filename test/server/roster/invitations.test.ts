@@ -199,9 +199,10 @@ describe("accepting", () => {
   });
 
   it("undoes no removal, and neither does another import", async () => {
-    const { api, addMember, importRows, secret } = await estateWith(NIA);
+    const { api, addMember, community, importRows, secret } = await estateWith(NIA);
     const nia = await addMember("Nia Adeyemi", "resident", "C-4");
     await api.removeMembership({ membershipId: nia.membershipId });
+    await nia.api.joinCommunity({ inviteCode: community.inviteCode });
     expect(await nia.api.acceptInvitation({ secret })).toMatchObject({ status: "pending" });
     await api.rejectMembership({ membershipId: nia.membershipId });
     expect(await importRows(NIA)).toMatchObject({ invite: 0 });
