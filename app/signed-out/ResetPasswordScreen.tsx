@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation";
 import { Credentials } from "@/src/components/accounts/Credentials";
+import { EMAIL } from "@/src/components/accounts/EmailAndPassword";
 import { Recipient } from "@/src/components/accounts/Recipient";
 import { ResendLink } from "@/src/components/accounts/ResendLink";
 import { ResetForm } from "@/src/components/accounts/ResetForm";
@@ -40,14 +41,7 @@ export function ResetPasswordScreen({
       onBack={() => navigation.goBack()}
     >
       <Credentials form={form} submitLabel="Send code">
-        <TextField
-          large
-          control={form.control}
-          name="email"
-          label="E-mail"
-          kind="email"
-          {...form.last}
-        />
+        <TextField large control={form.control} name="email" {...EMAIL} {...form.last} />
       </Credentials>
     </SignInFrame>
   );

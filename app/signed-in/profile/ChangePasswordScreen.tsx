@@ -29,13 +29,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
             kind="password"
             {...form.before("password")}
           />
-          <TextField
-            {...shared}
-            name="password"
-            label="New password"
-            {...NEW_PASSWORD}
-            {...form.last}
-          />
+          <TextField {...shared} name="password" {...NEW_PASSWORD} {...form.last} />
         </Credentials>
       </SectionCard>
     </Screen>

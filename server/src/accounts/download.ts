@@ -7,6 +7,8 @@ import { listNotifications } from "@/server/src/inbox/service";
 import { listPasses } from "@/server/src/passes/lists";
 import { type Limit, spend } from "@/server/src/platform/limits";
 import type { CallerContext, Download } from "@/server/src/platform/subject";
+import { listRegulars } from "@/server/src/regulars/lists";
+import { getMailChoices } from "@/server/src/requests/choices";
 import { listSignIns } from "./devices";
 import { readUser } from "./users";
 
@@ -19,28 +21,47 @@ const DOWNLOADS: Limit = {
   message: "Too many downloads",
 };
 
+async function* pagesOf(ctx: CallerContext, list: List): AsyncGenerator<unknown[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await list(ctx, { cursor });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
 /** The same lists that the API gives, so the file shows nothing that its owner may not see. */
-const LISTS: Record<string, List> = {
-  signIns: listSignIns,
-  memberships: listMyMemberships,
-  currentPasses: (ctx, page) => listPasses(ctx, { ...page, when: "current", scope: "own" }),
-  pastPasses: (ctx, page) => listPasses(ctx, { ...page, when: "past", scope: "own" }),
-  notifications: listNotifications,
-};
+async function listsOf(ctx: CallerContext): Promise<Record<string, List[]>> {
+  const { items: memberships } = await listMyMemberships(ctx);
+  return {
+    signIns: [listSignIns],
+    memberships: [listMyMemberships],
+    passes: (["current", "past"] as const).map(
+      (when) => (_, page) => listPasses(ctx, { ...page, when, scope: "own" }),
+    ),
+    regulars: memberships.map(
+      ({ communityId }) =>
+        (_, page) =>
+          listRegulars(ctx, { ...page, communityId }),
+    ),
+    notifications: [listNotifications],
+  };
+}
 
 /** Writes a page at a time, and an item a line. */
 async function* fileOf(ctx: CallerContext): AsyncGenerator<string> {
-  const user = await readUser(ctx, ctx.caller.userId);
-  yield `{\n  "exportedAt": "${toInstant(ctx.now)}",\n  "user": ${JSON.stringify(user)}`;
-  for (const [name, list] of Object.entries(LISTS)) {
+  const user = JSON.stringify(await readUser(ctx, ctx.caller.userId));
+  const mailChoices = JSON.stringify(await getMailChoices(ctx));
+  yield `{\n  "exportedAt": "${toInstant(ctx.now)}",\n  "user": ${user}`;
+  yield `,\n  "mailChoices": ${mailChoices}`;
+  for (const [name, lists] of Object.entries(await listsOf(ctx))) {
     yield `,\n  "${name}": [`;
-    let cursor: string | undefined;
     let count = 0;
-    do {
-      const { items, nextCursor } = await list(ctx, { cursor });
-      yield items.map((item) => `${count++ ? "," : ""}\n    ${JSON.stringify(item)}`).join("");
-      cursor = nextCursor ?? undefined;
-    } while (cursor);
+    for (const list of lists) {
+      for await (const items of pagesOf(ctx, list)) {
+        yield items.map((item) => `${count++ ? "," : ""}\n    ${JSON.stringify(item)}`).join("");
+      }
+    }
     yield "\n  ]";
   }
   yield "\n}\n";

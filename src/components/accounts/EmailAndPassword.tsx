@@ -3,7 +3,10 @@ import { SHORTEST_PASSWORD } from "@/domain/accounts/passwords";
 import { TextField } from "@/src/components/form/TextField";
 import type { CredentialsForm } from "@/src/hooks/accounts";
 
+export const EMAIL = { label: "E-mail", kind: "email", placeholder: "you@example.com" } as const;
+
 export const NEW_PASSWORD = {
+  label: "New password",
   kind: "newPassword",
   hint: `At least ${SHORTEST_PASSWORD} characters. A few words work well.`,
 } as const;
@@ -21,17 +24,15 @@ export function EmailAndPassword({ form, choosing }: Props): ReactNode {
         large
         control={form.control}
         name="email"
-        label="E-mail"
-        kind="email"
-        placeholder="you@example.com"
+        {...EMAIL}
         {...form.before("password")}
       />
       <TextField
         large
         control={form.control}
         name="password"
-        label="Password"
         {...(choosing ? NEW_PASSWORD : { kind: "password" })}
+        label="Password"
         {...form.last}
       />
     </>

@@ -35,13 +35,7 @@ export function ResetForm({ email }: { email: string }): ReactNode {
         kind="digits"
         {...form.before("password")}
       />
-      <TextField
-        {...shared}
-        name="password"
-        label="New password"
-        {...NEW_PASSWORD}
-        {...form.last}
-      />
+      <TextField {...shared} name="password" {...NEW_PASSWORD} {...form.last} />
       {proof && (
         <>
           <Notice message="This address was never confirmed, so we need one more detail." />
