@@ -9,6 +9,11 @@ import { useDebounced } from "./time";
 
 export type HistoryFilter = Pick<PassListQuery, "communityId" | "scope" | "from" | "to">;
 
+interface History extends PagedList<Pass> {
+  /** The words that `items` answer, or "" while nothing is searched for. */
+  query: string;
+}
+
 const SCREENFUL = 12;
 const LONGEST_QUERY = 80;
 /** A refresh reads every loaded page, so a look at one pass and back shouldn't start one. */
@@ -25,7 +30,7 @@ function useFilteredHistory(filter: HistoryFilter): PagedList<Pass> {
   const { communityId, scope, from, to } = filter;
   const narrowed = Boolean(from || to || (communityId && scope !== "community"));
   const whole = useWholeHistory(filter);
-  // Naming the scope keeps this key apart from the whole history's, whose options differ.
+  // While unused it needs an input of its own: reads of one input would share their options.
   const part = usePagedList(
     "listPasses",
     narrowed ? { ...filter, when: "past" } : { scope: "own" },
@@ -48,10 +53,7 @@ function useFilteredHistory(filter: HistoryFilter): PagedList<Pass> {
 }
 
 /** Past passes. A typed name is searched in those that are loaded, and by the server in the rest. */
-export function useHistory(
-  filter: HistoryFilter,
-  typed: string,
-): PagedList<Pass> & { searching: boolean } {
+export function useHistory(filter: HistoryFilter, typed: string): History {
   const list = useFilteredHistory(filter);
   const query = useDeferredValue(searchWords(typed).join(" ").slice(0, LONGEST_QUERY));
   const settled = useDebounced(query);
@@ -81,13 +83,13 @@ export function useHistory(
     if (goesOn && !older.loadingMore) older.onLoadMore();
   });
 
-  if (query === "" || !held) return { ...list, searching: false };
-  if (!asksServer) return { ...list, items, searching: true };
+  if (query === "" || !held) return { ...list, query: "" };
+  if (!asksServer) return { ...list, items, query };
   const busy = !current || older.loading || goesOn;
   return {
     ...older,
     items,
-    searching: true,
+    query,
     error: current ? older.error : undefined,
     offline: current && older.offline,
     loading: busy,

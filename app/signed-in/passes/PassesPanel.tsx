@@ -15,7 +15,7 @@ import { useNow } from "@/src/hooks/time";
 const GROUPS: (Omit<Stat, "value"> & { verdict: Verdict })[] = [
   { verdict: "valid", label: "Active", icon: "ticket-confirmation-outline", tone: "good" },
   { verdict: "not_yet_valid", label: "Upcoming", icon: "calendar-clock-outline", tone: "info" },
-  { verdict: "pending_approval", label: "Waiting", icon: "timer-sand", tone: "warn" },
+  { verdict: "pending_approval", label: "Pending", icon: "timer-sand", tone: "warn" },
 ];
 
 export function PassesPanel({ membership }: { membership: MyMembership }): ReactNode {

@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useState } from "react";
 import { useAppNavigation } from "@/app/navigation";
+import { searchFor } from "@/domain/common/search";
 import { formatInZone, type LocalDay } from "@/domain/common/time";
 import type { MyMembership } from "@/domain/communities/types";
 import type { Pass } from "@/domain/passes/types";
@@ -71,11 +72,19 @@ function PastPasses({ usual }: { usual: HistoryChoice }): ReactNode {
   );
 
   function placeOf(pass: Pass): string | undefined {
-    if (scope === "community") return hostAndUnit(pass);
-    return all.length > 1 ? membershipOf(pass.communityId)?.community.name : undefined;
+    return scope === "community"
+      ? hostAndUnit(pass)
+      : membershipOf(pass.communityId)?.community.name;
   }
 
-  const empty: EmptyStateProps = history.searching
+  const isSought = searchFor(history.query);
+  function soughtOn({ visitors }: Pass): string | undefined {
+    return visitors.length > 1
+      ? visitors.find(({ name }) => isSought({ texts: [name] }))?.id
+      : undefined;
+  }
+
+  const empty: EmptyStateProps = history.query
     ? {
         icon: "account-search-outline",
         title: "No match",
@@ -96,6 +105,7 @@ function PastPasses({ usual }: { usual: HistoryChoice }): ReactNode {
           <PassCard
             pass={pass}
             place={placeOf(pass)}
+            leadId={soughtOn(pass)}
             onOpen={open}
             onRepeat={pass.hostUserId === me.id ? repeat : undefined}
           />

@@ -18,8 +18,8 @@ export const STYLE = `
   body::before, body::after {
     content: ""; position: fixed; z-index: -1; border-radius: 50%; aspect-ratio: 1;
   }
-  body::before { top: -220px; left: -150px; width: 420px; background: var(--mint); opacity: .55 }
-  body::after { top: -90px; right: -100px; width: 240px; background: var(--brand); opacity: .3 }
+  body::before { top: -220px; left: min(-150px, 50vw - 430px); width: 420px; background: var(--mint); opacity: .55 }
+  body::after { top: -90px; right: min(-100px, 50vw - 320px); width: 240px; background: var(--brand); opacity: .3 }
   header, main { max-width: 26rem; margin: 0 auto }
   header {
     display: flex; gap: 10px; align-items: center; justify-content: center; padding: 4px 0 18px;

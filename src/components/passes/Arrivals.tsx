@@ -1,14 +1,20 @@
 import type { ReactNode } from "react";
-import type { Visitor } from "@/domain/passes/types";
+import type { PassStatus, Visitor } from "@/domain/passes/types";
 import { ProgressBar } from "@/src/components/ProgressBar";
 import { Row } from "@/src/components/Row";
 import { Stack } from "@/src/components/Stack";
 import { Text } from "@/src/components/Text";
 
-/** How many of several visitors have come. */
-export function Arrivals({ visitors }: { visitors: Visitor[] }): ReactNode {
-  if (visitors.length < 2) return null;
+/** How many of several visitors have come. Nothing, where none has and none can. */
+export function Arrivals({
+  visitors,
+  status = "approved",
+}: {
+  visitors: Visitor[];
+  status?: PassStatus;
+}): ReactNode {
   const arrived = visitors.filter(({ checkedInAt }) => checkedInAt).length;
+  if (visitors.length < 2 || (arrived === 0 && status !== "approved")) return null;
   const label = `${arrived} of ${visitors.length} arrived`;
   return (
     <Row gap="md">

@@ -13,7 +13,7 @@ const LOOKS: Record<PassStatus, { tone: Tone; icon?: IconName }> = {
   expired: { tone: "quiet", icon: "timer-off-outline" },
 };
 
-/** A pass's status, and its kind of visit. */
+/** A pass's status, its kind of visit, and whether a lone visitor has come. */
 export function PassBadges({
   pass,
   status = pass.status,
@@ -21,6 +21,7 @@ export function PassBadges({
   pass: Pass;
   status?: PassStatus;
 }): ReactNode {
+  const only = pass.visitors.length === 1 ? pass.visitors[0] : undefined;
   return (
     <>
       <StatusBadge label={STATUS_LABELS[status]} {...LOOKS[status]} />
@@ -30,6 +31,13 @@ export function PassBadges({
         <Pill label={VISIT_TYPE_LABELS[pass.visitType]} />
       )}
       {pass.regularId !== null && <Pill label="Regular" icon="calendar-sync-outline" />}
+      {!!only?.checkedInAt && (
+        <Pill
+          tone="good"
+          icon={only.checkedOutAt ? "check" : "login"}
+          label={only.checkedOutAt ? "Visited" : "Inside"}
+        />
+      )}
     </>
   );
 }

@@ -21,7 +21,7 @@ interface Props {
 export function PassBanner({ pass, place, usable }: Props): ReactNode {
   const ticket = usable ? passTicket(pass, place) : null;
   const time = (at: Instant): string =>
-    withZoneNote(formatInZone(at, pass.timeZone, "EEE dd MMM yyyy'\n'HH:mm"), at, pass.timeZone);
+    withZoneNote(formatInZone(at, pass.timeZone, "dd MMM yyyy'\n'EEE HH:mm"), at, pass.timeZone);
   const facts: Fact[] = [
     { label: "From", value: time(pass.startAt), icon: "calendar-clock-outline" },
     { label: "Until", value: time(pass.endAt), icon: "calendar-check-outline" },

@@ -19,6 +19,8 @@ interface Props {
   pass: Pass;
   /** The community or the host, where the list mixes several. */
   place?: string;
+  /** The visitor to name first, as the one whom a search found. */
+  leadId?: string;
   onOpen: (pass: Pass) => void;
   onRepeat?: (pass: Pass) => void;
 }
@@ -26,12 +28,11 @@ interface Props {
 export const PassCard = memo(function PassCard({
   pass,
   place,
+  leadId,
   onOpen,
   onRepeat,
 }: Props): ReactNode {
-  const identity = passIdentity(pass);
-  const awaited =
-    pass.status === "approved" || pass.visitors.some(({ checkedInAt }) => checkedInAt);
+  const identity = passIdentity(pass, leadId);
   return (
     <Card flush>
       <Tap onPress={() => onOpen(pass)} style={styles.body}>
@@ -48,7 +49,7 @@ export const PassCard = memo(function PassCard({
           <Line icon="calendar-clock-outline" text={passTimes(pass)} />
           {!!place && <Line icon="map-marker-outline" text={place} />}
         </Stack>
-        {awaited && <Arrivals visitors={pass.visitors} />}
+        <Arrivals visitors={pass.visitors} status={pass.status} />
       </Tap>
       {onRepeat && (
         <>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 import type { Community } from "@/domain/communities/types";
 import type { PassDraft } from "@/domain/passes/schemas";
@@ -53,6 +53,12 @@ export function PassForm({
     defaultValues: { ...draft, communityId },
     context: { country: community.country },
   });
+
+  // A phone typed the local way may read differently in another community's country.
+  const { getValues, trigger } = form;
+  useEffect(() => {
+    void trigger(getValues("visitors").map((_, at) => `visitors.${at}.phone` as const));
+  }, [community.country, getValues, trigger]);
 
   function chooseCommunity(id: string): void {
     setCommunityId(id);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { displayPhone } from "@/domain/common/phone";
 import { formatInZone, type Instant } from "@/domain/common/time";
 import type { Pass, Visitor } from "@/domain/passes/types";
+import { BanNotice } from "@/src/components/gate/BanNotice";
 import { MemberRow } from "@/src/components/MemberRow";
 import { Pill } from "@/src/components/Pill";
 import { SectionCard } from "@/src/components/SectionCard";
@@ -15,7 +16,7 @@ export function PassVisitors({ pass }: { pass: Pass }): ReactNode {
       title={visitors.length === 1 ? "Visitor" : "Visitors"}
       icon="account-multiple-outline"
     >
-      <Arrivals visitors={visitors} />
+      <Arrivals visitors={pass.visitors} status={pass.status} />
       {visitors.map((visitor) => (
         <Stack key={visitor.id} gap="sm">
           <MemberRow
@@ -25,6 +26,7 @@ export function PassVisitors({ pass }: { pass: Pass }): ReactNode {
               .join(" · ")}
             badges={<Whereabouts visitor={visitor} zone={pass.timeZone} />}
           />
+          <BanNotice pass={pass} visitor={visitor} />
         </Stack>
       ))}
     </SectionCard>

@@ -6,7 +6,7 @@ import { displayCode } from "@/domain/common/codes";
 import { MARK } from "@/domain/common/mark";
 import { LIGHT_PALETTE as PAINT } from "@/domain/common/palette";
 import type { Ticket } from "@/domain/passes/share";
-import { makeStyles, useTheme } from "@/src/theme";
+import { makeStyles } from "@/src/theme";
 import { wrapText } from "./wrap-text";
 
 const WIDTH = 280;
@@ -18,6 +18,13 @@ const QR_TOP = HEAD + 4 * MODULE;
 const CODE_BASELINE = QR_TOP + QR_SIZE + 4 * MODULE + 20;
 /** iOS draws at the view's own size and the screen's density. The others draw at the size asked for. */
 const EXPORT_SCALE = Platform.OS === "ios" ? 1 : 3;
+/** The device's own faces, since a browser exports an SVG without the page's fonts. */
+const SANS = Platform.select({
+  ios: "System",
+  web: "system-ui, sans-serif",
+  default: "sans-serif",
+});
+const MONO = Platform.select({ ios: "Menlo", default: "monospace" });
 
 export interface PictureHandle {
   toBase64Png: () => Promise<string>;
@@ -31,17 +38,16 @@ interface Props {
 /** A ticket as a picture, always light. It must be on screen: Android exports only what it has drawn. */
 export function TicketPicture({ ticket, ref }: Props): ReactNode {
   const styles = useStyles();
-  const { font } = useTheme();
   const svg = useRef<Svg>(null);
 
   const [place = "", ...details] = ticket.lines;
   const paragraphs = [
-    { text: ticket.title, fontSize: 12, fontFamily: font.regular, fill: PAINT.inkSoft, gap: 4 },
-    { text: place, fontSize: 16, fontFamily: font.bold, fill: PAINT.actionInk, gap: 12 },
+    { text: ticket.title, fontSize: 12, fontWeight: "normal", fill: PAINT.inkSoft, gap: 7 },
+    { text: place, fontSize: 16, fontWeight: "bold", fill: PAINT.actionInk, gap: 12 },
     ...details.map((text) => ({
       text,
       fontSize: 12,
-      fontFamily: font.regular,
+      fontWeight: "normal",
       fill: PAINT.ink,
       gap: 3,
     })),
@@ -53,7 +59,7 @@ export function TicketPicture({ ticket, ref }: Props): ReactNode {
     for (const line of wrapText(text, (WIDTH - 2 * MARGIN) / type.fontSize)) {
       y += type.fontSize + 4;
       lines.push(
-        <Text key={y} x={WIDTH / 2} y={y} textAnchor="middle" {...type}>
+        <Text key={y} x={WIDTH / 2} y={y} textAnchor="middle" fontFamily={SANS} {...type}>
           {line}
         </Text>,
       );
@@ -83,7 +89,7 @@ export function TicketPicture({ ticket, ref }: Props): ReactNode {
           </G>
           <Path d={MARK.light} fill={PAINT.lamp} />
         </G>
-        <Text x={114} y={33} fontSize={18} fontFamily={font.bold} fill={PAINT.onFill}>
+        <Text x={114} y={33} fontSize={18} fontFamily={SANS} fontWeight="bold" fill={PAINT.onFill}>
           Gatelight
         </Text>
         <G transform={`translate(${(WIDTH - QR_SIZE) / 2} ${QR_TOP})`}>
@@ -100,7 +106,8 @@ export function TicketPicture({ ticket, ref }: Props): ReactNode {
           y={CODE_BASELINE}
           textAnchor="middle"
           fontSize={28}
-          fontFamily={font.mono}
+          fontFamily={MONO}
+          fontWeight="bold"
           fill={PAINT.ink}
         >
           {displayCode(ticket.code)}

@@ -2,20 +2,22 @@ import { memo, type ReactNode, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { displayPhone } from "@/domain/common/phone";
 import type { PastVisitor } from "@/domain/passes/presets";
+import { REPEATED_NAME } from "@/domain/passes/schemas";
 import { Button } from "@/src/components/Button";
-import { ButtonRow } from "@/src/components/ButtonRow";
 import { useBinding } from "@/src/components/form/bind";
-import { TextField } from "@/src/components/form/TextField";
 import { IconButton } from "@/src/components/IconButton";
 import { Stack } from "@/src/components/Stack";
 import { Suggestions } from "@/src/components/Suggestions";
 import { TextBox } from "@/src/components/TextBox";
 import { makeStyles } from "@/src/theme";
 import type { PassValues } from "@/src/validations/passes";
+import { PhoneAndPlate } from "./PhoneAndPlate";
 
 interface Props {
   form: UseFormReturn<PassValues>;
   index: number;
+  /** An earlier visitor has the same name. */
+  repeated: boolean;
   /** Given only to the entry that was typed in last. */
   suggest?: (typed: string) => PastVisitor[];
   onFocus: (index: number) => void;
@@ -24,7 +26,7 @@ interface Props {
 
 /** One visitor's fields. Phone and plate stay folded away until they are wanted. */
 export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode {
-  const { form, index, suggest, onFocus, onRemove } = props;
+  const { form, index, repeated, suggest, onFocus, onRemove } = props;
   const { control } = form;
   const styles = useStyles();
   const path = `visitors.${index}` as const;
@@ -32,6 +34,7 @@ export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode 
   const name = useBinding({ control, name: `${path}.name` }, "");
   const [first] = useState(() => ({ ...form.getValues(path) }));
   const [unfolded, setUnfolded] = useState(Boolean(first.phone || first.vehiclePlate));
+  const ownError = name.error === REPEATED_NAME ? undefined : name.error;
   const people = suggest?.(name.value) ?? [];
 
   function take(person: PastVisitor): void {
@@ -58,7 +61,7 @@ export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode 
         autoFocus={first.name === ""}
         enterKeyHint="done"
         value={name.value}
-        error={name.error}
+        error={repeated ? REPEATED_NAME : ownError}
         onChange={name.change}
         onFocus={() => onFocus(index)}
         // An error would push the suggestion from under the finger that is pressing it.
@@ -79,25 +82,12 @@ export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode 
         onPick={(_, at) => people[at] && take(people[at])}
       />
       {unfolded ? (
-        <ButtonRow>
-          <TextField
-            control={control}
-            name={`${path}.phone`}
-            kind="phone"
-            autoComplete="off"
-            label="Phone"
-            aria-label={`Phone of ${who}`}
-            optional
-          />
-          <TextField
-            control={control}
-            name={`${path}.vehiclePlate`}
-            kind="code"
-            label="Plate"
-            aria-label={`Plate of ${who}`}
-            optional
-          />
-        </ButtonRow>
+        <PhoneAndPlate
+          control={control}
+          phone={`${path}.phone`}
+          plate={`${path}.vehiclePlate`}
+          who={who}
+        />
       ) : (
         <Button
           variant="text"

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useFieldArray, type UseFormReturn, useWatch } from "react-hook-form";
 import { BLANK_VISITOR, visitorSuggester } from "@/domain/passes/presets";
 import { MOST_VISITORS, repeatedNames } from "@/domain/passes/schemas";
@@ -12,7 +12,7 @@ import { VisitorEntry } from "./VisitorEntry";
 const namesOf = (visitors: PassValues["visitors"]): string[] => visitors.map(({ name }) => name);
 
 export function VisitorsSection({ form }: { form: UseFormReturn<PassValues> }): ReactNode {
-  const { control, getValues, trigger } = form;
+  const { control, getValues } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "visitors" });
   const [active, setActive] = useState(0);
 
@@ -22,18 +22,12 @@ export function VisitorsSection({ form }: { form: UseFormReturn<PassValues> }): 
     return (typed: string) => suggester(typed, namesOf(getValues("visitors")));
   }, [invited, getValues]);
 
-  // A change to one name can give another its error, or take it away.
+  // One name's change can fault another. Having the form check them all would render every field.
   const repeats = useWatch({
     control,
     name: "visitors",
-    compute: (visitors) => repeatedNames(namesOf(visitors)).join(),
+    compute: (visitors) => repeatedNames(namesOf(visitors)),
   });
-  useEffect(() => {
-    const typed = getValues("visitors").flatMap(({ name }, at) =>
-      name ? [`visitors.${at}.name` as const] : [],
-    );
-    if (typed.length > 0) void trigger(typed);
-  }, [repeats, getValues, trigger]);
 
   return (
     <SectionCard
@@ -46,6 +40,7 @@ export function VisitorsSection({ form }: { form: UseFormReturn<PassValues> }): 
           key={id}
           form={form}
           index={index}
+          repeated={repeats.includes(index)}
           suggest={index === active ? suggest : undefined}
           onFocus={setActive}
           onRemove={fields.length > 1 ? remove : undefined}

@@ -12,8 +12,13 @@ export const ERRAND_ICONS: Record<Errand, IconName> = {
 };
 
 /** The disc and the title that say whose pass it is. */
-export function passIdentity({ visitors }: Pass): Pick<IdentityProps, "name" | "title" | "icon"> {
-  const title = visitorsTitle(visitors);
+export function passIdentity(
+  { visitors }: Pass,
+  leadId?: string,
+): Pick<IdentityProps, "name" | "title" | "icon"> {
+  const title = visitorsTitle(
+    [...visitors].sort((a, b) => Number(b.id === leadId) - Number(a.id === leadId)),
+  );
   const errand = (Object.keys(ERRANDS) as Errand[]).find(
     (kind) => ERRANDS[kind].visitorName === title,
   );
