@@ -20,7 +20,7 @@ export async function loadSample(
   // The one short cut: nobody is there to read the confirmation codes.
   await server.query("update identities set confirmed_at = $1", [server.clock.now()]);
 
-  writePast(diary, estate);
+  writePast(diary, estate, days);
   writeDesk(diary, estate, server);
   const regular = writeRegulars(diary, estate, days);
   const passes = writePresent(diary, estate);
