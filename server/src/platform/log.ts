@@ -26,7 +26,8 @@ export function openLog(level: string, destination?: DestinationStream): Logger 
       },
     },
     // Gathered, since a write for each request would be a large share of a quick one's cost.
-    destination ?? pino.destination({ sync: false, minLength: 4096, periodicFlush: 200 }),
+    destination ??
+      pino.destination({ sync: false, minLength: 4096, maxLength: 2 ** 24, periodicFlush: 200 }),
   );
 }
 
