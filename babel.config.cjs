@@ -3,5 +3,6 @@ module.exports = {
   env: {
     // Bundles only the parts of Paper that are imported.
     production: { plugins: ["react-native-paper/babel"] },
+    test: { plugins: ["./test/screens/support/lazy-imports.cjs"] },
   },
 };

@@ -32,7 +32,7 @@ export function filePicker(
 }
 
 /** Not `randomUUID`, which browsers withhold from pages served without TLS. */
-export function randomId(): string {
+function randomId(): string {
   const bytes = getRandomValues(new Uint8Array(16));
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
 }
@@ -48,8 +48,11 @@ export function deviceSecretIn(storage: KeyValueStorage): Device["deviceSecret"]
   return () => (secret ??= readOrMake().catch(randomId));
 }
 
-export function whereabouts(): Pick<Device, "region" | "timeZone"> {
+/** The services that Expo makes work alike on a phone and in a browser. */
+export function portableServices(): Pick<Device, "copyText" | "randomId" | "region" | "timeZone"> {
   return {
+    copyText,
+    randomId,
     region: getLocales()[0].regionCode,
     timeZone: getCalendars()[0].timeZone ?? "UTC",
   };

@@ -49,7 +49,7 @@ export interface Device {
   copyText: (text: string) => Promise<void>;
   /** Null if the user picks nothing. */
   pickFile: (mediaTypes: readonly string[]) => Promise<PickedFile | null>;
-  /** Takes a whole document, styled by `<style>` elements alone, with pictures as inline SVG. */
+  /** Takes a whole document, with its styles and pictures inline. */
   printHtml: (html: string) => Promise<void>;
   /** Must finish before a camera view mounts. */
   prepareScanner: () => Promise<void>;

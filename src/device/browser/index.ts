@@ -1,11 +1,4 @@
-import {
-  copyText,
-  deviceSecretIn,
-  filePicker,
-  randomId,
-  tokensIn,
-  whereabouts,
-} from "@/src/device/common";
+import { deviceSecretIn, filePicker, tokensIn, portableServices } from "@/src/device/common";
 import type { Connectivity, Device, KeyValueStorage } from "@/src/device/types";
 import { DatePicker } from "./DatePicker";
 import { printHtml } from "./printing";
@@ -41,13 +34,11 @@ export function createDevice(): Device {
     connectivity,
     sharing: browserSharing,
     DatePicker,
-    copyText,
     pickFile: filePicker(
       async ({ file }) => new Uint8Array(await new Response(file).arrayBuffer()),
     ),
     printHtml,
     prepareScanner,
-    randomId,
-    ...whereabouts(),
+    ...portableServices(),
   };
 }

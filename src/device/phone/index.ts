@@ -3,14 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { File } from "expo-file-system";
 import { printAsync } from "expo-print";
 import * as SecureStore from "expo-secure-store";
-import {
-  copyText,
-  deviceSecretIn,
-  filePicker,
-  randomId,
-  tokensIn,
-  whereabouts,
-} from "@/src/device/common";
+import { deviceSecretIn, filePicker, tokensIn, portableServices } from "@/src/device/common";
 import type { Device, KeyValueStorage } from "@/src/device/types";
 import { DatePicker } from "./DatePicker";
 import { phoneSharing } from "./sharing";
@@ -46,11 +39,9 @@ export function createDevice(): Device {
     },
     sharing: phoneSharing,
     DatePicker,
-    copyText,
     pickFile: filePicker(({ uri }) => new File(uri).bytes()),
     printHtml,
     prepareScanner: () => Promise.resolve(),
-    randomId,
-    ...whereabouts(),
+    ...portableServices(),
   };
 }
