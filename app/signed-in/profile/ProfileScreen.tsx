@@ -8,10 +8,13 @@ import { Card } from "@/src/components/Card";
 import { CardGrid } from "@/src/components/CardGrid";
 import { Divider } from "@/src/components/Divider";
 import { Hero } from "@/src/components/Hero";
+import { IconDisc } from "@/src/components/IconDisc";
 import { LinkRow } from "@/src/components/LinkRow";
+import { Row } from "@/src/components/Row";
 import { Screen } from "@/src/components/Screen";
 import { SectionCard } from "@/src/components/SectionCard";
-import { ValueRow } from "@/src/components/ValueRow";
+import { Stack } from "@/src/components/Stack";
+import { Text } from "@/src/components/Text";
 import { useMe, useSession } from "@/src/hooks/session";
 
 export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode {
@@ -52,13 +55,18 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode
             />
           }
         >
-          {details.map(({ value, ...row }) => (
-            <ValueRow
-              key={row.label}
-              {...row}
-              value={value || "Not given"}
-              tone={value ? "ink" : "faint"}
-            />
+          {details.map(({ icon, label, value }) => (
+            <Row key={label} gap="md">
+              <IconDisc icon={icon} size={38} />
+              <Stack grow gap={0}>
+                <Text variant="small" tone="soft">
+                  {label}
+                </Text>
+                <Text variant="label" tone={value ? "ink" : "faint"}>
+                  {value || "Not given"}
+                </Text>
+              </Stack>
+            </Row>
           ))}
         </SectionCard>
         <Card>
