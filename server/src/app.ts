@@ -21,6 +21,8 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
     loggerInstance: platform.log as FastifyBaseLogger,
     // Fastify's own lines hold the address, and a link's secret is part of its address.
     logController: new LogController({ disableRequestLogging: true }),
+    // With no options, pino takes its quick path.
+    childLoggerFactory: (logger, bindings) => logger.child(bindings),
     genReqId: requestIds(),
     bodyLimit: BODY_BYTES,
     requestTimeout: SLOWEST_CLIENT_MS,

@@ -4,18 +4,17 @@ import type { Settings } from "./settings";
 
 /** What every answer carries, and which other origins may call. A page sets its own policy. */
 export async function guardEdge(app: FastifyInstance, settings: Settings): Promise<void> {
-  const headers = new Map([
-    ["cache-control", "no-store"],
-    ["content-security-policy", "default-src 'none'; frame-ancestors 'none'"],
-    ["referrer-policy", "no-referrer"],
-    ["x-content-type-options", "nosniff"],
-  ]);
+  const headers: Record<string, string> = {
+    "cache-control": "no-store",
+    "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
+    "referrer-policy": "no-referrer",
+    "x-content-type-options": "nosniff",
+  };
   if (settings.publicUrl.startsWith("https:")) {
-    headers.set("strict-transport-security", "max-age=31536000");
+    headers["strict-transport-security"] = "max-age=31536000";
   }
-  // Set on the raw response, where a route's own header of the same name replaces it.
-  app.addHook("onRequest", (request, { raw }, done) => {
-    raw.setHeaders(headers).setHeader("x-request-id", request.id);
+  app.addHook("onRequest", (request, reply, done) => {
+    void reply.headers(headers).header("x-request-id", request.id);
     done();
   });
 

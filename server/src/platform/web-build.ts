@@ -35,6 +35,11 @@ export async function serveWebBuild(
   root: string,
 ): Promise<void> {
   await app.register(async (scope) => {
+    // The API's policy allows nothing, and would win over the one below.
+    scope.addHook("onRequest", (_request, reply, done) => {
+      void reply.removeHeader("content-security-policy");
+      done();
+    });
     await scope.register(helmet, {
       contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(settings) },
       strictTransportSecurity: false,
