@@ -35,6 +35,9 @@ export function PassRequestsPanel({ communityId }: { communityId: string }): Rea
           badges={
             <>
               <PassBadges pass={pass} />
+              {pass.visitors.some(({ ban }) => ban) && (
+                <Pill tone="danger" label="Ban match" icon="cancel" />
+              )}
               {pass.version > 1 && <Pill label="Edited" icon="pencil-outline" />}
             </>
           }

@@ -69,12 +69,12 @@ export function PassForm({
     <Screen
       footer={<Footer form={form} label={WORDS[mode].submit} onSave={onSave} onCancel={onCancel} />}
     >
-      <FormProvider {...form}>
-        <CardGrid maxColumns={2}>
-          <Stack>
-            <VisitorsSection form={form} />
-          </Stack>
-          <Stack gap="cards">
+      <CardGrid maxColumns={2}>
+        <Stack>
+          <VisitorsSection form={form} />
+        </Stack>
+        <Stack gap="cards">
+          <FormProvider {...form}>
             <SectionCard title="Visit" icon="tag-outline">
               <VisitFields />
             </SectionCard>
@@ -93,10 +93,10 @@ export function PassForm({
               )}
               <WindowFields zone={community.timeZone} fromNow={mode === "new"} />
             </SectionCard>
-            {community.requiresPassApproval && <Notice message={WORDS[mode].approval} />}
-          </Stack>
-        </CardGrid>
-      </FormProvider>
+          </FormProvider>
+          {community.requiresPassApproval && <Notice message={WORDS[mode].approval} />}
+        </Stack>
+      </CardGrid>
     </Screen>
   );
 }

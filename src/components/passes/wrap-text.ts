@@ -9,7 +9,8 @@ function widthOf(text: string): number {
 
 /** Breaks text into lines of at most `ems`, between words where it can. SVG text doesn't wrap. */
 export function wrapText(text: string, ems: number): string[] {
-  const pieces = (text.match(/\s*\S+/g) ?? []).flatMap((word) =>
+  // A short aside, such as "(Lagos time)", counts as one word.
+  const pieces = (text.match(/\s*(\([^()]{1,24}\)|\S+)/g) ?? []).flatMap((word) =>
     widthOf(word) > ems ? [...word] : word,
   );
   const lines: string[] = [];

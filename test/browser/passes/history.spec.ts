@@ -7,6 +7,13 @@ import { button, fillOneGuest, qr, shown } from "./steps";
 const named = (name: string) => ({ visitors: [{ name }] });
 const cards = (page: Page) => page.getByRole("button", { name: /Family lunch/ });
 
+async function filterFrom(page: Page, day: string) {
+  await page.getByRole("button", { name: "Filters" }).first().click();
+  await page.getByRole("tab", { name: "Dates" }).click();
+  await page.getByLabel("First day").fill(day);
+  await button(page, "Apply").click();
+}
+
 test("acceptance check 10: History filtered by a community lists only its passes", async ({
   server,
   estate,
@@ -25,10 +32,7 @@ test("acceptance check 10: History filtered by a community lists only its passes
   await button(page, "Apply").click();
   await expect(cards(page)).toHaveText([/Pia Palm/]);
 
-  await page.getByRole("button", { name: "Filters" }).click();
-  await page.getByRole("tab", { name: "Dates" }).click();
-  await page.getByLabel("First day").fill("2027-03-02");
-  await button(page, "Apply").click();
+  await filterFrom(page, "2027-03-02");
   await expect(shown(page, "No past visits")).toBeVisible();
 });
 
@@ -51,6 +55,11 @@ test("acceptance check 11: offline, History and passes show from the cache, and 
   await page.getByRole("tab", { name: "History" }).click();
   await expect(cards(page)).toHaveText([/Paul Past/]);
   await expect(shown(page, "Offline")).toBeVisible();
+
+  await filterFrom(page, "2027-03-02");
+  await expect(cards(page)).toHaveCount(0);
+  await filterFrom(page, "2027-03-01");
+  await expect(cards(page)).toHaveText([/Paul Past/]);
 
   await page.getByRole("tab", { name: "Home" }).click();
   await page.getByRole("button", { name: /Cora Current/ }).click();
