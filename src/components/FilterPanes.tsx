@@ -114,7 +114,15 @@ const useStyles = makeStyles(({ colors, space }) => ({
   },
   shown: { borderColor: colors.actionInk, backgroundColor: colors.actionTint },
   name: { flex: 1 },
-  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.actionInk },
+  dot: {
+    position: "absolute",
+    top: 22,
+    right: 6,
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.actionInk,
+  },
   pane: { flex: 1 },
   options: { gap: space.md, padding: space.lg, paddingTop: space.md },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { makeStyles } from "@/src/theme";
+import { makeStyles, useCramped } from "@/src/theme";
 import { useAnnouncement } from "./announce";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
@@ -7,6 +7,7 @@ import { Text } from "./Text";
 
 export function OfflineBanner(): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   useAnnouncement("Offline");
   return (
     <Row wrap role="status" style={styles.banner}>
@@ -14,9 +15,11 @@ export function OfflineBanner(): ReactNode {
       <Text variant="label" tone="warn">
         Offline
       </Text>
-      <Text variant="small" tone="soft">
-        Showing what was saved
-      </Text>
+      {!cramped && (
+        <Text variant="small" tone="soft">
+          Showing what was saved
+        </Text>
+      )}
     </Row>
   );
 }

@@ -24,15 +24,20 @@ export function Text({
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === "codeLarge" ? 1.3 : 2}
       {...(heading && { role: "heading", "aria-level": heading })}
-      style={[styles[variant], inks[tone], center && styles.center, style]}
+      style={[styles.text, styles[variant], inks[tone], center && styles.center, style]}
       {...rest}
     />
   );
 }
 
-const useStyles = makeStyles(() => ({ ...typography, center: { textAlign: "center" } }));
+const useStyles = makeStyles(() => ({
+  ...typography,
+  // Lets a browser break a long word, such as an e-mail address, to fit a row.
+  text: { minWidth: 0 },
+  center: { textAlign: "center" },
+}));
 
 export const useInks = makeStyles(({ colors }) => ({
   ink: { color: colors.ink },
