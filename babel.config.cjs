@@ -3,6 +3,7 @@ module.exports = {
   env: {
     // Bundles only the parts of Paper that are imported.
     production: { plugins: ["react-native-paper/babel"] },
-    test: { plugins: ["./test/screens/support/lazy-imports.cjs"] },
+    // Jest runs the app as CommonJS, where it has no `import()`.
+    test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
   },
 };
