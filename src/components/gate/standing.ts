@@ -44,7 +44,7 @@ export function standingOf({ verdict, pass, regular }: GateAnswer, now: Date): S
   const wait = (line: string): Standing => ({ title, line, tone: "warn", icon: "clock" });
   const stop = (line: string): Standing => ({ title, line, tone: "danger", icon: "close-circle" });
   const walkIn = pass.origin === "walk_in";
-  if (regular?.paused) return (verdict === "cancelled" ? stop : wait)("Paused by the host");
+  if (regular?.paused) return stop("Paused by the host");
   switch (verdict) {
     case "valid":
       return standingOfValid(pass, now);
