@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { isInside } from "@/domain/gate/card";
 import { gateTime } from "@/domain/gate/wording";
@@ -22,6 +22,9 @@ import { useShort } from "./short";
 import { standingOf } from "./standing";
 import { REACTION_MS, useJustShown, useSteady } from "./steady";
 import { VerdictBanner } from "./VerdictBanner";
+
+/** As many visitors as a phone shows. The verdict does not wait for the rest to be drawn. */
+const FIRST_ROWS = 6;
 
 /** The check-out that a regular still owes on an earlier day's pass. */
 function lateExit({ pass, regular }: PassAnswer): Movement | null {
@@ -64,6 +67,7 @@ export function VerdictCard({ lookUp, first, ...events }: Props): ReactNode {
   const steady = useSteady(main?.way);
   const deaf = useJustShown(deafFor(lookUp));
   const short = useShort();
+  const rows = useDeferredValue(visitors.length, Math.min(visitors.length, FIRST_ROWS));
   const held = deaf && lookUp.interrupts;
   const now = new Date();
   const close = (): void => events.onClose(lookUp.id);
@@ -95,6 +99,7 @@ export function VerdictCard({ lookUp, first, ...events }: Props): ReactNode {
         {!short && occasion}
         {[...visitors]
           .sort((one, other) => Number(!one.ban) - Number(!other.ban))
+          .slice(0, rows)
           .map((visitor) => (
             <GateVisitor
               key={visitor.id}
