@@ -3,6 +3,8 @@ import pg from "pg";
 import { StartupError } from "@/server/src/platform/startup-error";
 
 const LOCAL_SERVER = "postgres://gatelight:gatelight@127.0.0.1:5432/postgres";
+const END_OWN_SESSIONS = `select pg_terminate_backend(pid) from pg_stat_activity
+  where datname = $1 and usename = current_user`;
 
 /** Development, tests and the benchmark use this only to create databases of their own. */
 const serverUrl = process.env.DATABASE_URL || LOCAL_SERVER;
@@ -48,7 +50,11 @@ export async function ownDatabase(name: string): Promise<OwnDatabase> {
     url: url.href,
     isNew,
     drop: async () => {
-      await onServer((client) => client.query(`drop database if exists ${quoted} with (force)`));
+      await onServer(async (client) => {
+        // `with (force)` fails when it meets autovacuum, which an ordinary role may not signal.
+        await client.query(END_OWN_SESSIONS, [name]);
+        await client.query(`drop database if exists ${quoted}`);
+      });
     },
   };
 }

@@ -8,7 +8,13 @@ import { filesUnder } from "./files";
 import { DIST, ROOT, WEB_BUILD } from "./paths";
 
 const SOURCE_FOLDERS = ["app", "assets", "domain", "src"];
-const SOURCE_FILES = ["index.ts", "app.config.ts", "metro.config.cjs", "package-lock.json"];
+const SOURCE_FILES = [
+  "index.ts",
+  "app.config.ts",
+  "babel.config.cjs",
+  "metro.config.cjs",
+  "package-lock.json",
+];
 const BUILT_FROM = path.join(DIST, "web.sha256");
 const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf|wasm)$/;
 

@@ -1,9 +1,9 @@
 import helmet from "@fastify/helmet";
 import files from "@fastify/static";
 import type { FastifyInstance } from "fastify";
+import { WEB_APP_PATH } from "@/domain/common/web-app";
 import type { Settings } from "./settings";
 
-const BASE = "/app";
 /** The export names each file in these folders by a hash of its content. */
 const HASHED = /^(_expo|assets)\//;
 const FILE = /\.\w+$/;
@@ -47,14 +47,17 @@ export async function serveWebBuild(
     });
     await scope.register(files, { root, serve: false, preCompressed: true });
 
-    for (const path of ["/", BASE])
-      scope.get(path, (_request, reply) => reply.redirect(`${BASE}/`));
-    scope.get<{ Params: { "*": string } }>(`${BASE}/*`, ({ params: { "*": path } }, reply) => {
-      void reply.header("vary", "accept-encoding");
-      if (HASHED.test(path)) return reply.sendFile(path, { maxAge: "1y", immutable: true });
-      return reply
-        .header("permissions-policy", "camera=(self), microphone=(), geolocation=()")
-        .sendFile(FILE.test(path) ? path : "index.html");
-    });
+    for (const path of ["/", WEB_APP_PATH])
+      scope.get(path, (_request, reply) => reply.redirect(`${WEB_APP_PATH}/`));
+    scope.get<{ Params: { "*": string } }>(
+      `${WEB_APP_PATH}/*`,
+      ({ params: { "*": path } }, reply) => {
+        void reply.header("vary", "accept-encoding");
+        if (HASHED.test(path)) return reply.sendFile(path, { maxAge: "1y", immutable: true });
+        return reply
+          .header("permissions-policy", "camera=(self), microphone=(), geolocation=()")
+          .sendFile(FILE.test(path) ? path : "index.html");
+      },
+    );
   });
 }
