@@ -18,6 +18,8 @@ export interface EventSearch {
 
 /** How many events one search for a common name looks at, which bounds the time that it takes. */
 const MOST_WALKED = 2000;
+/** The same for a guard who has done little. That search reads only the index, so it goes further. */
+export const MOST_SCANNED = 150_000;
 const COLUMNS = sql`e.seq, e.id, e.at, e.action, e.actor_id, e.pass_id, e.subject_id, e.detail`;
 const NEWEST_FIRST = sql`order by at desc, seq desc`;
 
@@ -71,15 +73,30 @@ function walked(search: EventSearch, narrowing: Narrowing): RawBuilder<EventRow>
     limit ${search.most}`;
 }
 
-/** Events that may match, newest first, and whether more may follow the last. */
+/** When the event `MOST_SCANNED` before the search's start happened, if that is within its window. */
+async function horizonOf(ctx: Context, search: EventSearch): Promise<Date | undefined> {
+  const { from, to } = search.filter;
+  const { rows } = await sql<{ at: Date }>`
+    select far.at from (${newest({ ...search, filter: { from, to } }, 1)}) near
+    join audit_events far
+      on far.community_id = ${search.communityId} and far.seq = near.seq - ${MOST_SCANNED}
+    where far.at < near.at and far.at > ${from ?? "-infinity"}`.execute(ctx.db);
+  return rows[0]?.at;
+}
+
+/** Events that may match, newest first, and where to go on from if more may follow. */
 export async function findEvents(
   ctx: Context,
-  search: EventSearch,
-): Promise<{ rows: EventRow[]; more: boolean }> {
-  const { narrowing, most } = search;
+  whole: EventSearch,
+): Promise<{ rows: EventRow[]; next: EventPosition | undefined }> {
+  const { filter, narrowing, most } = whole;
+  const horizon = filter.actorId && !narrowing?.passIds ? await horizonOf(ctx, whole) : undefined;
+  const search = horizon ? { ...whole, filter: { ...filter, from: horizon.toISOString() } } : whole;
   const query: RawBuilder<EventRow & { ends_walk?: boolean }> = narrowing
     ? (narrowing.passIds ? ofListed : walked)(search, narrowing)
     : newest(search, most);
   const { rows } = await query.execute(ctx.db);
-  return { rows, more: rows.length === most || rows.at(-1)?.ends_walk === true };
+  const last = rows.at(-1);
+  const stoppedEarly = rows.length === most || last?.ends_walk;
+  return { rows, next: stoppedEarly ? last : horizon && { at: horizon, seq: 0 } };
 }

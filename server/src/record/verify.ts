@@ -63,7 +63,8 @@ export async function verifyRecord(
       sound = { seq, hash };
     }
     if (events.length < BATCH_ROWS) {
-      if (sound.seq < stored.seq) return broken("removed");
+      // Every record holds at least the creation of its community.
+      if (sound.seq < Math.max(stored.seq, 1)) return broken("removed");
       return exported && sound.seq < exported.seq ? broken("cut", exported.seq) : progress(null);
     }
   }

@@ -27,11 +27,10 @@ export async function eventReader(
   const narrowing = await narrow(ctx, communityId, filter);
   return async (cursor, most) => {
     const before = readEventCursor(cursor);
-    const { rows, more } = await findEvents(ctx, { communityId, filter, narrowing, before, most });
-    const last = rows.at(-1);
+    const { rows, next } = await findEvents(ctx, { communityId, filter, narrowing, before, most });
     return {
       items: (await openEvents(ctx, rows)).filter(concernMatcher(filter)),
-      nextCursor: more && last ? `${last.at.getTime()}_${last.seq}` : null,
+      nextCursor: next ? `${next.at.getTime()}_${next.seq}` : null,
     };
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { END_OF_EXPORT } from "@/domain/record/table";
+import { END_OF_EXPORT, isWholeExport } from "@/domain/record/table";
 import { contextOf } from "@/server/src/platform/context";
 import { transact } from "@/server/src/platform/transaction";
 import { audit } from "@/server/src/record/audit";
@@ -46,6 +46,7 @@ test("an export of many batches holds each event once, and ends with a count and
     Array.from({ length: total }, (_, index) => total - index),
   );
   expect(closing.slice(0, 2)).toEqual([END_OF_EXPORT, `${total} rows`]);
+  expect(isWholeExport(csv)).toBe(true);
   expect(head).toMatch(new RegExp(`^${total}-`));
 });
 
@@ -84,5 +85,5 @@ test("an export that fails midway breaks the download, and has no closing row", 
   const gather = new WritableStream<string>({ write: (text) => void (received += text) });
   await expect(reply.body!.pipeThrough(new TextDecoderStream()).pipeTo(gather)).rejects.toThrow();
   expect(received).toContain("Entry refused");
-  expect(received).not.toContain(END_OF_EXPORT);
+  expect(isWholeExport(received)).toBe(false);
 });

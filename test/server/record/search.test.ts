@@ -5,6 +5,7 @@ import { namesOf } from "@/domain/record/concerned";
 import type { RecordFilter } from "@/domain/record/filter";
 import type { RecordEvent } from "@/domain/record/types";
 import { eventNote } from "@/domain/record/wording";
+import { MOST_SCANNED } from "@/server/src/record/event-queries";
 import { MOST_LISTED_PASSES } from "@/server/src/record/narrowing";
 import { type Estate, makeEstate } from "@/test/support/estate";
 import { serverForFile } from "@/test/support/file-server";
@@ -149,6 +150,22 @@ test("a name on too many passes to list is still found on each, once", async () 
   const events = await eventsOf(estate, { query: "cleaner" });
   expect(events).toHaveLength(copies + 1);
   expect(new Set(events.map(({ passId }) => passId)).size).toBe(copies + 1);
+});
+
+test("a guard's events are each found once, also beyond what one request scans", async () => {
+  const estate = await makeEstate(server);
+  const { admin, guard, communityId } = estate;
+  for (const name of ["Beyond", "At The Edge", "Recent"]) {
+    server.clock.advance(HOUR);
+    if (name === "Recent") {
+      const skip = "update audit_heads set seq = seq + $2 where community_id = $1";
+      await server.query(skip, [communityId, MOST_SCANNED - 2]);
+    }
+    await arrive(estate, { name });
+  }
+  expect((await admin.api.searchRecord({ communityId, actorId: guard.id })).items).toHaveLength(2);
+  const events = await eventsOf(estate, { actorId: guard.id, kinds: ["entry"] });
+  expect(events.flatMap(namesOf)).toEqual(["Recent", "At The Edge", "Beyond"]);
 });
 
 test("who was inside between two times includes long stays and those who never left", async () => {

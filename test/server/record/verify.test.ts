@@ -71,6 +71,11 @@ test.each([
   ["the last", "delete from audit_events where seq = 14", 14],
   ["all", "delete from audit_events where true", 1],
   [
+    "all, and the head",
+    "delete from audit_events where true; delete from audit_heads where true",
+    1,
+  ],
+  [
     "two, with the gap closed",
     `delete from audit_events where seq in (7, 8); ${renumber("seq - 2", "seq > 8")}`,
     7,
