@@ -2,6 +2,7 @@ import { invalid, notAllowed, wrongState } from "@/domain/api/refusal";
 import { HOUR, later, MINUTE, toInstant } from "@/domain/common/time";
 import { isSameUnit } from "@/domain/common/units";
 import { hasAccess } from "@/domain/communities/roles";
+import type { DraftedPass } from "@/domain/passes/create";
 import type { Guest, PassRecord } from "@/domain/passes/types";
 import { statusAt } from "@/domain/passes/verdict";
 import type { Viewer } from "@/domain/passes/view";
@@ -29,20 +30,6 @@ const TOO_LATE: Record<Exclude<WalkInState, "waiting">, string> = {
 
 type Timed = Pick<PassRecord, "status" | "startAt" | "endAt" | "decidedBy">;
 type Decision = Pick<PassRecord, "status" | "decidedBy"> & Partial<Pick<PassRecord, "endAt">>;
-type Request = Pick<
-  PassRecord,
-  | "communityId"
-  | "hostUserId"
-  | "createdBy"
-  | "unitLabel"
-  | "origin"
-  | "visitType"
-  | "purpose"
-  | "status"
-  | "startAt"
-  | "endAt"
-  | "guests"
->;
 
 /** An approved member of the community. */
 interface Resident {
@@ -85,7 +72,7 @@ export function newWalkIn(
   host: Resident | undefined,
   visit: { purpose: string; guests: Guest[] },
   now: Date,
-): Request {
+): DraftedPass {
   if (!host) throw invalid({ hostUserId: "Choose a member of this community" });
   if (host.userId === guardId)
     throw invalid({ hostUserId: "You cannot name yourself as the host" });

@@ -7,6 +7,7 @@ import { filtersInUse, type RecordFilter, type RecordView } from "@/domain/recor
 import { EVENT_KINDS, type EventKind } from "@/domain/record/kinds";
 import { usualPeriods, wholeDay } from "@/domain/record/periods";
 import { Button } from "@/src/components/Button";
+import { ButtonRow } from "@/src/components/ButtonRow";
 import { CardList } from "@/src/components/CardList";
 import { EmptyState } from "@/src/components/EmptyState";
 import { AppliedFilters } from "@/src/components/record/AppliedFilters";
@@ -24,6 +25,7 @@ import { Suggestions } from "@/src/components/Suggestions";
 import { useMembership, useMemberships } from "@/src/hooks/memberships";
 import { useRecord, useRecordExport } from "@/src/hooks/record";
 import { useDebounced } from "@/src/hooks/time";
+import { useWide } from "@/src/theme";
 
 const VIEWS: { value: RecordView; label: string }[] = [
   { value: "events", label: "Events" },
@@ -54,6 +56,7 @@ function openingFilter(kind: EventKind | undefined, zone: string): RecordFilter 
 function RecordDesk({ community, today }: { community: Community; today?: EventKind }): ReactNode {
   const { id: communityId, timeZone: zone } = community;
   const navigation = useAppNavigation();
+  const wide = useWide();
   const [view, setView] = useState<RecordView>("events");
   const [sheet, setSheet] = useState<"filters" | "verify">();
   const [typed, setTyped] = useState("");
@@ -75,23 +78,24 @@ function RecordDesk({ community, today }: { community: Community; today?: EventK
     setTyped("");
   }
 
+  const Tools = wide ? Row : ButtonRow;
   const tools = (
-    <Row wrap>
+    <Tools>
       <Button
         size="small"
         variant="outlined"
-        icon="shield-check-outline"
+        icon={wide ? "shield-check-outline" : undefined}
         label="Verify record"
         onPress={() => setSheet("verify")}
       />
       <Button
         size="small"
-        icon="download-outline"
+        icon={wide ? "download-outline" : undefined}
         label="Export CSV"
         loading={exporting.pending}
         onPress={() => exporting.send({ communityId, view, ...filter })}
       />
-    </Row>
+    </Tools>
   );
   const header = (
     <>
@@ -99,11 +103,13 @@ function RecordDesk({ community, today }: { community: Community; today?: EventK
         large
         title={community.name}
         subtitle={`Shown in ${displayZone(zone)}`}
-        right={tools}
+        right={wide && tools}
       />
+      {!wide && tools}
       <Segments label="Record views" options={VIEWS} value={view} onChange={setView} />
       <SearchBox
         label="Search by name or plate"
+        placeholder="Name or plate"
         value={typed}
         onChange={setTyped}
         filtered={filtersInUse(applied).length > 0}

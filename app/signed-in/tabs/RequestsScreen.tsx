@@ -44,7 +44,6 @@ function AdminRequests({ communityId }: { communityId: string }): ReactNode {
   const walkIns = useRequestCounts()?.walkIns;
   const approvals = useApprovals(communityId);
   const segments: [Segment, ...Segment[]] = [
-    { value: "walk-ins", label: "Walk-ins", count: walkIns, Panel: WalkInsPanel },
     { value: "passes", label: "Passes", count: approvals?.passes, Panel: PassRequestsPanel },
     {
       value: "members",
@@ -59,6 +58,10 @@ function AdminRequests({ communityId }: { communityId: string }): ReactNode {
       Panel: RegularRequestsPanel,
     },
   ];
+  // Few admins host, and a phone has room for three segments with their counts.
+  if (walkIns || params?.segment === "walk-ins") {
+    segments.unshift({ value: "walk-ins", label: "Walk-ins", count: walkIns, Panel: WalkInsPanel });
+  }
   const firstBusy = segments.find(({ count }) => count);
   const shown = segments.find(({ value }) => value === params?.segment) ?? firstBusy ?? segments[0];
 

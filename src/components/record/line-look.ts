@@ -67,7 +67,7 @@ function stayLook(stay: RecordStay, zone: string): LineLook {
   return {
     ...arrival,
     ...KIND_LOOKS.exit,
-    title: `Out at ${formatInZone(checkedOutAt, zone, sameDay ? "HH:mm" : "HH:mm 'on' d MMM")}`,
+    title: `Stayed until ${formatInZone(checkedOutAt, zone, sameDay ? "HH:mm" : "HH:mm 'on' d MMM")}`,
     note: `Out by ${stay.checkedOutByName}`,
   };
 }

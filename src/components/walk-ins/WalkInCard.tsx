@@ -33,7 +33,10 @@ export function WalkInCard({ walkIn, onOpen }: { walkIn: WalkIn; onOpen: () => v
       line={[unitLabel, hostName, walkIn.purpose].filter(Boolean).join(" · ")}
       badges={
         <>
-          <StatusBadge label={WALK_IN_LABELS[state]} tone={banned ? "quiet" : TONES[state]} />
+          <StatusBadge
+            label={WALK_IN_LABELS[state]}
+            tone={banned && state === "confirmed" ? "quiet" : TONES[state]}
+          />
           {state === "waiting" && <TimeLeft until={walkIn.endAt} />}
         </>
       }
