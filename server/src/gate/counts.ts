@@ -14,8 +14,7 @@ const COUNT = statement<GateCounts>(
       where p.community_id = $1 and p.over_at > $2 and p.start_at < $3
         and p.status = 'approved') as expected,
      (select count(*)::integer as inside,
-        count(*) filter (where (select over_at from passes where id = s.pass_id) <= $2)::integer
-          as overstays
+        count(*) filter (where s.due_out_at <= $2)::integer as overstays
       from stays s
       where s.community_id = $1 and s.out_at is null and s.undone_at is null) as stayers,
      (select count(*)::integer as waiting from passes

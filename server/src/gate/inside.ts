@@ -29,8 +29,8 @@ export async function listInside(
     .where("s.community_id", "=", ctx.member.communityId)
     .where("s.out_at", "is", null)
     .where("s.undone_at", "is", null)
-    .where(after ? sql<boolean>`(p.over_at, s.id) > (${after.at}, ${after.id})` : sql.lit(true))
-    .orderBy("p.over_at")
+    .where(after ? sql<boolean>`(s.due_out_at, s.id) > (${after.at}, ${after.id})` : sql.lit(true))
+    .orderBy("s.due_out_at")
     .orderBy("s.id")
     .limit(ROLL_PAGE_SIZE + 1)
     .execute();

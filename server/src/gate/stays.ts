@@ -25,8 +25,8 @@ const GUARD_NAME = statement<{ sealed_name: Buffer | null }>(
 );
 const OPEN = statement(
   "open-stay",
-  `insert into stays (id, pass_id, visitor_id, community_id, in_at, in_by)
-   values ($1, $2, $3, $4, $5, $6)`,
+  `insert into stays (id, pass_id, visitor_id, community_id, in_at, in_by, due_out_at)
+   values ($1, $2, $3, $4, $5, $6, $7)`,
 );
 // A request reads the clock before it waits for the lock, so its time can precede the check-in's.
 const CLOSE = statement(
@@ -79,7 +79,7 @@ export async function checkIn(
   for (const guest of guests) {
     const stay = { ...admission, id: newId(), visitorId: guest.id };
     stays.push(stay);
-    tx.send(OPEN, [stay.id, pass.id, guest.id, pass.communityId, tx.now, userId]);
+    tx.send(OPEN, [stay.id, pass.id, guest.id, pass.communityId, tx.now, userId, pass.endAt]);
     notify(tx, [pass.hostUserId], arrivalNotice(pass, guest, tx.now));
     auditStay(tx, pass, stay, { action: "check_in", detail: via && { via } });
   }
