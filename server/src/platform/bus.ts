@@ -27,6 +27,8 @@ const CHANNEL = "gatelight";
 /** A hint takes at most 120 bytes, and PostgreSQL limits a payload to 8,000. */
 const HINTS_PER_PAYLOAD = 60;
 const RECONNECT_MS = 500;
+/** The pause after a batch, in which a busy server gathers the next. */
+const GATHER_MS = 10;
 const NOTIFY = statement("notify", `select pg_notify('${CHANNEL}', unnest($1::text[]))`);
 
 export function openBus(config: pg.ClientConfig, database: Database, log: Logger): Bus {
@@ -48,6 +50,7 @@ export function openBus(config: pg.ClientConfig, database: Database, log: Logger
         waiting.length = 0;
         if (!closed) waiting.push({ kind: "gap" });
       });
+      await sleep(GATHER_MS);
     }
     sending = undefined;
   }

@@ -22,6 +22,13 @@ export interface DatabaseLink {
   restore: () => void;
 }
 
+/** Sends the statements of one turn of the event loop in one write, which is their main cost. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function openLink(connectionString: string): DatabaseLink {
   const sockets = new Set<Socket>();
   let isCut = false;
@@ -38,7 +45,7 @@ export function openLink(connectionString: string): DatabaseLink {
       keepAliveInitialDelayMillis: 30_000,
       options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
       stream() {
-        const socket = new Socket();
+        const socket = new GatheringSocket();
         sockets.add(socket.once("close", () => sockets.delete(socket)));
         if (isCut) process.nextTick(end, socket);
         return socket;
