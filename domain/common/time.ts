@@ -1,4 +1,4 @@
-import { TZDate } from "@date-fns/tz";
+import { TZDate, tzOffset } from "@date-fns/tz";
 import { format } from "date-fns/format";
 
 export const SECOND = 1000;
@@ -32,6 +32,32 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** A phone knows only the zones of its last system update. These came after Android 7. */
+const OLDER_NAMES = new Map([
+  ["America/Ciudad_Juarez", "America/Denver"],
+  ["America/Coyhaique", "Etc/GMT+3"],
+  ["America/Nuuk", "America/Godthab"],
+  ["America/Punta_Arenas", "Etc/GMT+3"],
+  ["Asia/Atyrau", "Etc/GMT-5"],
+  ["Asia/Famagusta", "Asia/Nicosia"],
+  ["Asia/Qostanay", "Etc/GMT-5"],
+  ["Asia/Yangon", "Asia/Rangoon"],
+  ["Europe/Kyiv", "Europe/Kiev"],
+  ["Europe/Saratov", "Etc/GMT-4"],
+  ["Pacific/Kanton", "Pacific/Enderbury"],
+]);
+
+function knownName(zone: string): string {
+  const older = OLDER_NAMES.get(zone);
+  return older && Number.isNaN(tzOffset(zone, new Date(0))) ? older : zone;
+}
+
+/** Whether the device's clock and that of `zone` differ at that moment. */
+export function isElsewhere(zone: string, moment: Moment): boolean {
+  const at = new Date(moment);
+  return tzOffset(knownName(zone), at) !== -at.getTimezoneOffset();
+}
+
 export function isLocalDay(text: string): boolean {
   const time = Date.parse(`${text}T00:00:00Z`);
   return (
@@ -41,7 +67,7 @@ export function isLocalDay(text: string): boolean {
 
 /** Formats with a date-fns pattern, on the wall clock of `zone`. */
 export function formatInZone(moment: Moment, zone: string, pattern: string): string {
-  return format(new TZDate(new Date(moment).getTime(), zone), pattern);
+  return format(new TZDate(new Date(moment).getTime(), knownName(zone)), pattern);
 }
 
 export function localDay(moment: Moment, zone: string): LocalDay {
@@ -56,7 +82,7 @@ export function localTime(moment: Moment, zone: string): LocalTime {
 export function atLocal(day: LocalDay, time: LocalTime, zone: string): Date {
   const [year = 0, month = 1, date = 1] = day.split("-").map(Number);
   const [hours = 0, minutes = 0] = time.split(":").map(Number);
-  return new Date(new TZDate(year, month - 1, date, hours, minutes, zone).getTime());
+  return new Date(new TZDate(year, month - 1, date, hours, minutes, knownName(zone)).getTime());
 }
 
 export function addLocalDays(day: LocalDay, days: number): LocalDay {

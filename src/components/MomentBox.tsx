@@ -1,6 +1,13 @@
 import { useState, type ReactNode } from "react";
-import { tzOffset } from "@date-fns/tz";
-import { atLocal, displayZone, formatInZone, toInstant, type Instant } from "@/domain/common/time";
+
+import {
+  atLocal,
+  displayZone,
+  formatInZone,
+  isElsewhere,
+  toInstant,
+  type Instant,
+} from "@/domain/common/time";
 import { DateBox, type DateBoxProps } from "./DateBox";
 
 export interface MomentBoxProps extends Omit<DateBoxProps, "mode"> {
@@ -12,8 +19,7 @@ export interface MomentBoxProps extends Omit<DateBoxProps, "mode"> {
 /** An instant, picked on the wall clock of `zone`, which is named when the device's clock differs. */
 export function MomentBox({ zone, value, onChange, hint, ...box }: MomentBoxProps): ReactNode {
   const [openedAt] = useState(Date.now);
-  const at = new Date(value || openedAt);
-  const elsewhere = tzOffset(zone, at) !== -at.getTimezoneOffset();
+  const elsewhere = isElsewhere(zone, value || openedAt);
   return (
     <DateBox
       mode="datetime"
