@@ -28,7 +28,14 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   primaryColor: BRAND,
-  ios: { bundleIdentifier: "app.gatelight", supportsTablet: true },
+  ios: {
+    bundleIdentifier: "app.gatelight",
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Gatelight needs this to reach a server on your community's own network.",
+    },
+  },
   android: {
     package: "app.gatelight",
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND },
@@ -40,6 +47,9 @@ const config: ExpoConfig = {
   experiments: { baseUrl: "/app" },
   plugins: [
     "./scripts/notification-icon-plugin.cjs",
+    "./scripts/scanner-plugin.cjs",
+    // The app is in English. Mirrored for an Arabic or Hebrew phone, a code would read backwards.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-camera",
       {

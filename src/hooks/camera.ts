@@ -3,6 +3,7 @@ import { useCallback, useContext, useEffect, useRef, useState, useSyncExternalSt
 import { AppState, Platform } from "react-native";
 import { useServices } from "@/src/context";
 import { ScreenShowing } from "@/src/context/screen";
+import { askInTurn } from "@/src/device/permission-queue";
 
 /** `blocked` is a denial that only the phone's settings can reverse. */
 export type CameraAccess = "asking" | "ready" | "denied" | "blocked" | "missing";
@@ -28,9 +29,12 @@ export function useCameraAccess(inView: boolean): {
   const [, request, read] = useCameraPermissions({ get: false });
   const [access, setAccess] = useState<CameraAccess>("asking");
   const refused = useRef(false);
+  const asking = useRef(false);
 
   const check = useCallback(
     (insist: boolean) => {
+      // On Android the system's question itself takes the app out of view, and back.
+      if (asking.current) return;
       async function findAccess(): Promise<CameraAccess> {
         let permission = await read();
         const denied = permission.status === PermissionStatus.DENIED;
@@ -39,7 +43,8 @@ export function useCameraAccess(inView: boolean): {
           return "missing";
         }
         if (!permission.granted && (insist || !(denied || refused.current))) {
-          permission = await request();
+          asking.current = true;
+          permission = await askInTurn(request).finally(() => (asking.current = false));
         }
         refused.current = !permission.granted;
         if (!permission.granted) return permission.canAskAgain ? "denied" : "blocked";

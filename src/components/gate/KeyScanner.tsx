@@ -54,6 +54,8 @@ function WindowKeys({ onRead, onTyping }: Props): ReactNode {
 /** A phone gives keys only to a focused input, so an unseen one holds the focus when no other does. */
 function UnseenInput({ onRead }: Props): ReactNode {
   const input = useRef<TextInput>(null);
+  // `clear` takes effect later, or never if it crosses a key, so a code that was read may linger.
+  const lingering = useRef("");
   useEffect(() => {
     const timer = setInterval(() => {
       if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
@@ -74,9 +76,15 @@ function UnseenInput({ onRead }: Props): ReactNode {
       autoComplete="off"
       autoCorrect={false}
       submitBehavior="submit"
+      onChangeText={(text) => {
+        if (text === lingering.current || !text.startsWith(lingering.current))
+          lingering.current = "";
+      }}
       onSubmitEditing={({ nativeEvent: { text } }) => {
+        const code = text.slice(lingering.current.length);
+        lingering.current = text;
         input.current?.clear();
-        if (text) onRead(text);
+        if (code) onRead(code);
       }}
       style={styles.unseen}
     />

@@ -9,6 +9,7 @@ import { Platform } from "react-native";
 import { LIGHT_PALETTE } from "@/domain/common/palette";
 import type { Notification } from "@/domain/inbox/types";
 import type { Alerts } from "@/src/device/alerts";
+import { askInTurn } from "@/src/device/permission-queue";
 
 /** notifee throws on import without its native module, so only the release entry loads this. */
 export function notifeeAlerts(): Alerts {
@@ -36,7 +37,7 @@ export function notifeeAlerts(): Alerts {
 
   return {
     async askPermission() {
-      await notifee.requestPermission();
+      await askInTurn(() => notifee.requestPermission());
     },
     async show(notification) {
       const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -47,6 +48,7 @@ export function notifeeAlerts(): Alerts {
         importance: AndroidImportance.HIGH,
         sound: "default",
       });
+      if (await notifee.isChannelBlocked(channelId)) return false;
       await notifee.displayNotification({
         id: notification.id,
         title: asPlainText(notification.title),

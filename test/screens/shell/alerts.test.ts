@@ -25,6 +25,11 @@ it("shows nothing when permission is denied", async () => {
   expect(system.displayNotification).not.toHaveBeenCalled();
 });
 
+it("leaves the news to a toast when its channel is switched off", async () => {
+  system.isChannelBlocked.mockResolvedValueOnce(true);
+  expect(await notifeeAlerts().show(NOTE)).toBe(false);
+});
+
 it("keeps a tap until the app listens, and takes no dismissal for one", async () => {
   const alerts = notifeeAlerts();
   await alerts.show(NOTE);
