@@ -17,7 +17,7 @@ const CACHE_FORMAT = "1";
 const KEPT_FOR = 30 * DAY;
 const KEPT_PAGES = 5;
 /** Android can't read back a stored value of more than 2 MB. */
-const KEPT_CHARACTERS = 1_000_000;
+const KEPT_BYTES = 1_000_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -55,7 +55,7 @@ function firstPages(data: unknown): unknown {
 
 /** Stores the newest answers that fit, as successes even where a later try failed. */
 function serialize(saved: PersistedClient): string {
-  let room = KEPT_CHARACTERS;
+  let room = KEPT_BYTES;
   const queries = saved.clientState.queries
     .map((query) => ({
       ...query,
@@ -63,7 +63,7 @@ function serialize(saved: PersistedClient): string {
     }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
-      const size = JSON.stringify(query).length;
+      const size = new TextEncoder().encode(JSON.stringify(query)).length;
       if (size > room) return false;
       room -= size;
       return true;

@@ -4,7 +4,7 @@ import { File } from "expo-file-system";
 import { printAsync } from "expo-print";
 import * as SecureStore from "expo-secure-store";
 import { deviceSecretIn, filePicker, tokensIn, portableServices } from "@/src/device/common";
-import type { Device, KeyValueStorage } from "@/src/device/types";
+import type { Device, KeyValueStorage, TokenStore } from "@/src/device/types";
 import { DatePicker } from "./DatePicker";
 import { phoneSharing } from "./sharing";
 
@@ -16,6 +16,22 @@ const secureStorage: KeyValueStorage = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
   removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
 };
+
+const INSTALLED_KEY = "gatelight.installed";
+
+/** iOS keeps the keychain of a deleted app. Whoever installs it again must not inherit a sign-in. */
+function tokensOfThisInstall(): TokenStore {
+  const tokens = tokensIn(secureStorage);
+  return {
+    ...tokens,
+    async read() {
+      if (await AsyncStorage.getItem(INSTALLED_KEY)) return tokens.read();
+      await tokens.clear();
+      await AsyncStorage.setItem(INSTALLED_KEY, "yes");
+      return null;
+    },
+  };
+}
 
 async function printHtml(html: string): Promise<void> {
   try {
@@ -30,7 +46,7 @@ export function createDevice(): Device {
   // By default NetInfo polls a Google address. The app's own requests show what can be reached.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    tokens: tokensIn(secureStorage),
+    tokens: tokensOfThisInstall(),
     deviceSecret: deviceSecretIn(secureStorage),
     storage: AsyncStorage,
     connectivity: {

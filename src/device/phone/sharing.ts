@@ -29,7 +29,9 @@ export const phoneSharing: Sharing = {
   sharePicture: ({ name, base64Png }) => shareFile(name, "image/png", base64Png, "base64"),
   saveFile: ({ name, type, text }) => shareFile(name, type, text, "utf8"),
   clear() {
-    const folder = outbox();
-    if (folder.exists) folder.delete();
+    // expo-document-picker copies each picked roster to the second.
+    for (const folder of [outbox(), new Directory(Paths.cache, "DocumentPicker")]) {
+      if (folder.exists) folder.delete();
+    }
   },
 };
