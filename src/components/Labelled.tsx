@@ -16,7 +16,12 @@ export interface FieldWords {
 /** Ties a control to its label, and to the hint or error that `Labelled` shows under `noteId`. */
 export function useFieldAria(words: FieldWords): {
   noteId: string;
-  aria: { "aria-label": string; "aria-invalid": boolean; "aria-describedby": string | undefined };
+  aria: {
+    "aria-label": string;
+    "aria-invalid": boolean;
+    "aria-describedby": string | undefined;
+    accessibilityHint: string | undefined;
+  };
 } {
   const noteId = useId();
   return {
@@ -25,6 +30,8 @@ export function useFieldAria(words: FieldWords): {
       "aria-label": words["aria-label"] ?? words.label,
       "aria-invalid": !!words.error,
       "aria-describedby": words.error || words.hint ? noteId : undefined,
+      // Phones ignore the two above.
+      accessibilityHint: words.error || words.hint || undefined,
     },
   };
 }

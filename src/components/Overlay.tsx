@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { createContext, type ReactNode, useContext } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-native";
+import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles } from "@/src/theme";
 import { BottomInset } from "./bottom-inset";
+import { isTypingOnScreen } from "./keyboard";
 import { Rise } from "./Rise";
 import { ToastHost } from "./toast";
 
@@ -20,6 +22,21 @@ interface Props {
   children: ReactNode;
 }
 
+const SharesModal = createContext(false);
+
+/**
+ * On iOS, closing a modal that has another over it closes only the upper one, and the lower then
+ * blocks every touch. So a dialog over a sheet is drawn in the sheet's own modal.
+ */
+function ModalBody({ children }: { children: ReactNode }): ReactNode {
+  if (Platform.OS !== "ios") return children;
+  return (
+    <SharesModal value>
+      <Portal.Host>{children}</Portal.Host>
+    </SharesModal>
+  );
+}
+
 /** A surface over a scrim. It is a `Modal` because that traps focus, which Paper's portal doesn't. */
 export function Overlay({
   visible,
@@ -32,8 +49,42 @@ export function Overlay({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sharesModal = useContext(SharesModal);
   if (!visible) return null;
   const isSheet = kind === "sheet";
+  // A tap outside is how people put a keyboard away, and must not cost them what they typed.
+  const pressOutside = (): void => (isTypingOnScreen() ? Keyboard.dismiss() : onClose());
+  const scrim = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      accessibilityViewIsModal={sharesModal}
+      style={styles.scrim}
+    >
+      <View
+        style={[
+          styles.stage,
+          !isSheet && styles.inset,
+          { justifyContent: PLACES[kind], paddingTop: insets.top + 16 },
+        ]}
+      >
+        <Rise
+          distance={TRAVEL[kind]}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.surface,
+            styles[kind],
+            { maxWidth, height },
+            isSheet ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom },
+          ]}
+        >
+          <BottomInset value={0}>{children}</BottomInset>
+        </Rise>
+        {/* Last, so that the browser's focus starts on the surface. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={pressOutside} style={styles.outside} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+  if (sharesModal) return <Portal>{scrim}</Portal>;
   return (
     <Modal
       transparent
@@ -43,30 +94,7 @@ export function Overlay({
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          style={[
-            styles.stage,
-            !isSheet && styles.inset,
-            { justifyContent: PLACES[kind], paddingTop: insets.top + 16 },
-          ]}
-        >
-          <Rise
-            distance={TRAVEL[kind]}
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.surface,
-              styles[kind],
-              { maxWidth, height },
-              isSheet ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom },
-            ]}
-          >
-            <BottomInset value={0}>{children}</BottomInset>
-          </Rise>
-          {/* Last, so that the browser's focus starts on the surface. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        </View>
-      </KeyboardAvoidingView>
+      <ModalBody>{scrim}</ModalBody>
       <ToastHost />
     </Modal>
   );

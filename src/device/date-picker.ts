@@ -10,6 +10,7 @@ export interface DatePickerProps {
   "aria-label": string;
   "aria-invalid": boolean;
   "aria-describedby": string | undefined;
+  accessibilityHint: string | undefined;
   /** The box that shows the value. Pressing it opens the picker. */
   children: ReactNode;
 }

@@ -1,5 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useContext, useEffect, useRef } from "react";
+import { useRef } from "react";
 import {
   type DefaultValues,
   type FieldValues,
@@ -13,7 +13,7 @@ import type { AnyObjectSchema, InferType } from "yup";
 import type { RuleContext } from "@/domain/common/fields";
 import { isRefusal } from "@/src/api/errors";
 import { useFeedback } from "@/src/context/feedback";
-import { ScreenHold } from "@/src/context/screen";
+import { useHoldScreen } from "./hold";
 
 interface FormOptions<Schema extends AnyObjectSchema> {
   schema: Schema;
@@ -41,7 +41,6 @@ export function useAppForm<Schema extends AnyObjectSchema>({
 }: FormOptions<Schema>): AppForm<InferType<Schema>> {
   type Values = InferType<Schema>;
   const feedback = useFeedback();
-  const hold = useContext(ScreenHold);
   const saving = useRef(false);
   const form = useForm<Values>({
     ...settings,
@@ -49,9 +48,8 @@ export function useAppForm<Schema extends AnyObjectSchema>({
     resolver: yupResolver(schema, { disableStackTrace: true }) as Resolver<Values>,
   });
 
-  const holding = askBeforeDiscard && form.formState.isDirty;
   // `save` is free to leave the screen.
-  useEffect(() => (holding ? hold?.(() => saving.current) : undefined), [hold, holding]);
+  useHoldScreen(askBeforeDiscard && form.formState.isDirty, saving);
 
   function showFailure(error: unknown): void {
     const problems = Object.entries((isRefusal(error, 422) && error.fields) || {});

@@ -12,6 +12,7 @@ import { ProgressBar } from "@/src/components/ProgressBar";
 import { SearchBox } from "@/src/components/SearchBox";
 import { SectionTitle } from "@/src/components/SectionTitle";
 import { useInside } from "@/src/hooks/gate";
+import { useHoldScreen } from "@/src/hooks/hold";
 import { useMe } from "@/src/hooks/session";
 import { useNow } from "@/src/hooks/time";
 
@@ -38,6 +39,7 @@ export function InsideScreen({ route }: ScreenProps<"Inside">): ReactNode {
   const shown = useMemo(() => (stays && query ? matching(stays, query) : stays), [stays, query]);
   // Null outside a roll call. The ticks stay on this screen, so they need no connection.
   const [ticks, setTicks] = useState<Record<string, boolean> | null>(null);
+  useHoldScreen(Object.values(ticks ?? {}).includes(true));
 
   function header(all: OpenStay[], zone: string): ReactNode {
     const overstays = all.filter((stay) => stay.overstay).length;

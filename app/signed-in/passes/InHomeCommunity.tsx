@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import type { Community } from "@/domain/communities/types";
 import { NotLoaded } from "@/src/components/shell/NotLoaded";
 import { useActiveMembership, useMemberships } from "@/src/hooks/memberships";
@@ -12,6 +12,9 @@ export function InHomeCommunity({
 }): ReactNode {
   const { query } = useMemberships();
   const active = useActiveMembership();
+  // Opening another community's notification changes the active one under a half-filled form.
+  const [community, setCommunity] = useState<Community>();
+  if (!community && active?.status === "approved") setCommunity(active.community);
   if (!query.data) return <NotLoaded query={query} />;
-  return active?.status === "approved" ? children(active.community) : <JoinFirst />;
+  return community ? children(community) : <JoinFirst />;
 }

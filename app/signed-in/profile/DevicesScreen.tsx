@@ -14,7 +14,7 @@ export function DevicesScreen(): ReactNode {
       {...list}
       skeleton="row"
       keyOf={({ id }) => id}
-      renderItem={(signIn) => <DeviceCard signIn={signIn} />}
+      renderItem={(signIn) => <DeviceCard key={signIn.id} signIn={signIn} />}
       empty={null}
       header={<Text tone="soft">Sign out any device that you don't know or no longer use.</Text>}
       footer={

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { Keyboard, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useBottomInset } from "@/src/components/bottom-inset";
 import { Card } from "@/src/components/Card";
 import { EmptyState } from "@/src/components/EmptyState";
+import { useKeyboardOpen } from "@/src/components/keyboard";
 import { KeyboardSafe } from "@/src/components/KeyboardSafe";
 import { Scroller } from "@/src/components/Scroller";
 import { makeStyles, space, useSidePadding, useWide } from "@/src/theme";
@@ -17,21 +18,6 @@ interface Props {
   /** A verdict or search results. On a phone, all but the camera makes way for it. */
   task: ReactNode;
   box: ReactNode;
-}
-
-function useKeyboardOpen(): boolean {
-  const [open, setOpen] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      // With a scanner connected, iOS shows only a thin bar, or nothing, and still reports it.
-      Keyboard.addListener("keyboardDidShow", (event) =>
-        setOpen(event.endCoordinates.height > 120),
-      ),
-      Keyboard.addListener("keyboardDidHide", () => setOpen(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return open;
 }
 
 /** On a phone, it is built up from the foot, so that the same button is always in the same place. */

@@ -1,4 +1,5 @@
 import { type ReactNode, useRef, useState } from "react";
+import { Platform } from "react-native";
 import { type Ticket, ticketText } from "@/domain/passes/share";
 import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
@@ -6,6 +7,9 @@ import { Sheet } from "@/src/components/Sheet";
 import { useFeedback } from "@/src/context/feedback";
 import { useShare } from "@/src/hooks/share";
 import { type PictureHandle, TicketPicture } from "./TicketPicture";
+
+/** iOS can answer while its share sheet is still up. Closing the preview then would strand its modal. */
+const KEEPS_PREVIEW = Platform.OS === "ios";
 
 /** Sends a ticket as text, or as a picture with its QR. */
 export function ShareTicket({ ticket }: { ticket: Ticket }): ReactNode {
@@ -22,7 +26,7 @@ export function ShareTicket({ ticket }: { ticket: Ticket }): ReactNode {
     void picture.current
       ?.toBase64Png()
       .then((base64Png) => share.picture({ name: "gate-pass.png", base64Png }), feedback.failed)
-      .finally(() => setPreviewing(false));
+      .finally(() => setPreviewing((open) => open && KEEPS_PREVIEW));
   }
 
   return (

@@ -9,6 +9,8 @@ export function DiscardGuard({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const [holders, setHolders] = useState<(() => boolean)[]>([]);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  // iOS drops a dialog that opens beside an open sheet, so each try to leave opens it anew.
+  const [tries, setTries] = useState(0);
 
   const hold = useCallback<HoldScreen>((mayClose) => {
     setHolders((others) => [...others, mayClose]);
@@ -17,8 +19,9 @@ export function DiscardGuard({ children }: { children: ReactNode }): ReactNode {
 
   const held = holders.length > 0;
   usePreventRemove(held, ({ data: { action } }) => {
-    if (holders.every((mayClose) => mayClose())) navigation.dispatch(action);
-    else setLeaving(action);
+    if (holders.every((mayClose) => mayClose())) return navigation.dispatch(action);
+    setLeaving(action);
+    setTries(tries + 1);
   });
 
   // Before a reload or the tab's closing, only the browser itself can ask.
@@ -38,6 +41,7 @@ export function DiscardGuard({ children }: { children: ReactNode }): ReactNode {
     <ScreenHold value={hold}>
       {children}
       <ConfirmDialog
+        key={tries}
         visible={leaving !== null}
         title="Discard changes?"
         message="What you entered here will be lost."

@@ -8,9 +8,7 @@ import { makeStyles, TARGET, useTheme } from "@/src/theme";
 
 type Mode = DatePickerProps["mode"];
 
-/** The pickers run in UTC, where every wall-clock time exists once, whatever the phone's own zone. */
-const ZONE = "UTC";
-
+/** A wall clock's reading, held in UTC, where each exists once, whatever the phone's own zone. */
 function toDate(mode: Mode, value: string): Date {
   const now = new Date();
   if (value === "") return later(now, -now.getTimezoneOffset() * MINUTE);
@@ -26,10 +24,33 @@ function askAndroid(mode: "date" | "time", from: Date, onPicked: (value: string)
   DateTimePickerAndroid.open({
     mode,
     value: from,
-    timeZoneName: ZONE,
+    timeZoneName: "UTC",
     is24Hour: true,
     onValueChange: (_event, date) => onPicked(toValue(mode, date)),
   });
+}
+
+interface WheelsProps {
+  mode: Mode;
+  wall: Date;
+  onTurn: (wall: Date) => void;
+}
+
+/** iOS takes the word "Today" from the wheels' zone, so that is fixed at the phone's present offset. */
+function Wheels({ mode, wall, onTurn }: WheelsProps): ReactNode {
+  const { dark } = useTheme();
+  const [ahead] = useState(() => -new Date().getTimezoneOffset() * MINUTE);
+  const hoursAndMinutes = toValue("time", new Date(Math.abs(ahead))).replace(":", "");
+  return (
+    <DateTimePicker
+      mode={mode}
+      display="spinner"
+      value={later(wall, -ahead)}
+      timeZoneName={ahead === 0 ? "UTC" : `GMT${ahead < 0 ? "-" : "+"}${hoursAndMinutes}`}
+      themeVariant={dark ? "dark" : "light"}
+      onValueChange={(_event, date) => onTurn(later(date, ahead))}
+    />
+  );
 }
 
 /** Android's dialogs, which take the date and then the time, or iOS's wheels in a sheet. */
@@ -40,9 +61,9 @@ export function DatePicker({
   onChange,
   children,
   "aria-label": label,
+  accessibilityHint,
 }: DatePickerProps): ReactNode {
   const styles = useStyles();
-  const { dark } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [draft, setDraft] = useState<Date>();
   const close = (): void => setDraft(undefined);
@@ -69,6 +90,7 @@ export function DatePicker({
         role="button"
         aria-label={label}
         aria-valuetext={text}
+        accessibilityHint={accessibilityHint}
         onPress={open}
         style={({ pressed }) => pressed && styles.pressed}
       >
@@ -96,14 +118,7 @@ export function DatePicker({
                   <Text style={styles.doneLabel}>Done</Text>
                 </Pressable>
               </View>
-              <DateTimePicker
-                mode={mode}
-                display="spinner"
-                value={draft}
-                timeZoneName={ZONE}
-                themeVariant={dark ? "dark" : "light"}
-                onValueChange={(_event, date) => setDraft(date)}
-              />
+              <Wheels mode={mode} wall={draft} onTurn={setDraft} />
             </View>
           </View>
         </Modal>
