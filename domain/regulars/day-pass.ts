@@ -1,7 +1,8 @@
+import { nameKey } from "@/domain/common/text";
 import { atLocal, localDay, toInstant } from "@/domain/common/time";
 import type { DraftedPass } from "@/domain/passes/create";
 import type { PassRecord } from "@/domain/passes/types";
-import { isOpen } from "@/domain/passes/verdict";
+import { isOpen, statusAt } from "@/domain/passes/verdict";
 import { comingWindows, type DayWindow, lastWindow } from "./schedule";
 import type { Regular } from "./types";
 
@@ -54,5 +55,25 @@ export function duePasses(
   return {
     due: windows.filter(({ day }) => day <= today),
     nextDueAt: next ? atLocal(next.day, "00:00", regular.timeZone) : null,
+  };
+}
+
+/**
+ * What a change to a regular does to a pass made under its old terms. Someone who is inside, or who
+ * has had the day's one entry, keeps that pass for the day, so a change never admits them again.
+ */
+export function fateOfDayPass(
+  pass: PassRecord,
+  changed: Regular,
+  now: Date,
+): { cancel: boolean; freeDay: boolean } {
+  const status = statusAt(pass, now);
+  const isSpent =
+    pass.guests.some(({ name }) => nameKey(name) === nameKey(changed.visitor.name)) &&
+    pass.stays.some((stay) => !stay.checkedOutAt || !pass.allowsReentry);
+  const isStopped = changed.paused || !isOpen(changed.status);
+  return {
+    cancel: isOpen(status) && (isStopped || !isSpent),
+    freeDay: status !== "cancelled" && !isSpent,
   };
 }

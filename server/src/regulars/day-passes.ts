@@ -1,6 +1,6 @@
+import { DAY, later } from "@/domain/common/time";
 import type { PassRecord } from "@/domain/passes/types";
-import { isOpen } from "@/domain/passes/verdict";
-import { dayPassOf, duePasses } from "@/domain/regulars/day-pass";
+import { dayPassOf, duePasses, fateOfDayPass } from "@/domain/regulars/day-pass";
 import type { DayWindow } from "@/domain/regulars/schedule";
 import type { Regular } from "@/domain/regulars/types";
 import { auditPass } from "@/server/src/passes/audit";
@@ -16,6 +16,9 @@ import type { Context } from "@/server/src/platform/context";
 import { statement } from "@/server/src/platform/database";
 import { transact, type Transaction } from "@/server/src/platform/transaction";
 import { lockRegular, readRegular } from "./records";
+
+/** How long after a day's pass has ended other hours of that same day can still be open. */
+export const DAY_IN_REACH = 2 * DAY;
 
 const FIND = statement<PassRow>(
   "find-day-pass",
@@ -82,18 +85,22 @@ export async function withdrawDayPasses(
   locked: Regular,
   actorId: string,
 ): Promise<void> {
-  const current = await tx.db
+  const recent = await tx.db
     .selectFrom("passes")
     .select("id")
     .where("regular_id", "=", locked.id)
-    .where("over_at", ">", tx.now)
+    .where("over_at", ">", later(tx.now, -DAY_IN_REACH))
+    .where("status", "<>", "cancelled")
     .orderBy("id")
     .execute();
-  for (const { id } of current) {
+  for (const { id } of recent) {
     const pass = await lockPass(tx, id);
-    if (!isOpen(pass.status)) continue;
-    await updatePass(tx, pass, { status: "cancelled" });
-    auditPass(tx, pass, "pass_cancelled", actorId, { cause: "regular" });
+    const { cancel, freeDay } = fateOfDayPass(pass, locked, tx.now);
+    if (cancel) {
+      await updatePass(tx, pass, { status: "cancelled" });
+      auditPass(tx, pass, "pass_cancelled", actorId, { cause: "regular" });
+    }
+    if (!freeDay) continue;
     await tx.db
       .deleteFrom("regular_days")
       .where("regular_id", "=", locked.id)
