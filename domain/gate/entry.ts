@@ -60,3 +60,8 @@ export function undoableStayOf(pass: PassRecord, guest: Guest, viewer: Viewer, n
   }
   return stay;
 }
+
+/** For a check-in from the card of a regular that has been approved or resumed since it was shown. */
+export function staleCard(): Refusal {
+  return wrongState("stale_card", "This regular has changed. Scan their code again.");
+}

@@ -3,8 +3,9 @@ import type { Subject } from "@/server/src/platform/subject";
 import { addBan, clearNamesake, liftBan, listBans } from "./bans";
 import { countAtGate } from "./counts";
 import { listInside } from "./inside";
+import { checkInFromCard } from "./regular-card";
 import { searchGate } from "./search";
-import { checkIn, checkOut, undoCheckIn } from "./stays";
+import { checkOut, undoCheckIn } from "./stays";
 import { verifyCode, verifyPass } from "./verify";
 
 export const gateSubject: Subject<typeof gateRoutes> = {
@@ -12,8 +13,8 @@ export const gateSubject: Subject<typeof gateRoutes> = {
     verifyCode,
     verifyPass,
     checkIn: (tx, { passId, visitorId, via }) =>
-      checkIn(tx, { passId, visitorIds: [visitorId], via }),
-    checkInTogether: checkIn,
+      checkInFromCard(tx, { passId, visitorIds: [visitorId], via }),
+    checkInTogether: checkInFromCard,
     checkOut: (tx, { passId, visitorId }) => checkOut(tx, { passId, visitorIds: [visitorId] }),
     checkOutTogether: checkOut,
     undoCheckIn,

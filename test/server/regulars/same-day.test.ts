@@ -85,3 +85,22 @@ test.each([false, true])(
     expect((await scan()).verdict).toBe("valid");
   },
 );
+
+test("a check-in from the card of a regular that isn't running is refused with its verdict", async () => {
+  const { admit, scan, admin, resident, regularId, communityId, addMember } = await withCleaner({
+    requiresPassApproval: true,
+  });
+  await expect(admit()).rejects.toMatchObject({ status: 409, code: "pending_approval" });
+
+  const { pass } = await scan();
+  const card = { passId: pass.id, visitorId: pass.visitors[0].id };
+  await admin.api.approveRegular({ regularId, version: 1 });
+  await expect(admin.api.checkIn(card)).rejects.toMatchObject({ status: 409, code: "stale_card" });
+
+  await resident.api.endRegular({ regularId });
+  await expect(admin.api.checkIn(card)).rejects.toMatchObject({ status: 409, code: "cancelled" });
+  const { items } = await admin.api.searchRecord({ communityId, kinds: ["refusal"] });
+  expect(items[0]).toMatchObject({ actorId: admin.id, people: [CLEANER.visitor] });
+  const neighbour = await addMember("Nkem Obi", "resident", "C-1");
+  await expect(neighbour.api.checkIn(card)).rejects.toMatchObject({ status: 404 });
+});
