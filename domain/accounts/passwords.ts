@@ -1,5 +1,6 @@
 import { invalid, Refusal, tooOften } from "@/domain/api/refusal";
 import { exactText, tidiedText } from "@/domain/common/fields";
+import { normalised } from "@/domain/common/text";
 import { DAY, MINUTE, SECOND } from "@/domain/common/time";
 
 export const SHORTEST_PASSWORD = 12;
@@ -12,11 +13,11 @@ const LONGEST_WAIT_MINUTES = 15;
 const TOO_LONG = `Use at most ${LONGEST_PASSWORD} characters`;
 
 /** Keyboards differ in how they spell "é", and the same password must work on each. */
-const normalised = (password: string): string => password.normalize("NFKC");
+const inOneSpelling = (password: string): string => normalised(password, "NFKC");
 const lengthOf = (password: string): number => [...password].length;
 
 export function typedPassword() {
-  return tidiedText(normalised).test(
+  return tidiedText(inOneSpelling).test(
     "max",
     TOO_LONG,
     (text) => !text || lengthOf(text) <= LONGEST_PASSWORD,

@@ -1,3 +1,5 @@
+import { normalised } from "./text";
+
 /** Digits and capitals, less those that are misread: 0, 1, I, L, O and U. */
 export const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ";
 export const CODE_LENGTH = 8;
@@ -7,7 +9,7 @@ const SEPARATORS = /[\s\p{Pd}\p{Default_Ignorable_Code_Point}]/gu;
 
 /** A pass, invite or one-time code as typed or pasted, without its case, spaces and hyphens. */
 export function readCode(typed: string): string {
-  return typed.normalize("NFKC").replace(SEPARATORS, "").toUpperCase();
+  return normalised(typed, "NFKC").replace(SEPARATORS, "").toUpperCase();
 }
 
 /** Whether the result of `readCode` has the shape of a pass or invite code. */

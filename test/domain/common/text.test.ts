@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { typedPassword } from "@/domain/accounts/passwords";
 import { displayCode, isCode, makeCode, readCode } from "@/domain/common/codes";
 import { toE164 } from "@/domain/common/phone";
 import { searchFor } from "@/domain/common/search";
@@ -93,4 +94,13 @@ test.each([
   ["call me", "NG", null],
 ])("the phone %j in %s is %s", (typed, country, number) => {
   expect(toE164(typed, country)).toBe(number);
+});
+
+test("a pile of combining marks is cut before it is normalised, which would take seconds", () => {
+  const pile = `q${"\u0301".repeat(30_000)}${"\u0316".repeat(30_000)}`;
+  const hidden = `q${"\u0301\u200b".repeat(9000)}${"\u0316\u200b".repeat(9000)}`;
+  const password = (text: string) => typedPassword().cast(text);
+  for (const read of [cleanLine, nameKey, readCode, password]) expect(read(pile)?.length).toBe(31);
+  expect([cleanLine(hidden).length, nameKey(hidden).length]).toEqual([31, 31]);
+  expect(cleanLine("Nguye\u0302\u0303n")).toBe("Nguyễn");
 });
