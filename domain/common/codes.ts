@@ -1,4 +1,4 @@
-import { normalised } from "./text";
+import { normalised, withPlainDigits } from "./text";
 
 /** Digits and capitals, less those that are misread: 0, 1, I, L, O and U. */
 export const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ";
@@ -9,7 +9,7 @@ const SEPARATORS = /[\s\p{Pd}\p{Default_Ignorable_Code_Point}]/gu;
 
 /** A pass, invite or one-time code as typed or pasted, without its case, spaces and hyphens. */
 export function readCode(typed: string): string {
-  return normalised(typed, "NFKC").replace(SEPARATORS, "").toUpperCase();
+  return withPlainDigits(normalised(typed, "NFKC")).replace(SEPARATORS, "").toUpperCase();
 }
 
 /** Whether the result of `readCode` has the shape of a pass or invite code. */

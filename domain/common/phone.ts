@@ -1,11 +1,11 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min";
-import { cleanLine } from "./text";
+import { cleanLine, withPlainDigits } from "./text";
 
 export const PHONE_PROBLEM = "Enter a phone number with its country code, like +44 7400 123456";
 
 /** The number in E.164, or null. Without a `country`, only international forms can be read. */
 export function toE164(typed: string, country?: string | null): string | null {
-  const text = cleanLine(typed)
+  const text = withPlainDigits(cleanLine(typed))
     .replace(/[\u200e\u200f]/g, "")
     .replace(/^\(\+/, "+(");
   const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
