@@ -13,16 +13,35 @@ export interface BanInForce extends BanTerms {
   clearedVisitorIds: string[];
 }
 
+/** As many words as search runs together, since its tokens find the bans worth opening. */
+const RUN_LENGTHS = [1, 2, 3];
+
+/** Whether the given name holds all of the banned one, with words joined or split: "De Souza". */
+function holdsName(given: string[], banned: string[]): boolean {
+  if (banned.length === 0) return false;
+  if (banned.length <= RUN_LENGTHS.length && given.join(" ") === banned.join("")) return true;
+  const runs = new Set(
+    given.flatMap((_, at) => RUN_LENGTHS.map((length) => given.slice(at, at + length).join(""))),
+  );
+  // A whole name is not run together, or a ban of Li Sa would stop every Lisa.
+  const lengths = RUN_LENGTHS.filter((length) => length === 1 || length < banned.length);
+  const reached = new Set([0]);
+  for (const at of reached) {
+    for (const end of lengths.map((length) => at + length)) {
+      if (end <= banned.length && runs.has(banned.slice(at, end).join(""))) reached.add(end);
+    }
+  }
+  return reached.has(banned.length);
+}
+
 function matchedBy(guest: Guest, ban: BanInForce): BanMatch["matchedBy"] | null {
   const plate = compactKey(ban.vehiclePlate ?? "");
   if (plate && plate === compactKey(guest.vehiclePlate ?? "")) return "plate";
   if (ban.clearedVisitorIds.includes(guest.id)) return null;
-  const banned = searchWords(ban.name ?? "");
-  const given = searchWords(guest.name);
-  return banned.length > 0 && banned.every((word) => given.includes(word)) ? "name" : null;
+  return holdsName(searchWords(guest.name), searchWords(ban.name ?? "")) ? "name" : null;
 }
 
-/** A name matches whatever its case, accents and word order, and with middle names added. */
+/** A name matches whatever its case, accents, spacing and word order, and with middle names added. */
 export function matchBans(guests: Guest[], bans: BanInForce[]): BanMatch[] {
   return guests.flatMap((guest) =>
     bans.flatMap((ban) => {

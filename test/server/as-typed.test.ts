@@ -29,3 +29,20 @@ test.each([
   const { id } = await makePass({ visitors: [visitor] });
   expect((await guard.api.searchGate({ communityId, query })).items).toMatchObject([{ id }]);
 });
+
+test.each([
+  ["Sean O'Brien", "Sean OBrien", true],
+  ["Liam ODonnell", "Liam O’Donnell", true],
+  ["Mary-Jane Watson", "Watson, Maryjane", true],
+  ["Jean-Paul Roux", "Jean Paul Roux", true],
+  ["Luis De Souza", "Luis DeSouza", true],
+  ["Abdulrahman Bello", "Abdul Rahman Bello", true],
+  ["Wang Fang", "Wangfang", true],
+  ["Li Sa", "Lisa Parker", false],
+  ["Jo Ames", "Joan Ames", false],
+])("a ban of %s, held against %s, matches: %s", async (name, given, banned) => {
+  await admin.api.addBan({ communityId, name, reason: "Theft" });
+  const { code } = await makePass({ visitors: [{ name: given }] });
+  const { pass } = await guard.api.verifyCode({ communityId, code });
+  expect(pass.visitors[0].canEnter).toBe(!banned);
+});

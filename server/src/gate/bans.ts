@@ -75,7 +75,8 @@ export async function addBan(tx: MemberTransaction, input: Input<"addBan">): Pro
       id,
       community_id: communityId,
       sealed: tx.vault.seal(terms),
-      name_tokens: name ? tokensOf(name) : null,
+      // On a pass, any word but the first may be run into the one before it.
+      name_tokens: name ? tokensOf(name).slice(0, 1) : null,
       plate_tokens: vehiclePlate ? tokensOf(compactKey(vehiclePlate)) : null,
       created_by: userId,
       created_at: tx.now,
