@@ -41,3 +41,11 @@ export function proofRefusal(
   if (isProven(user, proof, typed)) return null;
   return invalid({ [proof]: `That is not the ${PROOF_WORDS[proof]} in the profile` });
 }
+
+/**
+ * Someone else may have made an unconfirmed account, even in its owner's name, and must keep no way
+ * into it. So its sign-in number outlasts a reset only where that very number was the proof.
+ */
+export function keepsSignInPhone(user: User): boolean {
+  return user.signInEmailConfirmed || user.signInPhone === user.phone;
+}

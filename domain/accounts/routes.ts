@@ -1,5 +1,14 @@
 import { answers, type Done, type Page } from "@/domain/api/route";
-import { cursor, email, exactText, fields, id, optionalLine, phone } from "@/domain/common/fields";
+import {
+  cursor,
+  email,
+  exactText,
+  fields,
+  flag,
+  id,
+  optionalLine,
+  phone,
+} from "@/domain/common/fields";
 import type { Instant } from "@/domain/common/time";
 import { oneTimeCode } from "./codes";
 import { deviceSecret, newPassword, typedPassword } from "./passwords";
@@ -60,7 +69,7 @@ export const accountRoutes = {
     method: "POST",
     path: "/auth/reset",
     summary:
-      "Set a password with a reset code. An unconfirmed address also needs the profile's phone or name",
+      "Set a password with a reset code. An unconfirmed address also needs the profile's phone or name, or else newAccount",
     access: "anyone",
     input: fields({
       email: signInEmail,
@@ -68,6 +77,8 @@ export const accountRoutes = {
       password: newPassword(),
       phone: optionalLine(40),
       fullName: optionalLine(80),
+      /** The unconfirmed account is somebody else's: make the caller a new one. */
+      newAccount: flag(),
       deviceSecret: deviceSecret(),
     }),
   }),

@@ -18,7 +18,10 @@ export function mayTrade(
 }
 
 export function contactTaken(kind: ContactKind): Refusal {
-  const message = `That ${kind === "email" ? "e-mail address" : "phone number"} already has an account`;
+  const message =
+    kind === "email"
+      ? 'That e-mail address already has an account. If the address is yours, "Forgot password?" lets you in.'
+      : "That phone number already has an account";
   return new Refusal(409, `${kind}_taken`, message, { fields: { [kind]: message } });
 }
 

@@ -39,14 +39,43 @@ export async function confirmedContacts(
   return contacts;
 }
 
-/** The id of the user who signs in with that address or number, confirmed or not. */
-export async function findUserId(ctx: Context, contact: string): Promise<string | null> {
+/** The key of an unconfirmed address that somebody else has since proved to be theirs. */
+function displacedHash(vault: Vault, contact: string): Buffer {
+  return vault.hash("displaced contact", contact);
+}
+
+async function holderOf(ctx: Context, hash: Buffer): Promise<string | null> {
   const row = await ctx.db
     .selectFrom("identities")
     .select("user_id")
-    .where("contact_hash", "=", contactHash(ctx.vault, contact))
+    .where("contact_hash", "=", hash)
     .executeTakeFirst();
   return row?.user_id ?? null;
+}
+
+/** The id of the user who signs in with that address or number, confirmed or not. */
+export function findUserId(ctx: Context, contact: string): Promise<string | null> {
+  return holderOf(ctx, contactHash(ctx.vault, contact));
+}
+
+export function findDisplacedUserId(ctx: Context, email: string): Promise<string | null> {
+  return holderOf(ctx, displacedHash(ctx.vault, email));
+}
+
+/**
+ * Frees an address from the account that never confirmed it. That may be someone's honest slip, so
+ * their password goes on working with it until they correct it. An address has room for one such.
+ */
+async function displaceUnconfirmed({ db, vault }: Transaction, contact: string): Promise<void> {
+  const displaced = displacedHash(vault, contact);
+  const earlier = db.selectFrom("identities").where("contact_hash", "=", displaced);
+  await db
+    .updateTable("identities")
+    .set({ contact_hash: displaced })
+    .where("contact_hash", "=", contactHash(vault, contact))
+    .where("confirmed_at", "is", null)
+    .where(({ not, exists }) => not(exists(earlier)))
+    .execute();
 }
 
 export interface Identity {
@@ -74,6 +103,7 @@ export async function setIdentity(
   { kind, contact, confirmed }: Identity,
 ): Promise<void> {
   await dropIdentity(tx, userId, kind);
+  if (confirmed) await displaceUnconfirmed(tx, contact);
   const stored = await tx.db
     .insertInto("identities")
     .values({

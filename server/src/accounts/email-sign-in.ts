@@ -8,7 +8,7 @@ import type { RequestContext } from "@/server/src/platform/subject";
 import { transact } from "@/server/src/platform/transaction";
 import { ADDRESS_LIMITS, networkOf } from "./address-limits";
 import { sendCode } from "./challenges";
-import { findUserId } from "./contacts";
+import { findDisplacedUserId, findUserId } from "./contacts";
 import { forgetGuesses, guessPassword, isKnownDevice } from "./guessing";
 import { hashNewPassword, readPasswordHash, storePasswordHash } from "./passwords";
 import { startSignIn } from "./sign-ins";
@@ -34,19 +34,19 @@ export async function signUp(
   });
 }
 
-export async function signIn(
+/** Wrong passwords are counted under `countedAs`. */
+async function signInTo(
   ctx: RequestContext,
-  { email, password, deviceSecret }: Input<"signIn">,
+  { userId, countedAs }: { userId: string; countedAs: string },
+  { password, deviceSecret }: Input<"signIn">,
 ): Promise<SignedIn> {
-  // An unknown address takes every step that a known one does, as a user who doesn't exist.
-  const userId = (await findUserId(ctx, email)) ?? NIL;
   const passwordHash = await readPasswordHash(ctx, userId);
   const known = await isKnownDevice(ctx, userId, deviceSecret);
   const network = networkOf(ctx.client.address);
 
   // A device that has signed in before answers only for its own guesses.
   if (!known) await spend(ctx, ADDRESS_LIMITS.wrongPasswords, network);
-  const guesser = known ? `${email} ${deviceSecret}` : email;
+  const guesser = known ? `${countedAs} ${deviceSecret}` : countedAs;
   if (!(await guessPassword(ctx, guesser, passwordHash, password))) throw wrongCredentials();
   if (!known) await refund(ctx, ADDRESS_LIMITS.wrongPasswords, network);
 
@@ -56,4 +56,22 @@ export async function signIn(
     if ((await readPasswordHash(tx, userId)) !== passwordHash) throw wrongCredentials();
     return signedIn;
   });
+}
+
+export async function signIn(ctx: RequestContext, input: Input<"signIn">): Promise<SignedIn> {
+  const { email } = input;
+  // An unknown address takes every step that a known one does, as a user who doesn't exist.
+  const userId = (await findUserId(ctx, email)) ?? NIL;
+  try {
+    return await signInTo(ctx, { userId, countedAs: email }, input);
+  } catch (refusal) {
+    const displacedId = refusal instanceof Refusal && (await findDisplacedUserId(ctx, email));
+    if (!displacedId) throw refusal;
+    // It has a count of its own, so signing in to it clears no guesses at the owner's password.
+    return signInTo(ctx, { userId: displacedId, countedAs: displacedId }, input).catch(
+      (error: unknown) => {
+        throw error instanceof Refusal ? refusal : error;
+      },
+    );
+  }
 }

@@ -1,5 +1,5 @@
 import { spentCode } from "@/domain/accounts/codes";
-import { proofFor, proofRefusal } from "@/domain/accounts/reset";
+import { keepsSignInPhone, proofRefusal } from "@/domain/accounts/reset";
 import type { SignedIn, User } from "@/domain/accounts/types";
 import type { Done } from "@/domain/api/route";
 import type { Input } from "@/domain/api/routes";
@@ -11,7 +11,7 @@ import { checkOwnPassword, forgetGuesses } from "./guessing";
 import { warnOwner } from "./messages";
 import { hashNewPassword, storePasswordHash } from "./passwords";
 import { endSignIns, lockCaller, startSignIn } from "./sign-ins";
-import { lockUser } from "./users";
+import { createUser, lockUser } from "./users";
 
 async function replacePassword(
   tx: Transaction,
@@ -56,19 +56,24 @@ export async function resetPassword(
     const challenge = await tryCode(tx, "reset", { owner: email }, input.code);
     const user = challenge.userId ? await lockUser(tx, challenge.userId) : null;
     if (user?.signInEmail !== email) throw spentCode();
+    const disowned = input.newAccount === true && !user.signInEmailConfirmed;
     // Asked only after the code, so that nobody but the mail's reader learns of the account.
-    const refusal = proofRefusal(user, input);
+    const refusal = disowned ? null : proofRefusal(user, input);
     if (refusal) throw new KeptRefusal(refusal);
 
     await useUp(tx, challenge);
-    await replacePassword(tx, user, passwordHash);
     await forgetGuesses(tx, email);
-    await tx.db.deleteFrom("known_devices").where("user_id", "=", user.id).execute();
-    if (!user.signInEmailConfirmed) {
-      await setIdentity(tx, user.id, { kind: "email", contact: email, confirmed: true });
-      // An empty account may have been made by someone else, who must keep no way into it.
-      if (!proofFor(user)) await dropIdentity(tx, user.id, "phone");
+    const identity = { kind: "email", contact: email, confirmed: true } as const;
+    if (disowned) {
+      const userId = await createUser(tx, identity);
+      await storePasswordHash(tx, userId, passwordHash);
+      return startSignIn(tx, userId, input.deviceSecret);
     }
+
+    await replacePassword(tx, user, passwordHash);
+    await tx.db.deleteFrom("known_devices").where("user_id", "=", user.id).execute();
+    if (!user.signInEmailConfirmed) await setIdentity(tx, user.id, identity);
+    if (!keepsSignInPhone(user)) await dropIdentity(tx, user.id, "phone");
     return startSignIn(tx, user.id, input.deviceSecret);
   });
 }

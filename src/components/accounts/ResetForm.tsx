@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { type Proof, PROOF_NEEDED } from "@/domain/accounts/reset";
 import { isRefusal } from "@/src/api/errors";
+import { SwitchField } from "@/src/components/form/SwitchField";
 import { TextField } from "@/src/components/form/TextField";
 import { Notice } from "@/src/components/Notice";
 import { useCredentialsForm, useSignInBy } from "@/src/hooks/accounts";
@@ -17,16 +19,17 @@ const PROOF_FIELDS = {
 export function ResetForm({ email }: { email: string }): ReactNode {
   const reset = useSignInBy("resetPassword");
   const [proof, setProof] = useState<Proof>();
-  const blank = { code: "", password: "", phone: "", fullName: "" };
+  const blank = { code: "", password: "", phone: "", fullName: "", newAccount: false };
   const form = useCredentialsForm(resetForm, blank, (values) =>
     reset({ ...values, email }).catch((error: unknown) => {
       if (proof || !isRefusal(error, 422) || error.code !== PROOF_NEEDED) throw error;
       setProof(error.fields?.phone ? "phone" : "fullName");
     }),
   );
+  const newAccount = useWatch({ control: form.control, name: "newAccount" });
   const shared = { large: true, control: form.control };
   return (
-    <Credentials form={form} submitLabel="Set password">
+    <Credentials form={form} submitLabel={newAccount ? "Create account" : "Set password"}>
       <TextField
         {...shared}
         autoFocus
@@ -39,7 +42,15 @@ export function ResetForm({ email }: { email: string }): ReactNode {
       {proof && (
         <>
           <Notice message="This address was never confirmed, so we need one more detail." />
-          <TextField {...shared} autoFocus name={proof} {...PROOF_FIELDS[proof]} {...form.last} />
+          {!newAccount && (
+            <TextField {...shared} autoFocus name={proof} {...PROOF_FIELDS[proof]} {...form.last} />
+          )}
+          <SwitchField
+            control={form.control}
+            name="newAccount"
+            label="I never made this account"
+            hint="Start a new one with my address"
+          />
         </>
       )}
     </Credentials>

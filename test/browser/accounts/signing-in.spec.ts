@@ -87,6 +87,28 @@ test("a forgotten password is reset with the mailed code and the profile's phone
   expect(user.signInEmailConfirmed).toBe(true);
 });
 
+test("the owner of an address that someone else signed up with gets a new account", async ({
+  server,
+  open,
+  mailbox,
+}) => {
+  const { email } = await signUp(server, "Sam Squatter");
+  await server.clock.advance(MINUTE);
+  const page = await open(null, "/sign-in");
+  await field(page, "E-mail").fill(email);
+  await button(page, "Forgot password?").click();
+  await button(page, "Send code").click();
+  await enter(page, {
+    Code: codeIn(await mailbox.waitForMail(email, /Reset/)),
+    "New password": "amber kettle on the porch",
+  });
+  const disown = page.getByRole("switch", { name: /I never made this account/ });
+  await disown.click();
+  await expectAccessible(page);
+  await button(page, "Create account").click();
+  await expect(field(page, "Full name")).toHaveValue("");
+});
+
 test("a gate phone keeps nothing of a guard, yet lets them in while others guess", async ({
   server,
   estate,
