@@ -1,31 +1,14 @@
-import { type InferType, ValidationError } from "yup";
-import { list } from "@/domain/common/fields";
+import type { InferType } from "yup";
 import { HOUR } from "@/domain/common/time";
 import { windowFromNow } from "@/domain/passes/presets";
 import type { PassWindow } from "@/domain/passes/window";
-import {
-  MOST_VISITORS,
-  newPassSchema,
-  repeatedNames,
-  visitorSchema,
-} from "@/domain/passes/schemas";
+import { MOST_VISITORS, newPassSchema, visitorList } from "@/domain/passes/schemas";
 
 export const MOST_GUESTS = 200;
 export const REPEATED_GUEST = "This name is already on the list";
 
 export const partySchema = newPassSchema.omit(["visitors"]).shape({
-  visitors: list(visitorSchema, MOST_GUESTS, `A party holds at most ${MOST_GUESTS} guests`)
-    .required("Add at least one guest")
-    .min(1, "Add at least one guest")
-    .test("unique", (guests: ({ name?: unknown } | null)[] | undefined, test) => {
-      const names = (guests ?? []).map((guest) =>
-        typeof guest?.name === "string" ? guest.name : "",
-      );
-      const problems = repeatedNames(names).map((at) =>
-        test.createError({ path: `${test.path}[${at}].name`, message: REPEATED_GUEST }),
-      );
-      return problems.length === 0 || new ValidationError(problems);
-    }),
+  visitors: visitorList(MOST_GUESTS, `A party holds at most ${MOST_GUESTS} guests`, REPEATED_GUEST),
 });
 
 export type PartyDraft = InferType<typeof partySchema>;

@@ -35,26 +35,26 @@ export function repeatedNames(names: string[]): number[] {
   return keys.flatMap((key, at) => (key && keys.indexOf(key) < at ? [at] : []));
 }
 
-/** A list's own test also runs when its items are malformed, so it trusts nothing about them. */
-function uniqueNames(visitors: unknown[] | undefined, test: TestContext): true | ValidationError {
-  const names = (visitors ?? []).map((visitor) => {
-    const name = (visitor as { name?: unknown } | null)?.name;
-    return typeof name === "string" ? name : "";
-  });
-  const problems = repeatedNames(names).map((at) =>
-    test.createError({ path: `${test.path}[${at}].name`, message: REPEATED_NAME }),
-  );
-  return problems.length === 0 || new ValidationError(problems);
+/** From one to `most` visitors, no two with the same name. */
+export function visitorList(most: number, tooMany: string, repeated: string) {
+  return list(visitorSchema, most, tooMany)
+    .required("Add at least one visitor")
+    .min(1, "Add at least one visitor")
+    .test("unique", (visitors: ({ name?: unknown } | null)[] | undefined, test) => {
+      // A list's own test also runs when its items are malformed.
+      const names = (visitors ?? []).map((one) => (typeof one?.name === "string" ? one.name : ""));
+      const problems = repeatedNames(names).map((at) =>
+        test.createError({ path: `${test.path}[${at}].name`, message: repeated }),
+      );
+      return problems.length === 0 || new ValidationError(problems);
+    });
 }
 
-export const visitorsField = list(
-  visitorSchema,
+const visitorsField = visitorList(
   MOST_VISITORS,
   `A pass holds at most ${MOST_VISITORS} visitors`,
-)
-  .required("Add at least one visitor")
-  .min(1, "Add at least one visitor")
-  .test("unique", uniqueNames);
+  REPEATED_NAME,
+);
 
 function report(problem: string | null, test: TestContext): true | ValidationError {
   return problem === null || test.createError({ message: problem });
@@ -71,7 +71,7 @@ export function startField(kept?: string) {
 }
 
 /** `startAt` and `endAt`, to spread into an object's shape. */
-export const windowFields = {
+const windowFields = {
   startAt: startField(),
   endAt: instant()
     .required("Choose an end")

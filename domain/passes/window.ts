@@ -1,8 +1,8 @@
 import { DAY, type Instant, MINUTE } from "@/domain/common/time";
 
 /** How far in the past a start may lie, which allows for filling in the form. */
-export const START_GRACE = 5 * MINUTE;
-export const LONGEST_WINDOW = 30 * DAY;
+const START_GRACE = 5 * MINUTE;
+const LONGEST_WINDOW = 30 * DAY;
 
 export interface PassWindow {
   startAt: Instant;

@@ -27,12 +27,9 @@ const STANDING: Record<PassStatus, string> = {
   expired: "This regular's last day has passed",
 };
 
-export function latestUntil(now: Date, timeZone: string): LocalDay {
-  return addLocalDays(localDay(now, timeZone), MOST_DAYS_AHEAD);
-}
-
 export function untilProblem(schedule: Schedule, now: Date): string | null {
-  if (schedule.until > latestUntil(now, schedule.timeZone)) return "Choose a day within a year";
+  const latest = addLocalDays(localDay(now, schedule.timeZone), MOST_DAYS_AHEAD);
+  if (schedule.until > latest) return "Choose a day within a year";
   if (comingWindows(schedule, now).length > 0) return null;
   return "Choose a later day: no visit would be left before this one";
 }

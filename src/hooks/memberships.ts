@@ -3,7 +3,8 @@ import { useCallback, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import type { Page } from "@/domain/api/route";
 import { MINUTE } from "@/domain/common/time";
-import type { MyMembership } from "@/domain/communities/types";
+import type { Community, MyMembership } from "@/domain/communities/types";
+import type { Viewer } from "@/domain/passes/view";
 import { communityChosen, type Preferences } from "@/src/store/preferences";
 import { useRead } from "./read";
 
@@ -31,6 +32,27 @@ export function useMemberships(): Memberships {
 /** The user's approved membership of that community. */
 export function useMembership(communityId: string | undefined): MyMembership | null {
   return useMemberships().approved.find((mine) => mine.communityId === communityId) ?? null;
+}
+
+export interface InPlace<Found> {
+  /** Undefined until both what was read and the user's memberships are in. */
+  seen?: Found & { community: Community; viewer: Viewer };
+  /** The read to show as loading or failed. */
+  query: Pick<UseQueryResult, "error" | "refetch">;
+}
+
+/** Adds to what `query` has found its community, and the user's standing there. */
+export function useInPlace<Found extends { communityId: string }>(
+  found: Found | undefined,
+  query: InPlace<Found>["query"],
+): InPlace<Found> {
+  const memberships = useMemberships();
+  if (!found) return { query };
+  const membership = memberships.all.find(({ communityId }) => communityId === found.communityId);
+  if (!membership) return { query: memberships.query };
+  const { community, userId, status, role } = membership;
+  const viewer = { userId, role: status === "approved" ? role : null };
+  return { seen: { ...found, community, viewer }, query };
 }
 
 /** The one that the header shows. It may still be pending. */

@@ -7,13 +7,11 @@ import {
 import { useRef } from "react";
 import type { Page } from "@/domain/api/route";
 import type { Input, RouteName } from "@/domain/api/routes";
-import type { Community } from "@/domain/communities/types";
 import type { PastVisitor } from "@/domain/passes/presets";
 import type { TimelineEntry } from "@/domain/passes/timeline";
 import type { Pass } from "@/domain/passes/types";
-import type { Viewer } from "@/domain/passes/view";
 import { isRefusal, NoConnection } from "@/src/api/errors";
-import { useMemberships } from "./memberships";
+import { type InPlace, useInPlace } from "./memberships";
 import { type PagedList, usePagedList } from "./paged-list";
 import { usePutAnswer, useRead } from "./read";
 import { useMe } from "./session";
@@ -55,23 +53,10 @@ export function usePass(passId: string): { pass?: Pass; query: UseQueryResult<Pa
   return { pass: isRefusal(error, 404) ? undefined : (known ?? data), query };
 }
 
-interface PassInPlace {
-  /** Undefined until both the pass and the user's memberships are in. */
-  seen?: { pass: Pass; community: Community; viewer: Viewer };
-  /** The read to show as loading or failed. */
-  query: Pick<UseQueryResult, "error" | "refetch">;
-}
-
 /** A pass with its community, and the user's standing there. */
-export function usePassInPlace(passId: string): PassInPlace {
+export function usePassInPlace(passId: string): InPlace<{ pass: Pass }> {
   const { pass, query } = usePass(passId);
-  const memberships = useMemberships();
-  if (!pass) return { query };
-  const membership = memberships.all.find(({ communityId }) => communityId === pass.communityId);
-  if (!membership) return { query: memberships.query };
-  const { community, userId, status, role } = membership;
-  const viewer = { userId, role: status === "approved" ? role : null };
-  return { seen: { pass, community, viewer }, query };
+  return useInPlace(pass && { pass, communityId: pass.communityId }, query);
 }
 
 export function useCurrentPasses(communityId: string): PagedList<Pass> {

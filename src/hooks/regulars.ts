@@ -1,9 +1,7 @@
 import { type InfiniteData, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import type { Page } from "@/domain/api/route";
-import type { Community } from "@/domain/communities/types";
-import type { Viewer } from "@/domain/passes/view";
 import type { Regular, RegularVisit } from "@/domain/regulars/types";
-import { useMemberships } from "./memberships";
+import { type InPlace, useInPlace } from "./memberships";
 import { type PagedList, usePagedList } from "./paged-list";
 import { usePutAnswer, useRead } from "./read";
 import { useWrite, type Write } from "./write";
@@ -35,28 +33,15 @@ export function useRegularVisits(
   return useRead("listRegularVisits", { regularId, month });
 }
 
-interface RegularInPlace {
-  /** Undefined until both the regular and the user's memberships are in. */
-  seen?: { regular: Regular; community: Community; viewer: Viewer };
-  /** The read to show as loading or failed. */
-  query: Pick<UseQueryResult, "error" | "refetch">;
-}
-
 /** A regular with its community. One of the user's own opens at once, and with no connection. */
-export function useRegularInPlace(regularId: string): RegularInPlace {
+export function useRegularInPlace(regularId: string): InPlace<{ regular: Regular }> {
   const listed = useQueryClient()
     .getQueriesData<InfiniteData<Page<Regular>>>({ queryKey: ["listRegulars"] })
     .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
     .find(({ id }) => id === regularId);
   const query = useRead("getRegular", { regularId });
-  const memberships = useMemberships();
   const regular = query.data ?? listed;
-  if (!regular) return { query };
-  const membership = memberships.all.find(({ communityId }) => communityId === regular.communityId);
-  if (!membership) return { query: memberships.query };
-  const { community, userId, status, role } = membership;
-  const viewer = { userId, role: status === "approved" ? role : null };
-  return { seen: { regular, community, viewer }, query };
+  return useInPlace(regular && { regular, communityId: regular.communityId }, query);
 }
 
 /** A write that answers with the regular, which its screen then shows at once. */
