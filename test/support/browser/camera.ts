@@ -29,7 +29,7 @@ function video(picture?: Buffer): Buffer {
     for (let y = 0; y < rows; y++) {
       for (let x = 0; x < columns; x++) {
         const pixel = (Math.floor(y * step) * width + Math.floor(x * step)) * 4;
-        frame[corner + y * WIDTH + x] = (data[pixel] + data[pixel + 1] + data[pixel + 2]) / 3;
+        frame[corner + y * WIDTH + x] = data.subarray(pixel, pixel + 3).reduce((a, b) => a + b) / 3;
       }
     }
   }
