@@ -34,11 +34,15 @@ export function exactText() {
   return uncoerced(yup.string()).typeError("Must be text");
 }
 
-/** Text that `tidy` rewrites before any rule sees it. */
+/** Twice what the longest field holds. */
+const LONGEST_TIDIED = 4000;
+
+/** Text that `tidy` rewrites before any rule sees it. A huge one is only cut, and fails its limit. */
 export function tidiedText(tidy: (text: string) => string | null) {
-  return exactText().transform((value: unknown) =>
-    typeof value === "string" ? tidy(value) : value,
-  );
+  return exactText().transform((value: unknown) => {
+    if (typeof value !== "string") return value;
+    return value.length > LONGEST_TIDIED ? value.slice(0, LONGEST_TIDIED) : tidy(value);
+  });
 }
 
 const tooLong = (max: number): string => `Use at most ${max} characters`;

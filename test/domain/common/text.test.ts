@@ -1,7 +1,8 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { typedPassword } from "@/domain/accounts/passwords";
 import { displayCode, isCode, makeCode, readCode } from "@/domain/common/codes";
+import { tidiedText } from "@/domain/common/fields";
 import { toE164 } from "@/domain/common/phone";
 import { searchFor } from "@/domain/common/search";
 import { cleanLine, cleanParagraphs, nameKey } from "@/domain/common/text";
@@ -99,8 +100,17 @@ test.each([
 test("a pile of combining marks is cut before it is normalised, which would take seconds", () => {
   const pile = `q${"\u0301".repeat(30_000)}${"\u0316".repeat(30_000)}`;
   const hidden = `q${"\u0301\u200b".repeat(9000)}${"\u0316\u200b".repeat(9000)}`;
-  const password = (text: string) => typedPassword().cast(text);
+  const password = (text: string) => typedPassword().cast(text.slice(0, 1000));
   for (const read of [cleanLine, nameKey, readCode, password]) expect(read(pile)?.length).toBe(31);
   expect([cleanLine(hidden).length, nameKey(hidden).length]).toEqual([31, 31]);
   expect(cleanLine("Nguye\u0302\u0303n")).toBe("Nguyễn");
+});
+
+test("a huge text is refused without being tidied", () => {
+  // Normalising turns this one character into eighteen.
+  const huge = "\ufdfa".repeat(40_000);
+  const tidy = vi.fn(nameKey);
+  expect(tidiedText(tidy).max(2000).isValidSync(huge)).toBe(false);
+  expect(tidy).not.toHaveBeenCalled();
+  expect(typedPassword().isValidSync(huge)).toBe(false);
 });
