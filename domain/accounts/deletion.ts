@@ -1,3 +1,4 @@
+import { Refusal } from "@/domain/api/refusal";
 import { DAY, type Instant, later } from "@/domain/common/time";
 import { EMPTY_PROFILE } from "./profile";
 import { DELETED_USER, type User } from "./types";
@@ -23,4 +24,8 @@ export function withoutDetailsOf(user: User): (answer: unknown) => unknown {
     if ("street" in value && JSON.stringify(value) === address) return EMPTY_PROFILE.address;
     return Object.fromEntries(Object.entries(value).map(([key, part]) => [key, strip(part)]));
   };
+}
+
+export function deletionRequested(): Refusal {
+  return new Refusal(403, "deletion_requested", "This account is being deleted");
 }

@@ -2,9 +2,17 @@ import type { InferType } from "yup";
 import { requirePhone } from "@/domain/api/input";
 import { email, fields, line, optionalLine, phone } from "@/domain/common/fields";
 import { nameKey } from "@/domain/common/text";
+import { HOUR } from "@/domain/common/time";
 import { DELETED_USER, type Profile } from "./types";
 
 export const MY_DATA_FILE = "gatelight-my-data.json";
+
+export const DOWNLOADS = {
+  name: "data downloads",
+  most: 10,
+  windowMs: HOUR,
+  message: "Too many downloads",
+};
 
 export const EMPTY_PROFILE: Profile = {
   fullName: "",

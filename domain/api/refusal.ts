@@ -65,3 +65,7 @@ export function tooOften(what: string, retryAfterSeconds: number): Refusal {
   const message = `${what}. Try again in ${count} ${unit}${count === 1 ? "" : "s"}.`;
   return new Refusal(429, "too_often", message, { retryAfterSeconds: seconds });
 }
+
+export function keyReused(): Refusal {
+  return wrongState("key_reused", "This Idempotency-Key was used for a different request");
+}

@@ -42,3 +42,8 @@ export function entryRefusal(pass: PassRecord, visitorId: string, now: Date): En
   if (stay.checkedOutAt === null) return "already_inside";
   return pass.allowsReentry ? null : "already_used";
 }
+
+/** Such a pass is over from the moment of the decision, whatever its end. */
+export function isCutShort(status: PassStatus): boolean {
+  return status === "rejected" || status === "cancelled";
+}

@@ -1,12 +1,14 @@
 import { tzOffset } from "@date-fns/tz";
 import { countOf } from "@/domain/common/text";
-import { formatInZone, type Instant, MINUTE } from "@/domain/common/time";
+import { formatInZone, HOUR, type Instant, MINUTE } from "@/domain/common/time";
 import { namesOf, platesOf } from "./concerned";
 import type { RecordView } from "./filter";
 import { ACTIONS } from "./kinds";
 import { asTextCell } from "./spreadsheet";
 import type { Concerned, RecordEvent, RecordStay } from "./types";
 import { AUTOMATIC, eventNote, NEVER_CHECKED_OUT } from "./wording";
+
+export const EXPORTS = { name: "exports", most: 60, windowMs: HOUR, message: "Too many exports" };
 
 /** How the lines of one view are laid out in an export. */
 export interface Table<Line> {

@@ -7,6 +7,7 @@ import type { HostTerms } from "@/domain/passes/create";
 import type { PassStatus } from "@/domain/passes/types";
 import { isOpen } from "@/domain/passes/verdict";
 import type { Viewer } from "@/domain/passes/view";
+import type { AuditAction } from "@/domain/record/actions";
 import { comingWindows, type Schedule } from "./schedule";
 import type { RegularDraft } from "./schemas";
 import type { Regular } from "./types";
@@ -133,4 +134,25 @@ export function draftedRegular(
     version: (earlier?.version ?? 0) + 1,
     decidedBy: null,
   };
+}
+
+export const RECORDED_AS: Record<RegularAction | "create", AuditAction> = {
+  create: "regular_created",
+  edit: "regular_edited",
+  pause: "regular_paused",
+  resume: "regular_resumed",
+  recode: "regular_recoded",
+  end: "regular_ended",
+  approve: "regular_approved",
+  reject: "regular_rejected",
+  revoke: "regular_ended",
+};
+
+/** The host hears of an admin's decision, and the admins of new terms that wait for one. */
+export function whoHearsOf(
+  action: RegularAction | "create",
+  status: PassStatus,
+): "host" | "admins" | null {
+  if (ADMIN_ACTIONS.some((decision) => decision === action)) return "host";
+  return status === "pending" && (action === "create" || action === "edit") ? "admins" : null;
 }

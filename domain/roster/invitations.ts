@@ -1,5 +1,6 @@
 import { Refusal, tooOften, wrongState } from "@/domain/api/refusal";
 import { DAY, HOUR, MINUTE, SECOND } from "@/domain/common/time";
+import type { AuditAction } from "@/domain/record/actions";
 import { namesAlike } from "./names";
 import type {
   Invitation,
@@ -104,3 +105,6 @@ export function tally(rows: { outcome: RowOutcome }[]): RosterTally {
   for (const { outcome } of rows) counts[outcome]++;
   return counts;
 }
+
+/** After one of these, an invitation no longer admits that person by itself. */
+export const TURNING_AWAY: AuditAction[] = ["membership_rejected", "membership_removed"];

@@ -1,4 +1,5 @@
-import { notAllowed, notSignedIn, Refusal } from "@/domain/api/refusal";
+import { deletionRequested } from "@/domain/accounts/deletion";
+import { notAllowed, notSignedIn } from "@/domain/api/refusal";
 import type { Access } from "@/domain/api/route";
 import { hasAccess } from "@/domain/communities/roles";
 import type { Role } from "@/domain/communities/types";
@@ -43,7 +44,7 @@ export async function admitCaller(
   if (!row) throw notSignedIn();
   const caller = { userId: row.user_id, signInId: row.sign_in_id };
   if (access === "account") return { caller };
-  if (row.leaving) throw new Refusal(403, "deletion_requested", "This account is being deleted");
+  if (row.leaving) throw deletionRequested();
   if (access === "user") return { caller };
   if (!communityId || !row.role || !hasAccess(row.role, access)) throw notAllowed();
   return { caller, member: { userId: row.user_id, communityId, role: row.role } };

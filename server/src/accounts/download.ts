@@ -1,11 +1,11 @@
 import { Readable } from "node:stream";
-import { MY_DATA_FILE } from "@/domain/accounts/profile";
+import { DOWNLOADS, MY_DATA_FILE } from "@/domain/accounts/profile";
 import type { Page } from "@/domain/api/route";
-import { HOUR, toInstant } from "@/domain/common/time";
+import { toInstant } from "@/domain/common/time";
 import { listMyMemberships } from "@/server/src/communities/joining";
 import { listNotifications } from "@/server/src/inbox/service";
 import { listPasses } from "@/server/src/passes/lists";
-import { type Limit, spend } from "@/server/src/platform/limits";
+import { spend } from "@/server/src/platform/limits";
 import type { CallerContext, Download } from "@/server/src/platform/subject";
 import { listRegulars } from "@/server/src/regulars/lists";
 import { getMailChoices } from "@/server/src/requests/choices";
@@ -13,13 +13,6 @@ import { listSignIns } from "./devices";
 import { readUser } from "./users";
 
 type List = (ctx: CallerContext, input: { cursor?: string }) => Promise<Page<unknown>>;
-
-const DOWNLOADS: Limit = {
-  name: "data downloads",
-  most: 10,
-  windowMs: HOUR,
-  message: "Too many downloads",
-};
 
 async function* pagesOf(ctx: CallerContext, list: List): AsyncGenerator<unknown[]> {
   let cursor: string | undefined;

@@ -2,6 +2,7 @@ import { toInstant } from "@/domain/common/time";
 import { guestsAtGate, openStayOf, refusedCheckIn, undoableStayOf } from "@/domain/gate/entry";
 import { arrivalNotice, undoNotice } from "@/domain/gate/notices";
 import type { FoundVia } from "@/domain/gate/types";
+import { foundVia } from "@/domain/gate/via";
 import type { Pass, PassRecord, Stay } from "@/domain/passes/types";
 import { showPass } from "@/domain/passes/view";
 import { notify } from "@/server/src/inbox/notify";
@@ -68,7 +69,7 @@ export async function checkIn(
     throw new KeptRefusal(refused.refusal);
   }
 
-  const via = input.via ?? (pass.origin === "walk_in" ? "walk_in" : undefined);
+  const via = foundVia(pass, input.via);
   const admission = {
     checkedInAt: toInstant(tx.now),
     checkedInBy: userId,

@@ -1,6 +1,7 @@
 import type { PassChanges } from "@/domain/passes/changes";
 import { passSearchable } from "@/domain/passes/search";
 import type { PassRecord } from "@/domain/passes/types";
+import { isCutShort } from "@/domain/passes/verdict";
 import { newCode, newId, newSecret } from "@/server/src/platform/random";
 import { indexTokens } from "@/server/src/platform/search-tokens";
 import type { Transaction } from "@/server/src/platform/transaction";
@@ -37,14 +38,13 @@ export function passTokens(
 function columnsOf({ vault, now }: Transaction, pass: Stored, linkSecret: string) {
   const { code, unitLabel, purpose, rejectReason, guests } = pass;
   const sealed: SealedPass = { code, linkSecret, unitLabel, purpose, rejectReason, guests };
-  const cutShort = pass.status === "rejected" || pass.status === "cancelled";
   return {
     visit_type: pass.visitType,
     status: pass.status,
     version: pass.version,
     start_at: new Date(pass.startAt),
     end_at: new Date(pass.endAt),
-    over_at: cutShort ? now : new Date(pass.endAt),
+    over_at: isCutShort(pass.status) ? now : new Date(pass.endAt),
     decided_by: pass.decidedBy,
     sealed: vault.seal(sealed),
     search_tokens: passTokens(vault, pass),

@@ -1,4 +1,4 @@
-import { wrongState } from "@/domain/api/refusal";
+import { keyReused } from "@/domain/api/refusal";
 import { DAY, later } from "@/domain/common/time";
 import { statement } from "./database";
 import type { Transaction } from "./transaction";
@@ -34,7 +34,7 @@ export async function once(
   const [earlier] = await tx.run(FIND, [keyHash, tx.now]);
   if (earlier) {
     if (earlier.request_hash.equals(requestHash)) return tx.vault.open(earlier.sealed);
-    throw wrongState("key_reused", "This Idempotency-Key was used for a different request");
+    throw keyReused();
   }
   const answer = await write();
   tx.send(STORE, [keyHash, attempt.userId, requestHash, tx.vault.seal(answer), later(tx.now, DAY)]);

@@ -1,16 +1,16 @@
 import { Readable } from "node:stream";
 import { stringify } from "csv-stringify/sync";
-import { HOUR } from "@/domain/common/time";
 import { filtersInUse, type RecordFilter, type RecordView } from "@/domain/record/filter";
 import {
   closingRow,
   eventTable,
   exportFileName,
+  EXPORTS,
   stayTable,
   type Table,
 } from "@/domain/record/table";
 import { readCommunity } from "@/server/src/communities/records";
-import { type Limit, spend } from "@/server/src/platform/limits";
+import { spend } from "@/server/src/platform/limits";
 import type { Download, MemberContext } from "@/server/src/platform/subject";
 import { transact } from "@/server/src/platform/transaction";
 import { audit } from "./audit";
@@ -18,7 +18,6 @@ import { BATCH_ROWS, inTurn } from "./batches";
 import { currentHead, writeHead } from "./heads";
 import { eventReader, stayReader, type ViewReader } from "./views";
 
-const EXPORTS: Limit = { name: "exports", most: 60, windowMs: HOUR, message: "Too many exports" };
 const CSV = { record_delimiter: "windows", quoted_match: /[;\n]/ } as const;
 
 /** Reads the next batch only when the client has taken the last, so memory stays flat. */

@@ -1,10 +1,11 @@
 import type { Input } from "@/domain/api/routes";
-import type { AuditAction } from "@/domain/record/actions";
 import {
   draftedRegular,
+  RECORDED_AS,
   type RegularAction,
   requireRegularAction,
   requireRoomForRegular,
+  whoHearsOf,
 } from "@/domain/regulars/changes";
 import type { Regular } from "@/domain/regulars/types";
 import { regularDecisionNotice, regularRequestNotice } from "@/domain/regulars/wording";
@@ -15,18 +16,6 @@ import type { CallerTransaction } from "@/server/src/platform/subject";
 import { audit } from "@/server/src/record/audit";
 import { makeDuePassesOf, withdrawDayPasses } from "./day-passes";
 import { drawCodeAndLink, lockRegular, readRegularAsCaller, saveRegular } from "./records";
-
-const RECORDED_AS: Record<RegularAction | "create", AuditAction> = {
-  create: "regular_created",
-  edit: "regular_edited",
-  pause: "regular_paused",
-  resume: "regular_resumed",
-  recode: "regular_recoded",
-  end: "regular_ended",
-  approve: "regular_approved",
-  reject: "regular_rejected",
-  revoke: "regular_ended",
-};
 
 /** Records what was done, tells whom it concerns, and makes today's pass if there is one. */
 async function followUp(
@@ -43,9 +32,10 @@ async function followUp(
     detail: { status, version },
     concerns: hostUserId,
   });
-  if (action === "approve" || action === "reject" || action === "revoke") {
+  const hearer = whoHearsOf(action, status);
+  if (hearer === "host") {
     notify(tx, [hostUserId], regularDecisionNotice(regular));
-  } else if (status === "pending" && (action === "create" || action === "edit")) {
+  } else if (hearer === "admins") {
     notify(tx, await usersWith(tx, communityId, "admin"), regularRequestNotice(regular));
   }
   await makeDuePassesOf(tx, regular);

@@ -3,7 +3,12 @@ import { toInstant } from "@/domain/common/time";
 import { checkCanJoin } from "@/domain/communities/membership";
 import type { Membership, MyMembership } from "@/domain/communities/types";
 import { asOwnMembership } from "@/domain/communities/view";
-import { checkAcceptable, needsApproval, unknownInvitation } from "@/domain/roster/invitations";
+import {
+  checkAcceptable,
+  needsApproval,
+  TURNING_AWAY,
+  unknownInvitation,
+} from "@/domain/roster/invitations";
 import type { InvitationOffer } from "@/domain/roster/types";
 import { openName } from "@/server/src/accounts/names";
 import { holdAccount } from "@/server/src/communities/access";
@@ -47,7 +52,7 @@ async function wasTurnedAway(
     .selectFrom("audit_events")
     .select("seq")
     .where("community_id", "=", communityId)
-    .where("action", "in", ["membership_rejected", "membership_removed"])
+    .where("action", "in", TURNING_AWAY)
     .where("subject_id", "=", id)
     .executeTakeFirst();
   return event !== undefined;
