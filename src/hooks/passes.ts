@@ -7,6 +7,7 @@ import {
 import { useRef } from "react";
 import type { Page } from "@/domain/api/route";
 import type { Input, RouteName } from "@/domain/api/routes";
+import { LONGEST_GATE_QUERY } from "@/domain/gate/routes";
 import type { PastVisitor } from "@/domain/passes/presets";
 import type { TimelineEntry } from "@/domain/passes/timeline";
 import type { Pass } from "@/domain/passes/types";
@@ -15,6 +16,7 @@ import { type InPlace, useInPlace } from "./memberships";
 import { type PagedList, usePagedList } from "./paged-list";
 import { usePutAnswer, useRead } from "./read";
 import { useMe } from "./session";
+import { useDebounced } from "./time";
 import { useWrite, type Write } from "./write";
 
 const PASS_LISTS: RouteName[] = ["listPasses", "searchPasses", "listPendingPasses"];
@@ -61,6 +63,18 @@ export function usePassInPlace(passId: string): InPlace<{ pass: Pass }> {
 
 export function useCurrentPasses(communityId: string): PagedList<Pass> {
   return usePagedList("listPasses", { communityId, when: "current" }, { keep: true });
+}
+
+/** All of a community's current passes, or those that the gate's search finds for `typed`. */
+export function useCommunityPasses(communityId: string, typed: string): PagedList<Pass> {
+  const query = useDebounced(typed.trim().slice(0, LONGEST_GATE_QUERY));
+  const all = usePagedList("listPasses", { communityId, scope: "community", when: "current" });
+  const found = usePagedList(
+    "searchGate",
+    { communityId, query },
+    { enabled: query !== "", keepPrevious: true },
+  );
+  return query === "" ? all : found;
 }
 
 export function usePendingPasses(communityId: string): PagedList<Pass> {

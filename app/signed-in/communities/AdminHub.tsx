@@ -17,43 +17,11 @@ import { StatTiles } from "@/src/components/StatTiles";
 import { useMemberCounts, useUpdateCommunity } from "@/src/hooks/communities";
 import { useAppForm } from "@/src/hooks/form";
 import { useChooseCommunity } from "@/src/hooks/memberships";
+import { DESKS } from "./desks";
 
 const SEGMENTS = [
   { value: "manage", label: "Manage" },
   { value: "settings", label: "Settings" },
-] as const;
-
-const DESKS = [
-  {
-    screen: "Members",
-    label: "Members",
-    hint: "Contacts, roles and units",
-    icon: "account-group-outline",
-  },
-  {
-    screen: "Roster",
-    label: "Roster",
-    hint: "Invite homes from a spreadsheet",
-    icon: "file-table-outline",
-  },
-  {
-    screen: "SecurityRecord",
-    label: "Security record",
-    hint: "Entries, exits and decisions",
-    icon: "clipboard-text-clock-outline",
-  },
-  {
-    screen: "Bans",
-    label: "Ban list",
-    hint: "Names and plates to refuse",
-    icon: "account-cancel-outline",
-  },
-  {
-    screen: "PostUpdate",
-    label: "Post an update",
-    hint: "Tell every member",
-    icon: "bullhorn-outline",
-  },
 ] as const;
 
 interface Props {

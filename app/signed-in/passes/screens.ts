@@ -1,4 +1,5 @@
 import type { ScreenTable } from "@/app/navigation";
+import { CommunityPassesScreen } from "./CommunityPassesScreen";
 import { EditPassScreen } from "./EditPassScreen";
 import { NewPassScreen } from "./NewPassScreen";
 import { PassDetailScreen } from "./PassDetailScreen";
@@ -7,6 +8,7 @@ export type PassParams = {
   NewPass: { fromPassId?: string } | undefined;
   PassDetail: { passId: string; readOnly?: boolean };
   EditPass: { passId: string };
+  CommunityPasses: { communityId: string };
 };
 
 export const passScreens: ScreenTable<PassParams> = {
@@ -18,4 +20,9 @@ export const passScreens: ScreenTable<PassParams> = {
     parse: { readOnly: (text) => text === "true" },
   },
   EditPass: { path: "passes/:passId/edit", title: "Edit pass", component: EditPassScreen },
+  CommunityPasses: {
+    path: "communities/:communityId/passes",
+    title: "Current passes",
+    component: CommunityPassesScreen,
+  },
 };

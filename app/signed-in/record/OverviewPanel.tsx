@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useAppNavigation } from "@/app/navigation";
+import { DESKS } from "@/app/signed-in/communities/desks";
 import { formatInZone } from "@/domain/common/time";
 import type { MyMembership } from "@/domain/communities/types";
 import { CHARTED_DAYS, HOURS } from "@/domain/record/overview";
@@ -16,12 +17,8 @@ import { type Stat, StatTiles } from "@/src/components/StatTiles";
 import { useOverview } from "@/src/hooks/record";
 import { useApprovals } from "@/src/hooks/requests";
 
-const DESK = [
-  { screen: "SecurityRecord", label: "Security record", icon: "clipboard-text-clock-outline" },
-  { screen: "Members", label: "Members", icon: "account-group-outline" },
-  { screen: "Roster", label: "Roster", icon: "file-table-outline" },
-  { screen: "Bans", label: "Ban list", icon: "account-cancel-outline" },
-  { screen: "PostUpdate", label: "Post an update", icon: "bullhorn-outline" },
+const SHORTCUTS = [
+  ...DESKS,
   { screen: "Community", label: "Community", icon: "home-city-outline" },
 ] as const;
 
@@ -87,7 +84,7 @@ export function OverviewPanel({
     <Screen width="wide" onRefresh={refetch}>
       <StatTiles stats={stats} />
       <Shortcuts
-        items={DESK.map(({ screen, ...look }) => ({
+        items={SHORTCUTS.map(({ screen, ...look }) => ({
           ...look,
           onPress: () => navigation.navigate(screen, { communityId }),
         }))}

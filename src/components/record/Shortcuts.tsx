@@ -12,8 +12,8 @@ export interface Shortcut {
   onPress: () => void;
 }
 
-/** Widths that put two, three or six in a row. */
-const SHARES = { 1: "40%", 2: "30%", 3: "15%" } as const;
+/** Widths that put two or four in a row. */
+const SHARES = { 1: "40%", 2: "22%", 3: "22%" } as const;
 
 export function Shortcuts({ items }: { items: Shortcut[] }): ReactNode {
   const share = SHARES[useColumns()];
