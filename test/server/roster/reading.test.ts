@@ -60,7 +60,7 @@ describe("files as people save them read like a clean one", () => {
     [
       "pasted cells with empty ones",
       csv(
-        "Notes\tUnit\tRole\tName\tEmail\tPhone",
+        ["Notes", "Unit", "Role", "Name", "Email", "Phone"].join("\t"),
         "\t007\t\tJosé Díaz\tjose@example.com\t08031234567",
       ),
     ],
