@@ -1,5 +1,10 @@
 import websocket from "@fastify/websocket";
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
+import Fastify, {
+  errorCodes,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  LogController,
+} from "fastify";
 import { notFound } from "@/domain/api/refusal";
 import type { Platform } from "./platform/context";
 import { statement } from "./platform/database";
@@ -40,7 +45,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
     throw notFound("route");
   });
 
-  // Many clients send a JSON content type on a POST that has no body.
+  // Many clients send a content type on a POST that has no body: JSON's, or a form's.
   const parseJson = app.getDefaultJsonParser("error", "error");
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
@@ -50,6 +55,9 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
       if (body === "") done(null, undefined);
       else void parseJson(request, body, done);
     },
+  );
+  app.addContentTypeParser<Buffer>("*", { parseAs: "buffer" }, (_request, body, done) =>
+    done(body.length === 0 ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
   );
 
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });

@@ -31,6 +31,21 @@ function idsOf(request: Request): Record<string, string> {
   return ids;
 }
 
+/** A parameter with no value, as in `?communityId=&when=past`, counts as left out. */
+function queryOf({ query }: Request): object {
+  return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ""));
+}
+
+/** The body in the form in which a repeat is compared with the first attempt. */
+function comparableBody({ body }: Request): string | Buffer {
+  if (Buffer.isBuffer(body)) return body;
+  try {
+    return JSON.stringify(body ?? {});
+  } catch {
+    throw tooLarge("The request is nested too deeply");
+  }
+}
+
 function inputOf(route: RouteSpec, request: Request, now: Date): object {
   if (route.upload) {
     if (!Buffer.isBuffer(request.body)) {
@@ -43,7 +58,7 @@ function inputOf(route: RouteSpec, request: Request, now: Date): object {
     const type = request.headers["content-type"]?.split(";")[0]?.trim().toLowerCase();
     return { file: { type, bytes: request.body } };
   }
-  const sent = route.method === "GET" ? { ...(request.query as object) } : request.body;
+  const sent = route.method === "GET" ? queryOf(request) : request.body;
   return route.input ? (readInput(route.input, sent, { now }) as object) : {};
 }
 
@@ -74,7 +89,7 @@ async function answer(
     userId: ctx.caller.userId,
     idempotencyKey,
     route: `${request.method} ${request.url}`,
-    body: Buffer.isBuffer(request.body) ? request.body : JSON.stringify(request.body ?? {}),
+    body: comparableBody(request),
   };
   // Input is read after the look-up, since a repeat gets its answer even if the rules now say no.
   return transact(ctx, (tx) => once(tx, attempt, () => handle(tx)));
