@@ -6,6 +6,7 @@ import { newCode, newId } from "@/server/src/platform/random";
 import type { CallerTransaction, MemberTransaction } from "@/server/src/platform/subject";
 import type { Transaction } from "@/server/src/platform/transaction";
 import { audit } from "@/server/src/record/audit";
+import { rezoneRegulars } from "@/server/src/regulars/rezoning";
 import { holdAccount, roleIn, type SealedCommunity } from "./access";
 import {
   type CommunityRecord,
@@ -100,6 +101,7 @@ export async function updateCommunity(
   const fields = changedFields<Settings>(before, changes);
   if (fields.length === 0) return before;
   const after = await saveSettings(tx, { ...before, ...changes });
+  if (after.timeZone !== before.timeZone) await rezoneRegulars(tx, communityId, tx.caller.userId);
   const { requiresPassApproval, allowsReentry } = after;
   audit(tx, {
     communityId,

@@ -86,6 +86,16 @@ test.each([false, true])(
   },
 );
 
+test("hours follow the community to a new time zone at once", async () => {
+  const { scan, admin, guard, communityId } = await withCleaner();
+  await admin.api.updateCommunity({ communityId, timeZone: "America/New_York" });
+  const { items } = await guard.api.searchGate({ communityId, query: "blessing" });
+  expect(items).toMatchObject([{ startAt: "2027-03-01T13:00:00.000Z" }]);
+  expect((await scan()).verdict).toBe("not_yet_valid");
+  server.clock.set("2027-03-01T16:00-05:00");
+  expect((await scan()).verdict).toBe("valid");
+});
+
 test("a check-in from the card of a regular that isn't running is refused with its verdict", async () => {
   const { admit, scan, admin, resident, regularId, communityId, addMember } = await withCleaner({
     requiresPassApproval: true,
