@@ -46,3 +46,8 @@ test.each([
   const { pass } = await guard.api.verifyCode({ communityId, code });
   expect(pass.visitors[0].canEnter).toBe(!banned);
 });
+
+test("a time zone is stored by its proper name, whatever its case", async () => {
+  const { community } = await makeEstate(server, { timeZone: "asia/kolkata" });
+  expect(community).toMatchObject({ timeZone: "Asia/Kolkata", country: "IN" });
+});

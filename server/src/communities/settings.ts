@@ -15,7 +15,7 @@ import {
   openCommunity,
   saveMembership,
 } from "./records";
-import { countryOf } from "./zones";
+import { countryOf, properZone } from "./zones";
 
 type Settings = Omit<CommunityRecord, "id" | "country" | "createdBy" | "createdAt">;
 
@@ -24,7 +24,7 @@ const settingColumns = ({ vault }: Transaction, settings: Settings) => {
   return {
     sealed: vault.seal({ name, address, inviteCode } satisfies SealedCommunity),
     invite_code_hash: inviteCodeHash(vault, inviteCode),
-    time_zone: timeZone,
+    time_zone: properZone(timeZone),
     country: countryOf(timeZone),
     requires_pass_approval: settings.requiresPassApproval,
     allows_reentry: settings.allowsReentry,

@@ -2,11 +2,16 @@ import { getAllTimezones, getCountry, getTimezone, type Timezone } from "countri
 import type { Page } from "@/domain/api/route";
 import type { TimeZoneChoice } from "@/domain/communities/types";
 
+const ZONES = Object.values(getAllTimezones({ deprecated: true }));
+
+/** Intl takes a zone's name in any case, but would give Asia/Kolkata back as Asia/Calcutta. */
+export function properZone(timeZone: string): string {
+  return ZONES.find(({ name }) => name.toLowerCase() === timeZone.toLowerCase())?.name ?? timeZone;
+}
+
 /** The country whose local phone formats a community in this zone uses. */
 export function countryOf(timeZone: string): string | null {
-  // Intl takes a zone's name in any case; the table of countries knows only the proper one.
-  const proper = new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
-  return (getTimezone(timeZone) ?? getTimezone(proper))?.countries[0] ?? null;
+  return getTimezone(properZone(timeZone))?.countries[0] ?? null;
 }
 
 /** Old spellings are left out. Africa/Accra stays: it is an alias, but of another country's zone. */
@@ -15,12 +20,12 @@ function isWorthOffering({ name, aliasOf, countries: [country] }: Timezone): boo
   return !aliasOf || getTimezone(aliasOf)?.countries[0] !== country;
 }
 
-const CHOICES: TimeZoneChoice[] = Object.values(getAllTimezones({ deprecated: true }))
-  .filter(isWorthOffering)
-  .map(({ name, countries: [country = ""] }) => ({
+const CHOICES: TimeZoneChoice[] = ZONES.filter(isWorthOffering).map(
+  ({ name, countries: [country = ""] }) => ({
     name,
     countryName: getCountry(country)?.name ?? "",
-  }));
+  }),
+);
 
 /** The app asks for these, since Hermes can't list zones and a table would weigh down every bundle. */
 export async function listTimeZones(): Promise<Page<TimeZoneChoice>> {
