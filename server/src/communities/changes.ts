@@ -2,6 +2,7 @@ import { type MembershipNews, membershipNotice } from "@/domain/communities/noti
 import type { Membership } from "@/domain/communities/types";
 import type { AuditAction } from "@/domain/record/actions";
 import { notify } from "@/server/src/inbox/notify";
+import { withdrawStaffNotices } from "@/server/src/inbox/withdraw";
 import type { Transaction } from "@/server/src/platform/transaction";
 import { audit, type NewEvent } from "@/server/src/record/audit";
 import { saveMembership } from "./records";
@@ -11,6 +12,9 @@ type Cause = Pick<NewEvent, "action" | "actorId" | "detail">;
 /** Stores a membership's new state with the event that explains it. */
 export function recordMembership(tx: Transaction, membership: Membership, cause: Cause): void {
   saveMembership(tx, membership);
+  if (membership.status === "removed" || cause.action === "membership_changed") {
+    withdrawStaffNotices(tx, membership);
+  }
   audit(tx, {
     ...cause,
     communityId: membership.communityId,
