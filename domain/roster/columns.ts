@@ -1,5 +1,6 @@
 import { cleanLine, searchWords } from "@/domain/common/text";
 import { type SheetRow, unreadable } from "./files";
+import type { Steps } from "./reading";
 
 /** The usual wording of each column, best first, after `FILLERS` are dropped. "|" joins equals. */
 const WORDINGS = {
@@ -83,9 +84,14 @@ export function isHeader({ cells }: SheetRow): boolean {
 }
 
 /** A row that names only two columns is found too, so that the missing one can be named. */
-function findHeader(rows: SheetRow[]): SheetRow | undefined {
-  const top = rows.slice(0, HEADER_SEARCH_ROWS);
-  return top.find(isHeader) ?? top.find(({ cells }) => knownColumns(cells) >= 2);
+function* findHeader(rows: SheetRow[]): Steps<SheetRow | undefined> {
+  let partial: SheetRow | undefined;
+  for (const row of rows.slice(0, HEADER_SEARCH_ROWS)) {
+    yield;
+    if (isHeader(row)) return row;
+    if (!partial && knownColumns(row.cells) >= 2) partial = row;
+  }
+  return partial;
 }
 
 /** What a roster needs and this layout lacks, such as "the unit". */
@@ -127,8 +133,8 @@ export function layoutUnder(header: SheetRow): Layout {
 }
 
 /** Null for a sheet that is no roster. */
-export function findLayout(rows: SheetRow[]): Layout | null {
-  const header = findHeader(rows);
+export function* findLayout(rows: SheetRow[]): Steps<Layout | null> {
+  const header = yield* findHeader(rows);
   if (header) return layoutUnder(header);
   // With no header, only a unit with a digit and a name with none show which column is which.
   const inUsualOrder = rows.slice(0, 3).some(({ cells: [unit = "", name = "", email = ""] }) => {

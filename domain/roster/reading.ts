@@ -166,9 +166,10 @@ function unitOnTwoSheets(entries: Entry[]): string[] {
 
 /** Reads every sheet that is a roster. `country` is the one whose local phone formats apply. */
 export function* readRoster(sheets: Sheet[], country: string | null): Steps<Roster> {
-  const filled = sheets
-    .filter(({ rows }) => rows.length > 0)
-    .map((sheet) => ({ sheet, layout: findLayout(sheet.rows) }));
+  const filled: { sheet: Sheet; layout: Layout | null }[] = [];
+  for (const sheet of sheets) {
+    if (sheet.rows.length > 0) filled.push({ sheet, layout: yield* findLayout(sheet.rows) });
+  }
   if (filled.length === 0) throw unreadable("The file is empty.");
   const rosters = filled.filter(({ layout }) => layout && !missingColumn(layout)).length;
   if (rosters === 0) {
