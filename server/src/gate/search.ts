@@ -8,28 +8,34 @@ import { PASS_COLUMNS, PASS_TABLES, passReader, type PassRow } from "@/server/sr
 import { PAGE_SIZE, pageOf, type Position, readCursor } from "@/server/src/platform/paging";
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext } from "@/server/src/platform/subject";
+import { passUnitToken } from "@/server/src/record/unit-token";
 import { makeDuePasses } from "@/server/src/regulars/day-passes";
 
-/** Passes that aren't over and may hold every word, those that have started first. */
+/** Passes that aren't over and may hold every word: the typed unit's first, then by their start. */
 async function findCandidates(
   ctx: MemberContext,
-  words: string[],
+  query: string,
   after: Position | null,
 ): Promise<PassRow[]> {
   const { communityId } = ctx.member;
-  const conditions = words.map(
+  const conditions = [...new Set(searchWords(query))].map(
     (word) => sql`(p.search_tokens @> ${queryTokens(ctx.vault, communityId, word)}::integer[]
       or h.search_tokens @> ${queryTokens(ctx.vault, PEOPLE, word)}::integer[])`,
   );
-  if (after) conditions.push(sql`(p.start_at, p.id) > (${after.at}, ${after.id})`);
+  const otherUnit = sql`${passUnitToken(ctx.vault, communityId, query)} <> all(p.search_tokens)`;
+  const order = sql`${otherUnit}, p.start_at, p.id`;
+  if (after) {
+    const wasOtherUnit = sql`(select ${otherUnit} from passes p where p.id = ${after.id})`;
+    conditions.push(sql`(${order}) > (${wasOtherUnit}, ${after.at}, ${after.id})`);
+  }
   const { rows } = await sql<PassRow>`
     select ${sql.raw(PASS_COLUMNS)} from ${sql.raw(PASS_TABLES)}
     where p.id = any(array(
       select p.id from passes p join users h on h.id = p.host_user_id
       where p.community_id = ${communityId} and p.over_at > ${ctx.now}
         and ${sql.join(conditions, sql` and `)}
-      order by p.start_at, p.id limit ${PAGE_SIZE + 1}))
-    order by p.start_at, p.id`.execute(ctx.db);
+      order by ${order} limit ${PAGE_SIZE + 1}))
+    order by ${order}`.execute(ctx.db);
   return rows;
 }
 
@@ -37,8 +43,7 @@ export async function searchGate(
   ctx: MemberContext,
   { query = "", cursor }: { query?: string; cursor?: string },
 ): Promise<Page<Pass>> {
-  const words = [...new Set(searchWords(query))];
-  if (words.length === 0) return { items: [], nextCursor: null };
+  if (searchWords(query).length === 0) return { items: [], nextCursor: null };
   const matches = searchFor(query);
   await makeDuePasses(ctx, ctx.member.communityId);
 
@@ -46,7 +51,7 @@ export async function searchGate(
   // Tokens find a few rows too many, and a page of only those must not read as "no match".
   do {
     const { items, nextCursor } = pageOf(
-      await findCandidates(ctx, words, readCursor(page.nextCursor ?? undefined)),
+      await findCandidates(ctx, query, readCursor(page.nextCursor ?? undefined)),
       (row) => ({ at: new Date(row.start_at), id: row.id }),
       passReader(ctx),
     );

@@ -67,3 +67,18 @@ test("pages a long answer, and finds a match that lies behind a page of near mis
   expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(56);
   expect(second.nextCursor).toBeNull();
 });
+
+test("a delivery to the typed unit comes before a page of plates that hold its number", async () => {
+  const car = { visitors: [{ name: "Kemi Ade", vehiclePlate: "LND-9900" }] };
+  for (let count = 0; count < 51; count++) await makePass(car);
+  const { id } = await makePass(
+    named("Delivery driver"),
+    await addMember("Ife Ojo", "resident", "99"),
+  );
+
+  const first = await guard.api.searchGate({ communityId, query: "99" });
+  expect(first.items[0].id).toBe(id);
+  const cursor = first.nextCursor!;
+  const second = await guard.api.searchGate({ communityId, query: "99", cursor });
+  expect(second.items.map(({ unitLabel }) => unitLabel)).toEqual(["B-12", "B-12"]);
+});
