@@ -23,7 +23,7 @@ export const recordRoutes = {
   listGateWorkers: answers<Page<GateWorker>>().to({
     method: "GET",
     path: "/communities/:communityId/log/staff",
-    summary: "List present and removed guards and admins, to filter the record by",
+    summary: "List present and former guards and admins, to filter the record by",
     access: "admin",
     input: fields({ cursor: cursor() }),
   }),

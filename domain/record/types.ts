@@ -35,7 +35,7 @@ export interface RecordStay extends Concerned {
   checkedOutByName: string | null;
 }
 
-/** Someone who works the gate, or did until they were removed. */
+/** Someone who works the gate, or once did. */
 export interface GateWorker {
   userId: string;
   fullName: string;

@@ -11,12 +11,19 @@ export async function listGateWorkers(
   { communityId, cursor }: Input<"listGateWorkers">,
 ): Promise<Page<GateWorker>> {
   const after = readCursor(cursor);
+  // Anyone whose role has changed is a guard or an admin, or was one.
+  const reassigned = ctx.db
+    .selectFrom("audit_events")
+    .select("subject_id")
+    .where("community_id", "=", communityId)
+    .where("action", "=", "membership_changed")
+    .where("detail", "like", '%"fields":["role"%');
   let staff = ctx.db
     .selectFrom("memberships as m")
     .innerJoin("users as u", "u.id", "m.user_id")
     .select(["m.id", "m.created_at", "m.user_id", "m.role", "m.status", "u.sealed_name"])
     .where("m.community_id", "=", communityId)
-    .where("m.role", "<>", "resident")
+    .where((where) => where("m.role", "<>", "resident").or("m.id", "in", reassigned))
     .where("m.status", "in", ["approved", "removed"]);
   if (after) staff = staff.where(sql`(m.created_at, m.id)`, ">", sql`(${after.at}, ${after.id})`);
   const rows = await staff

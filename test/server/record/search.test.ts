@@ -105,6 +105,13 @@ describe("a morning's record", async () => {
   });
 });
 
+test("a guard who has become a resident is still offered as a filter", async () => {
+  const { admin, guard, communityId } = await makeEstate(server);
+  await admin.api.changeMembership({ membershipId: guard.membershipId, role: "resident" });
+  const { items } = await admin.api.listGateWorkers({ communityId });
+  expect(items.map(({ userId }) => userId)).toEqual([admin.id, guard.id]);
+});
+
 test("a name finds that visitor's entry, and not those of the others on the pass", async () => {
   const estate = await makeEstate(server);
   const pass = await estate.makePass({ visitors: [{ name: "Ana Cruz" }, { name: "Femi Ade" }] });
