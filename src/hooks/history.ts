@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { searchWords } from "@/domain/common/text";
 import { SECOND } from "@/domain/common/time";
 import { isWithin, type PassListQuery } from "@/domain/passes/lists";
@@ -16,13 +16,13 @@ interface History extends PagedList<Pass> {
 
 const SCREENFUL = 12;
 const LONGEST_QUERY = 80;
-/** A refresh reads every loaded page, so a look at one pass and back shouldn't start one. */
-const FRESH_FOR = 30 * SECOND;
+const PAST = { settled: true, live: false, staleTime: 30 * SECOND };
 
-/** The history with no filter, which is what the offline cache holds. */
+/** The history with no filter. The offline cache holds it where it is the user's own. */
 export function useWholeHistory({ communityId, scope }: HistoryFilter = {}): PagedList<Pass> {
-  const whose = scope === "community" ? { communityId, scope } : {};
-  const options = { keep: true, live: scope !== "community", staleTime: FRESH_FOR };
+  const own = scope !== "community";
+  const whose = own ? {} : { communityId, scope };
+  const options = { ...PAST, keep: own, live: own };
   return usePagedList("listPasses", { ...whose, when: "past" }, options);
 }
 
@@ -34,7 +34,7 @@ function useFilteredHistory(filter: HistoryFilter): PagedList<Pass> {
   const part = usePagedList(
     "listPasses",
     narrowed ? { ...filter, when: "past" } : { scope: "own" },
-    { enabled: narrowed, live: false, staleTime: FRESH_FOR },
+    { ...PAST, enabled: narrowed },
   );
   const unreachable = part.offline && !part.items;
   const fromCache = useMemo(
@@ -55,14 +55,14 @@ function useFilteredHistory(filter: HistoryFilter): PagedList<Pass> {
 /** Past passes. A typed name is searched in those that are loaded, and by the server in the rest. */
 export function useHistory(filter: HistoryFilter, typed: string): History {
   const list = useFilteredHistory(filter);
-  const query = useDeferredValue(searchWords(typed).join(" ").slice(0, LONGEST_QUERY));
+  const query = searchWords(typed).join(" ").slice(0, LONGEST_QUERY);
   const settled = useDebounced(query);
   const asksServer = query !== "" && list.hasMore;
   const current = asksServer && settled === query;
   const older = usePagedList(
     "searchPasses",
     { ...filter, when: "past", query: settled },
-    { enabled: current, live: false, staleTime: FRESH_FOR },
+    { ...PAST, enabled: current },
   );
 
   const held = list.items;

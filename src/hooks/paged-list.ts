@@ -1,9 +1,10 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { type InfiniteData, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import type { Page } from "@/domain/api/route";
 import type { Input, Result, RouteName } from "@/domain/api/routes";
 import { callRoute } from "@/src/api/api";
 import { NoConnection, problemText } from "@/src/api/errors";
+import { type DatedPage, readSparingly } from "@/src/api/settled-pages";
 import { useServices } from "@/src/context";
 import { type ReadOptions, useReadSettings } from "./read";
 
@@ -12,6 +13,11 @@ type ListName = {
 }[RouteName];
 
 type ItemOf<Answer> = Answer extends Page<infer Item> ? Item : never;
+
+interface ListOptions extends ReadOptions {
+  /** For a list that grows at its top and seldom changes below: a refresh reads only the top. */
+  settled?: boolean;
+}
 
 /** A list's state, under the names of `CardList`'s props. */
 export interface PagedList<Item, Answer = Page<Item>> {
@@ -31,15 +37,20 @@ export interface PagedList<Item, Answer = Page<Item>> {
 export function usePagedList<Name extends ListName>(
   name: Name,
   input: Omit<Input<Name>, "cursor">,
-  options: ReadOptions = {},
+  { settled, ...options }: ListOptions = {},
 ): PagedList<ItemOf<Result<Name>>, Result<Name>> {
   type Answer = Page<ItemOf<Result<Name>>>;
   const { api } = useServices();
   const query = useInfiniteQuery({
     ...useReadSettings(options),
     queryKey: [name, input, "pages"],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      callRoute(api, name, { ...input, cursor }, { signal }) as Promise<Answer>,
+    queryFn({ pageParam: cursor, signal, client, queryKey }): Promise<Answer> {
+      const read = (): Promise<Answer> =>
+        callRoute(api, name, { ...input, cursor }, { signal }) as Promise<Answer>;
+      if (!settled) return read();
+      const held = client.getQueryData<InfiniteData<DatedPage>>(queryKey);
+      return readSparingly(read as () => Promise<DatedPage>, cursor, held) as Promise<Answer>;
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Answer) => page.nextCursor,
   });

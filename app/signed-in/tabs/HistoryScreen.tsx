@@ -11,9 +11,9 @@ import {
   type HistoryChoice,
   HistoryFilters,
 } from "@/src/components/passes/HistoryFilters";
+import { HistorySearch } from "@/src/components/passes/HistorySearch";
 import { hostAndUnit } from "@/src/components/passes/looks";
 import { PassCard } from "@/src/components/passes/PassCard";
-import { SearchBox } from "@/src/components/SearchBox";
 import { SectionTitle } from "@/src/components/SectionTitle";
 import { NotLoaded } from "@/src/components/shell/NotLoaded";
 import { withZoneNote } from "@/src/components/zone-note";
@@ -113,10 +113,8 @@ function PastPasses({ usual }: { usual: HistoryChoice }): ReactNode {
         header={
           <>
             <SectionTitle large title="History" subtitle={describe(choice, chosen)} />
-            <SearchBox
-              label="Search by visitor name"
-              value={typed}
-              onChange={setTyped}
+            <HistorySearch
+              onSearch={setTyped}
               filtered={filtered}
               onFilter={() => setChoosing(true)}
             />
