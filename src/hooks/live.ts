@@ -23,8 +23,9 @@ export function useLiveNews(onNotification: (notification: Notification) => void
       if (seen.includes(notification.id)) return;
       seen = [notification.id, ...seen].slice(0, REMEMBERED_IDS);
       const added = addToInbox(queryClient, notification);
+      if (added && notification.type === "check_in") refresher.request("live");
       // An update reaches every member at one moment, and they mustn't all read everything then.
-      if (!added || notification.type !== "community_update") refresher.request("all");
+      else if (!added || notification.type !== "community_update") refresher.request("all");
       announce(notification);
     }
 

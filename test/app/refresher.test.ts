@@ -37,6 +37,16 @@ describe("refreshing open screens", () => {
     expect(server.reads).toBe(4);
   });
 
+  it("reads once for messages that come together", async () => {
+    const { server, request } = openScreen(true);
+    await vi.advanceTimersByTimeAsync(SECOND);
+    request("all");
+    await vi.advanceTimersByTimeAsync(5);
+    request("live");
+    await vi.advanceTimersByTimeAsync(5 * SECOND);
+    expect(server.reads).toBe(2);
+  });
+
   it("doesn't lose a change that comes during the first load", async () => {
     const { server, shown, request } = openScreen(true);
     await vi.advanceTimersByTimeAsync(50);
