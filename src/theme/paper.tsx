@@ -1,18 +1,19 @@
 import type { ReactNode } from "react";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { Glyph, type IconName } from "./icons";
 import type { Theme } from "./themes";
 
+/** Not built on `MD3DarkTheme`: Paper's Babel plugin doesn't know it, and would bundle all of Paper. */
 export function paperTheme({ dark, colors, font, radius }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     roundness: radius.field,
     fonts: configureFonts({
       config: { fontFamily: font.regular, fontWeight: "400", letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.actionInk,
       onPrimary: colors.page,
       primaryContainer: colors.actionTint,
@@ -23,6 +24,8 @@ export function paperTheme({ dark, colors, font, radius }: Theme): MD3Theme {
       onSurface: colors.ink,
       surfaceVariant: colors.field,
       onSurfaceVariant: colors.inkFaint,
+      surfaceDisabled: colors.quietTint,
+      onSurfaceDisabled: colors.inkFaint,
       outline: colors.fieldEdge,
       outlineVariant: colors.edge,
       error: colors.dangerInk,
