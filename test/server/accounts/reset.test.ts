@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { MINUTE } from "@/domain/common/time";
 import { PASSWORD, signUp } from "@/test/support/estate";
 import { serverForFile } from "@/test/support/file-server";
+import { resetFor } from "./reset-code";
 import {
   codeSentTo,
   newEmail,
@@ -18,16 +19,10 @@ import {
 const server = await serverForFile({ environment: WITH_SMS });
 const anyone = server.client();
 
-async function resetFor(email: string) {
-  server.clock.advance(MINUTE);
-  await anyone.requestPasswordReset({ email });
-  return { email, code: await codeSentTo(server, email), password: OTHER_PASSWORD };
-}
-
 describe("a reset", () => {
   test("takes eight digits once, signs in, and ends every other sign-in", async () => {
     const { api, email, id } = await signUpConfirmed(server, "Rosa Mendes");
-    const reset = await resetFor(email);
+    const reset = await resetFor(server, email);
     expect(reset.code).toMatch(/^\d{8}$/);
     expect((await anyone.resetPassword(reset)).user.id).toBe(id);
 
@@ -41,7 +36,7 @@ describe("a reset", () => {
     [10 * MINUTE - 1, 200],
     [10 * MINUTE, 422],
   ])("after %i ms gets %i", async (wait, status) => {
-    const reset = await resetFor((await signUpConfirmed(server, "Rosa Mendes")).email);
+    const reset = await resetFor(server, (await signUpConfirmed(server, "Rosa Mendes")).email);
     server.clock.advance(wait);
     expect(await statusOf(anyone.resetPassword(reset))).toBe(status);
   });
@@ -64,7 +59,7 @@ describe("a reset", () => {
 
   test("keeps its code when the new password is refused, and lifts the back-off", async () => {
     const { email } = await signUpConfirmed(server, "Rosa Mendes");
-    const reset = await resetFor(email);
+    const reset = await resetFor(server, email);
     for (let guess = 0; guess < 10; guess++) {
       await statusOf(anyone.signIn({ email, password: "wrong" }));
       expect(await statusOf(anyone.resetPassword({ ...reset, password: "password1234" }))).toBe(
@@ -77,12 +72,12 @@ describe("a reset", () => {
 
   test("dies when the password or the address is changed meanwhile", async () => {
     const { api, email } = await signUpConfirmed(server, "Rosa Mendes");
-    const first = await resetFor(email);
+    const first = await resetFor(server, email);
     await api.changePassword({ currentPassword: PASSWORD, password: PASSWORD });
     expect(await statusOf(anyone.resetPassword(first))).toBe(422);
 
     await server.drainJobs();
-    const second = await resetFor(email);
+    const second = await resetFor(server, email);
     const moved = newEmail();
     await api.offerEmail({ email: moved, password: PASSWORD });
     await api.confirmEmail({ code: await codeSentTo(server, moved) });
@@ -93,7 +88,7 @@ describe("a reset", () => {
 describe("a reset through an unconfirmed address", () => {
   test("also asks for the profile's phone, but only of one who has the code", async () => {
     const { email } = await signUp(server, "Rosa Mendes", { phone: "+61491570156" });
-    const reset = await resetFor(email);
+    const reset = await resetFor(server, email);
     const blind = await refusalOf(anyone.resetPassword({ ...reset, code: unlike(reset.code) }));
     expect(Object.keys(blind.fields ?? {})).toEqual(["code"]);
 
@@ -104,14 +99,14 @@ describe("a reset through an unconfirmed address", () => {
   });
 
   test("asks for the full name where the profile has no phone", async () => {
-    const reset = await resetFor((await signUp(server, "José Díaz")).email);
+    const reset = await resetFor(server, (await signUp(server, "José Díaz")).email);
     expect((await refusalOf(anyone.resetPassword(reset))).fields).toHaveProperty("fullName");
     expect(await statusOf(anyone.resetPassword({ ...reset, fullName: "José" }))).toBe(422);
     expect(await statusOf(anyone.resetPassword({ ...reset, fullName: "jose  diaz" }))).toBe(200);
   });
 
   test("counts a stranger's guesses against the code", async () => {
-    const reset = await resetFor((await signUp(server, "Rosa Mendes")).email);
+    const reset = await resetFor(server, (await signUp(server, "Rosa Mendes")).email);
     for (const fullName of ["Ann Lee", "Bo Lee", "Cy Lee", "Di Lee", "Ed Lee", "Rosa Mendes"]) {
       expect(await statusOf(anyone.resetPassword({ ...reset, fullName }))).toBe(422);
     }
@@ -123,6 +118,6 @@ describe("a reset through an unconfirmed address", () => {
     const squatter = server.client(() => accessToken);
     await squatter.offerPhone({ phone, password: PASSWORD });
     await squatter.confirmPhone({ code: await codeSentTo(server, phone) });
-    expect((await anyone.resetPassword(await resetFor(email))).user.signInPhone).toBeNull();
+    expect((await anyone.resetPassword(await resetFor(server, email))).user.signInPhone).toBeNull();
   });
 });

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { MINUTE } from "@/domain/common/time";
 import { PASSWORD, signUp } from "@/test/support/estate";
 import { serverForFile } from "@/test/support/file-server";
+import { resetFor } from "./reset-code";
 import {
   codeSentTo,
   newEmail,
@@ -18,16 +18,13 @@ import {
 const server = await serverForFile({ environment: WITH_SMS });
 const anyone = server.client();
 
-async function resetFor(email: string) {
-  server.clock.advance(MINUTE);
-  await anyone.requestPasswordReset({ email });
-  return { email, code: await codeSentTo(server, email), password: OTHER_PASSWORD };
-}
-
 async function withAddressTakenBack() {
   const squatter = await signUp(server, "Sam Squatter");
   const { email } = squatter;
-  const { user } = await anyone.resetPassword({ ...(await resetFor(email)), newAccount: true });
+  const { user } = await anyone.resetPassword({
+    ...(await resetFor(server, email)),
+    newAccount: true,
+  });
   return { squatter, email, owner: user };
 }
 
@@ -36,16 +33,19 @@ test("whoever reads the address's mail gets an account of their own, and nothing
   expect(owner).toMatchObject({ fullName: "", signInEmail: email, signInEmailConfirmed: true });
   expect(owner.id).not.toBe(squatter.id);
   expect((await anyone.signIn({ email, password: OTHER_PASSWORD })).user.id).toBe(owner.id);
-  expect((await anyone.resetPassword(await resetFor(email))).user.id).toBe(owner.id);
+  expect((await anyone.resetPassword(await resetFor(server, email))).user.id).toBe(owner.id);
 });
 
 test("it takes the right code, and never parts an account from a confirmed address", async () => {
-  const guess = await resetFor((await signUp(server, "Sam Squatter")).email);
+  const guess = await resetFor(server, (await signUp(server, "Sam Squatter")).email);
   const wrong = { ...guess, code: unlike(guess.code), newAccount: true };
   expect(await statusOf(anyone.resetPassword(wrong))).toBe(422);
 
   const { id, email } = await signUpConfirmed(server, "Rosa Mendes");
-  const { user } = await anyone.resetPassword({ ...(await resetFor(email)), newAccount: true });
+  const { user } = await anyone.resetPassword({
+    ...(await resetFor(server, email)),
+    newAccount: true,
+  });
   expect(user.id).toBe(id);
 });
 
@@ -87,7 +87,7 @@ test("an account made in the owner's name leaves its maker no way in once the ow
   await api.offerPhone({ phone, password: PASSWORD });
   await api.confirmPhone({ code: await codeSentTo(server, phone) });
   const { user } = await anyone.resetPassword({
-    ...(await resetFor(email)),
+    ...(await resetFor(server, email)),
     fullName: "Rosa Mendes",
   });
   expect(user.signInPhone).toBeNull();
@@ -98,6 +98,6 @@ test("a sign-in number that was itself the reset's proof is kept", async () => {
   const { api, email } = await signUp(server, "Rosa Mendes", { phone });
   await api.offerPhone({ phone, password: PASSWORD });
   await api.confirmPhone({ code: await codeSentTo(server, phone) });
-  const { user } = await anyone.resetPassword({ ...(await resetFor(email)), phone });
+  const { user } = await anyone.resetPassword({ ...(await resetFor(server, email)), phone });
   expect(user.signInPhone).toBe(phone);
 });
