@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import type { ScreenProps } from "@/app/navigation";
 import { countOf } from "@/domain/common/text";
 import { tally } from "@/domain/roster/invitations";
 import { ConfirmDialog } from "@/src/components/ConfirmDialog";
 import { PreviewList } from "@/src/components/roster/PreviewList";
 import { RosterSources } from "@/src/components/roster/RosterSources";
+import { useHoldScreen } from "@/src/hooks/hold";
 import { useImportRoster, useRosterReader } from "@/src/hooks/roster";
 
 export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImport">): ReactNode {
@@ -14,6 +15,8 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
   const [pasted, setPasted] = useState("");
   const [confirming, setConfirming] = useState(false);
   const { draft } = reader;
+  const sent = useRef(false);
+  useHoldScreen(pasted.trim() !== "", sent);
   if (!draft) return <RosterSources reader={reader} pasted={pasted} onPaste={setPasted} />;
 
   const counts = tally(draft.preview.rows);
@@ -31,6 +34,7 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
   const send = async (): Promise<void> => {
     const imported = await importRoster.send({ communityId, file: draft.file });
     setConfirming(false);
+    sent.current = imported !== undefined;
     if (imported) navigation.popTo("Roster", { communityId });
   };
 

@@ -48,3 +48,10 @@ it("asks before Back ends a roll call", async () => {
   fireEvent.press(await screen.findByText("Keep editing"));
   expect(screen.getByText(/^1 accounted for/)).toBeTruthy();
 });
+
+it("asks before Back drops a roster that was typed in", async () => {
+  await open("communities/c1/roster/import");
+  fireEvent.changeText(await screen.findByLabelText("Pasted cells"), "B-12, Ana Cruz");
+  fireEvent.press(screen.getByLabelText("Back"));
+  expect(await screen.findByText("Discard changes?")).toBeTruthy();
+});
