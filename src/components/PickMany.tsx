@@ -28,7 +28,7 @@ export function PickMany<Value>({ label, options, value, onChange }: Props<Value
     <Row wrap role="group" aria-label={label} style={round && { columnGap: 2 }}>
       {options.map((option) => (
         <Chip
-          key={String(option.value)}
+          key={option.label}
           role="checkbox"
           round={round}
           aria-checked={value.includes(option.value)}
