@@ -18,6 +18,7 @@ import { type MembershipNews, membershipNotice } from "@/domain/communities/noti
 import type { communityRoutes } from "@/domain/communities/routes";
 import type { MemberDetails, Membership, MyMembership } from "@/domain/communities/types";
 import { asOwnMembership, directoryMatches, personMatcher } from "@/domain/communities/view";
+import { typesClosedTo } from "@/domain/inbox/notice";
 import type { AuditAction } from "@/domain/record/actions";
 import {
   byId,
@@ -36,7 +37,7 @@ import {
 import { audit, notify } from "./news";
 import { cancelBecause, openPasses } from "./pass-store";
 import { communityOf, membershipOf, membersWith, userOf, usersWith, viewerIn } from "./people";
-import { endRegularsOf } from "./regulars";
+import { endRegularsOf, rezoneRegulars } from "./regulars";
 import type { NewEvent } from "./state";
 
 /** Stands in for the server's table of every zone. */
@@ -49,7 +50,13 @@ const countryOf = (name: string): string | null => where(ZONES, { name })[0]?.co
 
 type Cause = Pick<NewEvent, "action" | "actorId" | "detail">;
 
-function record(ctx: Context, { id, communityId, role, userId }: Membership, cause: Cause): void {
+function record(ctx: Context, membership: Membership, cause: Cause): void {
+  const { id, communityId, role, status, userId } = membership;
+  const closed = typesClosedTo(status === "approved" ? role : null);
+  const theirs = where(ctx.state.notifications, { userId, communityId });
+  ctx.state.notifications = ctx.state.notifications.filter(
+    (one) => !theirs.includes(one) || !closed.includes(one.type),
+  );
   audit(ctx, { ...cause, communityId, subjectId: id, detail: { role, ...cause.detail } }, userId);
 }
 
@@ -165,6 +172,7 @@ export const communities: Handlers<typeof communityRoutes> = {
     if (fields.length === 0) return community;
     const { requiresPassApproval, allowsReentry, timeZone } = Object.assign(community, changes);
     community.country = countryOf(timeZone);
+    if (fields.includes("timeZone")) rezoneRegulars(ctx, communityId);
     const detail = { fields, requiresPassApproval, allowsReentry };
     audit(ctx, { communityId, action: "settings_changed", actorId: ctx.userId, detail });
     return community;

@@ -3,6 +3,7 @@ import type { Input } from "@/domain/api/routes";
 import { readCode } from "@/domain/common/codes";
 import { searchFor } from "@/domain/common/search";
 import { toInstant } from "@/domain/common/time";
+import { isSameUnit } from "@/domain/common/units";
 import { requireNamesake } from "@/domain/gate/bans";
 import { isStored } from "@/domain/gate/card";
 import {
@@ -219,7 +220,10 @@ export const gate: Handlers<typeof gateRoutes> = {
       .filter((pass) => matches(gateSearchable(pass)))
       .map((pass) => listedPass(pass, viewerIn(ctx, communityId), ctx.now));
     return pageOf(
-      sortedBy(found, ({ startAt, id }) => startAt + id),
+      sortedBy(
+        found,
+        (pass) => `${isSameUnit(query, pass.unitLabel) ? 0 : 1} ${pass.startAt} ${pass.id}`,
+      ),
       cursor,
     );
   },

@@ -97,10 +97,12 @@ export const record: Handlers<typeof recordRoutes> = {
   searchRecord: (ctx, search) => pageOf(findEvents(ctx, search), search.cursor),
   searchStays: (ctx, search) => pageOf(findStays(ctx, search), search.cursor),
   listGateWorkers(ctx, { communityId, cursor }) {
+    const reassigned = where(ctx.state.events, { communityId, action: "membership_changed" })
+      .filter(({ detail }) => [detail?.fields].flat().includes("role"))
+      .map(({ subjectId }) => subjectId);
     const workers = where(ctx.state.memberships, { communityId })
-      .filter(
-        ({ role, status }) => hasAccess(role, "staff") && ["approved", "removed"].includes(status),
-      )
+      .filter(({ id, role }) => hasAccess(role, "staff") || reassigned.includes(id))
+      .filter(({ status }) => status === "approved" || status === "removed")
       .map(({ userId, role, status }) => ({
         userId,
         fullName: nameOf(ctx, userId),

@@ -90,6 +90,11 @@ function withdrawDayPasses(ctx: CallerContext, changed: Regular): void {
   }
 }
 
+/** Unused day passes hold the old zone's hours, so they are made again when next needed. */
+export function rezoneRegulars(ctx: CallerContext, communityId: string): void {
+  for (const regular of regularsWhere(ctx, { communityId })) withdrawDayPasses(ctx, regular);
+}
+
 export function makeDuePasses(ctx: Context, which: Changes): void {
   for (const regular of regularsWhere(ctx, which)) {
     for (const window of duePasses(regular, ctx.now).due) dayPass(ctx, regular, window);

@@ -72,7 +72,9 @@ function admit(
 function inputOf(route: RouteSpec, { url, contentType, body }: HttpRequest, now: Date): object {
   if (route.upload) return { file: { type: contentType, bytes: body } };
   if (!route.input) return {};
-  const query = Object.fromEntries(new URLSearchParams(url.split("?")[1]));
+  const query = Object.fromEntries(
+    [...new URLSearchParams(url.split("?")[1])].filter(([, value]) => value !== ""),
+  );
   return readInput(route.input, typeof body === "string" ? JSON.parse(body) : query, { now });
 }
 

@@ -10,6 +10,13 @@ import type { TestServer } from "@/test/support/server";
 export const WITH_SMS = { SMS_URL: "https://sms.invalid/send" };
 export const OTHER_PASSWORD = "amber kettle on the porch";
 
+/** The real server or the fake, with what it has sent. */
+export interface MailingBackend extends Pick<TestServer, "client" | "clock"> {
+  mails: { to: string; text: string }[];
+  texts: { to: string; text: string }[];
+  drainJobs: () => Promise<unknown>;
+}
+
 let made = 0;
 export const newEmail = () => `owner${++made}@example.com`;
 export const newPhone = () => `+447400${100000 + ++made}`;
@@ -27,14 +34,14 @@ export const statusOf = (call: Promise<unknown>) =>
   );
 
 /** The texts of all that went to an address or number, oldest first. */
-export async function sentTo(server: TestServer, recipient: string) {
+export async function sentTo(server: MailingBackend, recipient: string) {
   await server.drainJobs();
   return [...server.mails, ...server.texts]
     .filter(({ to }) => to === recipient)
     .map(({ text }) => text);
 }
 
-export async function codeSentTo(server: TestServer, recipient: string) {
+export async function codeSentTo(server: MailingBackend, recipient: string) {
   const code = (await sentTo(server, recipient)).at(-1)?.match(/\b\d{6,8}\b/)?.[0];
   if (!code) throw new Error(`The last message to ${recipient} holds no code`);
   return code;
@@ -44,14 +51,14 @@ export async function codeSentTo(server: TestServer, recipient: string) {
 export const unlike = (code: string) => code.replace(/^./, (digit) => String((+digit + 1) % 10));
 
 /** Someone whose address is confirmed, and who may be sent another code. */
-export async function signUpConfirmed(server: TestServer, name: string, profile?: object) {
+export async function signUpConfirmed(server: MailingBackend, name: string, profile?: object) {
   const person = await signUp(server, name, profile);
   await person.api.confirmEmail({ code: await codeSentTo(server, person.email) });
   server.clock.advance(MINUTE);
   return person;
 }
 
-export async function signInByPhone(server: TestServer, phone: string, typed = phone) {
+export async function signInByPhone(server: MailingBackend, phone: string, typed = phone) {
   const { challengeId } = await server.client().requestPhoneCode({ phone: typed });
   const code = await codeSentTo(server, phone);
   const signedIn = await server.client().verifyPhoneCode({ challengeId, code });

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { RouteName } from "@/domain/api/routes";
 import { HOUR } from "@/domain/common/time";
+import type { MailingBackend } from "@/test/server/accounts/support";
 import type { Person } from "@/test/support/estate";
-import type { TestServer } from "@/test/support/server";
 import { ACCOUNT_CASES } from "./account-cases";
 import {
   ADMIN,
@@ -179,10 +179,10 @@ export const CASES: Record<RouteName, Case> = {
 
 export const ROUTE_NAMES = Object.keys(CASES) as RouteName[];
 
-const sharedScenes = new WeakMap<TestServer, Scene>();
+const sharedScenes = new WeakMap<MailingBackend, Scene>();
 
 /** Sets a route's case up on that server. */
-export async function stage(server: TestServer, name: RouteName) {
+export async function stage(server: MailingBackend, name: RouteName) {
   const [answers, input = () => ({}), alone] = CASES[name];
   const scene = (!alone && sharedScenes.get(server)) || (await makeScene(server));
   if (!alone) sharedScenes.set(server, scene);

@@ -1,7 +1,6 @@
 import { DAY, MINUTE } from "@/domain/common/time";
-import { newEmail, sentTo } from "@/test/server/accounts/support";
+import { type MailingBackend, newEmail, sentTo } from "@/test/server/accounts/support";
 import { makeEstate, signUp } from "@/test/support/estate";
-import type { TestServer } from "@/test/support/server";
 
 export const CALLERS = [
   "signedOut",
@@ -29,16 +28,15 @@ export const PLACE = {
 };
 
 /** An estate that requires approval, each kind of caller, and makers of the resident's things. */
-export async function makeScene(server: TestServer) {
+export async function makeScene(server: MailingBackend) {
   const estate = await makeEstate(server, { requiresPassApproval: true });
   const { admin, guard, resident, communityId } = estate;
-  const [stranger, pending, otherAdmin, neighbour, removed] = await Promise.all([
-    signUp(server, "Stefan Kowalski"),
-    signUp(server, "Priya Raghavan"),
-    signUp(server, "Oluchi Anyanwu"),
-    estate.addMember("Nadia Haddad", "resident", "B-12"),
-    estate.addMember("Rupert Greaves", "admin"),
-  ]);
+  // One at a time, so that the record and the inboxes are in the same order on every run.
+  const stranger = await signUp(server, "Stefan Kowalski");
+  const pending = await signUp(server, "Priya Raghavan");
+  const otherAdmin = await signUp(server, "Oluchi Anyanwu");
+  const neighbour = await estate.addMember("Nadia Haddad", "resident", "B-12");
+  const removed = await estate.addMember("Rupert Greaves", "admin");
   const application = await pending.api.joinCommunity({ inviteCode: estate.community.inviteCode });
   await admin.api.removeMembership({ membershipId: removed.membershipId });
   await otherAdmin.api.createCommunity(PLACE);
