@@ -65,7 +65,7 @@ type Options = Pick<Services, "backend"> &
 /** Starts the app's runtime on a phone whose services are in memory. */
 export async function startPhone({ signedIn, link, ...chosen }: Options) {
   // Time then passes only inside `findBy` and `waitFor`, however slow the machine is.
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: Date.now() });
   let onConnectivity = (_connected: boolean) => {};
   let ids = 0;
   const services: Services = {
