@@ -28,14 +28,7 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   primaryColor: BRAND,
-  ios: {
-    bundleIdentifier: "app.gatelight",
-    supportsTablet: true,
-    infoPlist: {
-      NSLocalNetworkUsageDescription:
-        "Gatelight needs this to reach a server on your community's own network.",
-    },
-  },
+  ios: { bundleIdentifier: "app.gatelight", supportsTablet: true },
   android: {
     package: "app.gatelight",
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND },

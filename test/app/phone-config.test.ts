@@ -41,6 +41,16 @@ describe("the phone apps' configuration", () => {
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("gatelight");
   });
 
+  it("keeps Android from restarting the app when a scanner connects", () => {
+    const changes = manifest.application[0].activity[0].$["android:configChanges"].split("|");
+    expect(changes).toEqual(expect.arrayContaining(["keyboard", "keyboardHidden", "navigation"]));
+  });
+
+  it("isn't mirrored on a right-to-left phone", () => {
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(JSON.stringify(android.strings)).toMatch(/_supportsRTL"[^}]*},"_":"false"/);
+  });
+
   it("tells Gradle where notifee's library is", () => {
     expect(JSON.stringify(android.gradleProperties)).toContain(
       "@notifee/react-native/android/libs",
