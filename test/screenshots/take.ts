@@ -128,10 +128,7 @@ test("admins", async ({ sample: { admin, guard, passes, jacaranda }, server, ope
     await event();
   }
 
-  await save(
-    "overview",
-    await shoot(await open(admin, "/", { ...DESK, height: 640 }), "Arrivals by hour"),
-  );
+  await save("overview", await shoot(await open(admin, "/", DESK), "Arrivals by hour"));
   await save(
     "approvals",
     await shoot(await open(admin, community), "Requests to join"),
