@@ -1,6 +1,6 @@
 import { requirePhone } from "@/domain/api/input";
 import { invalid, notAllowed, wrongState } from "@/domain/api/refusal";
-import { addLocalDays, localDay, type LocalDay } from "@/domain/common/time";
+import { addLocalDays, localDay } from "@/domain/common/time";
 import { hasAccess } from "@/domain/communities/roles";
 import { isSamePerson } from "@/domain/passes/changes";
 import type { HostTerms } from "@/domain/passes/create";

@@ -197,8 +197,8 @@ story(
 
 story(
   "an invitation admits its own person, holds another, and expires",
-  async ({ admin, communityId }, backend) => {
-    const people = ["Ada Obi", "Ben Eze", "Cleo Park"];
+  async ({ admin, communityId, addMember }, backend) => {
+    const people = ["Ada Obi", "Ben Eze", "Cleo Park", "Dayo Cole"];
     const rows = people.map((name, at) => `A-${at},${name},invited${at}@example.com`);
     const bytes = Buffer.from(["Unit,Name,E-mail", ...rows, "A-9,No Address,"].join("\n"));
     await admin.api.previewRoster({ communityId, file: { type: "text/csv", bytes } });
@@ -212,6 +212,8 @@ story(
     expect((await accept(0)).status).toBe("approved");
     expect((await accept(1, "Someone Else")).status).toBe("pending");
     await expectRefusal(accept(0), 409, "invitation_used");
+    await addMember("Dayo Cole", "resident", "A-3");
+    await expectRefusal(accept(3), 409, "invitation_used");
     backend.clock.advance(14 * DAY);
     await expectRefusal(accept(2), 409, "invitation_expired");
   },

@@ -20,6 +20,8 @@ import type { MemberDetails, Membership, MyMembership } from "@/domain/communiti
 import { asOwnMembership, directoryMatches, personMatcher } from "@/domain/communities/view";
 import { typesClosedTo } from "@/domain/inbox/notice";
 import type { AuditAction } from "@/domain/record/actions";
+import { personKey } from "@/domain/roster/names";
+import type { NewEvent } from "@/server/src/record/audit";
 import {
   byId,
   type CallerContext,
@@ -38,7 +40,6 @@ import { audit, notify } from "./news";
 import { cancelBecause, openPasses } from "./pass-store";
 import { communityOf, membershipOf, membersWith, userOf, usersWith, viewerIn } from "./people";
 import { endRegularsOf, rezoneRegulars } from "./regulars";
-import type { NewEvent } from "./state";
 
 /** Stands in for the server's table of every zone. */
 const ZONES = [
@@ -101,6 +102,14 @@ function managed(ctx: CallerContext, membershipId: string): Membership {
   return membership;
 }
 
+/** Someone who joined by the invite code no longer needs their invitation. */
+function settleInvitations(ctx: Context, member: MemberDetails): void {
+  const invitations = ctx.state.invitations.map(({ invitation }) => invitation);
+  for (const open of where(invitations, { communityId: member.communityId, status: "open" })) {
+    if (personKey(open) === personKey(member)) open.status = "accepted";
+  }
+}
+
 function decide(
   ctx: CallerContext,
   request: Membership,
@@ -110,6 +119,7 @@ function decide(
   checkPending(request);
   Object.assign(request, placeAfter(request, change), { status });
   announce(ctx, request, { action: `membership_${status}`, actorId: ctx.userId });
+  if (status === "approved") settleInvitations(ctx, detailsOf(ctx, request));
   return request;
 }
 

@@ -1,8 +1,8 @@
 import { toInstant } from "@/domain/common/time";
 import { type Notice, withName } from "@/domain/inbox/notice";
+import type { NewEvent } from "@/server/src/record/audit";
 import { type Context, newId, where } from "./context";
 import { nameOf, usersWith } from "./people";
-import type { NewEvent } from "./state";
 
 export function notify(ctx: Context, userIds: string[], { aboutUserId, ...notice }: Notice): void {
   const name = aboutUserId ? nameOf(ctx, aboutUserId) : "";

@@ -81,10 +81,11 @@ function dayPass(ctx: Context, regular: Regular, window: DayWindow): PassRecord 
   return pass;
 }
 
-function withdrawDayPasses(ctx: CallerContext, changed: Regular): void {
+function withdrawDayPasses(ctx: CallerContext, changed: Regular, unusedOnly = false): void {
   for (const [key, passId] of ctx.state.dayPasses) {
-    if (!key.startsWith(changed.id)) continue;
-    const { cancel, freeDay } = fateOfDayPass(readPass(ctx, passId), changed, ctx.now);
+    const pass = readPass(ctx, passId);
+    if (pass.regularId !== changed.id || (unusedOnly && pass.stays.length > 0)) continue;
+    const { cancel, freeDay } = fateOfDayPass(pass, changed, ctx.now);
     if (cancel) cancelBecause(ctx, passId, "regular");
     if (freeDay) ctx.state.dayPasses.delete(key);
   }
@@ -92,7 +93,7 @@ function withdrawDayPasses(ctx: CallerContext, changed: Regular): void {
 
 /** Unused day passes hold the old zone's hours, so they are made again when next needed. */
 export function rezoneRegulars(ctx: CallerContext, communityId: string): void {
-  for (const regular of regularsWhere(ctx, { communityId })) withdrawDayPasses(ctx, regular);
+  for (const regular of regularsWhere(ctx, { communityId })) withdrawDayPasses(ctx, regular, true);
 }
 
 export function makeDuePasses(ctx: Context, which: Changes): void {

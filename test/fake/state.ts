@@ -7,10 +7,10 @@ import type { BanInForce } from "@/domain/gate/bans";
 import type { Ban } from "@/domain/gate/types";
 import type { Notification } from "@/domain/inbox/types";
 import type { PassRecord, Stay } from "@/domain/passes/types";
-import type { AuditAction, EventDetail } from "@/domain/record/actions";
 import type { Regular } from "@/domain/regulars/types";
 import type { MailKind } from "@/domain/requests/mail";
 import type { StoredInvitation } from "@/domain/roster/types";
+import type { NewEvent } from "@/server/src/record/audit";
 
 export interface Account {
   user: User;
@@ -55,15 +55,6 @@ export type StoredBan = BanInForce &
   Pick<Ban, "communityId" | "createdBy" | "createdAt"> & { lifted: boolean };
 
 export type StoredRegular = Omit<Regular, "timeZone" | "hostName" | "unitLabel">;
-
-export interface NewEvent {
-  communityId: string;
-  action: AuditAction;
-  actorId: string | null;
-  passId?: string;
-  subjectId?: string;
-  detail?: EventDetail;
-}
 
 export interface StoredEvent extends NewEvent {
   id: string;
