@@ -18,6 +18,7 @@ test("a Monday-to-Friday cleaner is admitted on two days with one QR, and refuse
   await expect(host.getByRole("button", { name: "Add regular" })).toBeDisabled();
   await host.getByLabel("Last day").fill("2027-06-01");
   await host.getByRole("button", { name: "Add regular" }).click();
+  const qr = await host.getByRole("img", { name: /QR/ }).screenshot({ scale: "css" });
 
   const guard = await open(estate.guard, "/", { camera: true });
   const verdict = guard.getByRole("group", { name: "Verdict" });
@@ -25,7 +26,7 @@ test("a Monday-to-Friday cleaner is admitted on two days with one QR, and refuse
   async function arrive(moment: string, heading: string) {
     await server.clock.set(moment);
     await guard.reload();
-    await camera.show(host.getByRole("img", { name: /QR/ }));
+    await camera.show(qr);
     await expect(verdict.getByRole("heading", { name: heading, exact: true })).toBeVisible();
     await camera.clear();
   }
