@@ -3,6 +3,7 @@ import { readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
+import { addCompileHints } from "./compile-hint";
 import { exportApp } from "./expo";
 import { filesUnder } from "./files";
 import { DIST, ROOT, WEB_BUILD } from "./paths";
@@ -33,6 +34,7 @@ export async function buildWeb(): Promise<void> {
   const hash = await sourceHash();
   await rm(BUILT_FROM, { force: true });
   await exportApp("web");
+  await addCompileHints();
   await writeFile(BUILT_FROM, hash);
 }
 

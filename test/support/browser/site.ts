@@ -1,11 +1,27 @@
 import type { Mailbox } from "@/dev/mailbox";
 import { freePort } from "@/dev/ports";
 import { WEB_BUILD } from "@/scripts/release/paths";
+import { tokenHash } from "@/server/src/accounts/caller";
 import { serveWebBuild } from "@/server/src/platform/web-build";
 import { workJobs } from "@/server/src/platform/worker";
 import { jobs } from "@/server/src/subjects";
-import { startServer } from "@/test/support/server";
+import { startServer, type TestServer } from "@/test/support/server";
 import { sharedClock } from "./clock";
+
+/**
+ * A jump of the clock between a refresh and its retry would expire the new token too, and the app
+ * would rightly sign out. So a sign-in's first token expires as usual, and refreshed ones last.
+ */
+function outlastClockJumps({ app, platform, query }: TestServer): void {
+  app.addHook("onSend", async (request, reply, payload) => {
+    if (request.url !== "/auth/refresh" || reply.statusCode !== 200) return;
+    await query(
+      `update access_tokens set expires_at = sign_ins.expires_at
+       from sign_ins where sign_ins.id = sign_in_id and token_hash = $1`,
+      [tokenHash(platform.vault, JSON.parse(payload as string).accessToken)],
+    );
+  });
+}
 
 /** The real server with the web build. Queued jobs run by themselves, scheduled ones by `runJob`. */
 export async function startSite(mailbox: Mailbox, environment: Record<string, string>) {
@@ -22,6 +38,7 @@ export async function startSite(mailbox: Mailbox, environment: Record<string, st
       ...environment,
     },
   });
+  outlastClockJumps(server);
   await serveWebBuild(server.app, server.platform.settings, WEB_BUILD);
   await server.app.listen({ host: "127.0.0.1", port });
 
