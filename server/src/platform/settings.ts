@@ -23,6 +23,8 @@ export interface Settings {
   lookupKey: Buffer;
   smtpUrl: string;
   mailFrom: string;
+  /** The most roster invitations mailed in a day. */
+  invitationDailyCap: number;
   sms: SmsSettings | null;
   trustedProxies: string[];
   corsOrigins: string[];
@@ -139,6 +141,12 @@ export function readSettings(environment: Environment): Settings {
       "MAIL_FROM",
       "a sender, like Gatelight <gate@example.com>",
       matching(/^.*\S@\S.*$/),
+    ),
+    invitationDailyCap: read(
+      "INVITATION_DAILY_CAP",
+      "a number of e-mails a day",
+      whole(1, 1e9),
+      "10000",
     ),
     sms: environment.SMS_URL?.trim() ? readSms() : null,
     trustedProxies: read(

@@ -61,14 +61,18 @@ async function send(
   return sms({ to, text: `${name} invites you to Gatelight, for visitor passes. ${terms} ${url}` });
 }
 
-/** Invitations have a daily cap of their own, so that an import never uses up sign-in codes. */
-function limitsOn({ sms }: Settings, recipient: string): [Limit, string][] {
-  const each: [Limit, string] = [ROSTER_LIMITS.received, recipient];
-  if (!sms || recipient.includes("@")) return [each];
-  const message = "No more invitations can be texted today";
+/**
+ * Anyone can create a community and import a roster, so the server as a whole has a daily cap. The
+ * one on texts is apart from that on sign-in codes, so that an import never uses those up.
+ */
+function limitsOn({ sms, invitationDailyCap }: Settings, recipient: string): [Limit, string][] {
+  const cap =
+    sms && !recipient.includes("@")
+      ? { name: "invitations texted", most: sms.dailyCap }
+      : { name: "invitations mailed", most: invitationDailyCap };
   return [
-    each,
-    [{ name: "invitations texted", most: sms.dailyCap, windowMs: DAY, message }, "everyone"],
+    [ROSTER_LIMITS.received, recipient],
+    [{ ...cap, windowMs: DAY, message: "No more invitations can be sent today" }, "everyone"],
   ];
 }
 
