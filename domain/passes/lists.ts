@@ -23,7 +23,7 @@ export const passListSchema = fields({
     is: "community",
     then: (field) => field.required("Choose a community"),
   }),
-  /** Whose passes: the caller's own, by default, or for an admin the whole community's. */
+  /** Whose passes: the caller's own, or the whole community's, which is its admins' default. */
   scope: choice(["own", "community"]),
   /** A pass is past once it has ended, or was rejected or cancelled. Left out, it lists both. */
   when: choice(["current", "past"]),
@@ -42,8 +42,14 @@ export const passSearchSchema = passListSchema.shape({
 export type PassListQuery = InferType<typeof passListSchema>;
 export type PassSearchQuery = InferType<typeof passSearchSchema>;
 
-export function requireCommunityListing(role: Role | null | undefined): void {
-  if (!hasAccess(role, "admin")) throw notAllowed();
+/** Whose passes a list holds. `role` is the caller's in the community that it names. */
+export function scopeOf(
+  { communityId, scope }: PassListQuery,
+  role: Role | null | undefined,
+): "own" | "community" {
+  const administers = communityId !== undefined && hasAccess(role, "admin");
+  if (scope === "community" && !administers) throw notAllowed();
+  return scope ?? (administers ? "community" : "own");
 }
 
 /** A pass is in a range of days when it ends after `opens` and starts before `closes`. */

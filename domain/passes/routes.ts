@@ -20,7 +20,7 @@ export const passRoutes = {
     method: "GET",
     path: "/passes",
     summary:
-      "List the caller's passes, or with scope=community an admin's community's: current ones by their end, past ones newest first",
+      "List the caller's passes, or for an admin their community's: current ones by their end, past ones newest first",
     access: "user",
     input: passListSchema,
   }),

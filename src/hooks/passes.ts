@@ -62,7 +62,7 @@ export function usePassInPlace(passId: string): InPlace<{ pass: Pass }> {
 }
 
 export function useCurrentPasses(communityId: string): PagedList<Pass> {
-  return usePagedList("listPasses", { communityId, when: "current" }, { keep: true });
+  return usePagedList("listPasses", { communityId, scope: "own", when: "current" }, { keep: true });
 }
 
 /** All of a community's current passes, or those that the gate's search finds for `typed`. */

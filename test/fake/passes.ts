@@ -10,12 +10,7 @@ import {
   revocation,
 } from "@/domain/passes/changes";
 import { draftedPass, guestsOf, type HostTerms } from "@/domain/passes/create";
-import {
-  hasVisitorNamed,
-  isWithin,
-  type PassListQuery,
-  requireCommunityListing,
-} from "@/domain/passes/lists";
+import { hasVisitorNamed, isWithin, type PassListQuery, scopeOf } from "@/domain/passes/lists";
 import {
   passApprovedNotice,
   passRejectedNotice,
@@ -90,8 +85,8 @@ function decide(
 
 function list(ctx: CallerContext, input: PassListQuery & { query?: string }): Page<Pass> {
   const { communityId, when, query } = input;
-  const whole = input.scope === "community";
-  if (whole) requireCommunityListing(viewerIn(ctx, communityId!).role);
+  const whole =
+    scopeOf(input, communityId ? viewerIn(ctx, communityId).role : null) === "community";
   const viewer: Viewer = { userId: ctx.userId, role: whole ? "admin" : null };
   const found = passesWhere(ctx, { communityId, hostUserId: whole ? undefined : ctx.userId })
     .filter((pass) => (!when || isOver(ctx, pass) === (when === "past")) && isWithin(input, pass))

@@ -5,7 +5,7 @@ import { serverForFile } from "@/test/support/file-server";
 /* Requests as HTTP libraries and gate devices send them, which the app's own client never does. */
 
 const server = await serverForFile();
-const { communityId, resident, guard, makePass } = await makeEstate(server);
+const { communityId, admin, resident, guard, makePass } = await makeEstate(server);
 
 async function send(who: Person, line: string, headers: object = {}, payload?: string) {
   const [method, url] = line.split(" ") as ["GET" | "POST", string];
@@ -38,4 +38,10 @@ test("a deeply nested body gets a 4xx, also with an Idempotency-Key", async () =
   const headers = { "content-type": "application/json", "idempotency-key": "nested" };
   const body = `{"purpose":${"[".repeat(50_000)}${"]".repeat(50_000)}}`;
   expect((await send(resident, "POST /passes", headers, body)).statusCode).toBeLessThan(500);
+});
+
+test("an admin who names a community lists its passes", async () => {
+  const { id } = await makePass();
+  const reply = await send(admin, `GET /passes?communityId=${communityId}&when=current`);
+  expect(reply.json().items).toContainEqual(expect.objectContaining({ id }));
 });

@@ -4,7 +4,7 @@ import {
   hasVisitorNamed,
   type PassListQuery,
   type PassSearchQuery,
-  requireCommunityListing,
+  scopeOf,
 } from "@/domain/passes/lists";
 import { type PastVisitor, pastVisitors } from "@/domain/passes/presets";
 import type { Pass, PassRecord } from "@/domain/passes/types";
@@ -30,10 +30,13 @@ const LATEST_OWN = statement<{ sealed: Buffer }>(
    order by over_at desc, id desc limit 200`,
 );
 
-async function admittedPlaces(ctx: CallerContext, list: PassListQuery): Promise<Place[]> {
-  const places = await findPlaces(ctx, list.communityId);
-  if (list.scope === "community") requireCommunityListing(places[0]?.role);
-  return places;
+/** The list with its scope settled, and the caller's communities that it covers. */
+async function admitted<List extends PassListQuery>(
+  ctx: CallerContext,
+  asked: List,
+): Promise<{ list: List; places: Place[] }> {
+  const places = await findPlaces(ctx, asked.communityId);
+  return { list: { ...asked, scope: scopeOf(asked, places[0]?.role) }, places };
 }
 
 function openPage(ctx: CallerContext, rows: PassRow[]): Page<PassRecord> {
@@ -46,23 +49,20 @@ function showPage(ctx: CallerContext, list: PassListQuery, page: Page<PassRecord
   return { ...page, items: page.items.map((pass) => showPass(pass, viewer, ctx.now)) };
 }
 
-export async function listPasses(ctx: CallerContext, list: PassListQuery): Promise<Page<Pass>> {
-  let rows: PassRow[];
-  if (list.from || list.to) {
-    rows = await findFilteredPage(ctx, await admittedPlaces(ctx, list), list);
-  } else {
-    rows = await findPage(ctx, list);
-    // Only an empty page leaves open whether the caller is the community's admin.
-    if (rows.length === 0 && list.scope === "community") await admittedPlaces(ctx, list);
-  }
+export async function listPasses(ctx: CallerContext, asked: PassListQuery): Promise<Page<Pass>> {
+  const byDays = Boolean(asked.from || asked.to);
+  // A plain page of one's own passes needs no role and no zone, and so takes one round trip.
+  const plain = !byDays && (asked.scope === "own" || !asked.communityId);
+  const { list, places } = plain ? { list: asked, places: [] } : await admitted(ctx, asked);
+  const rows = await (byDays ? findFilteredPage(ctx, places, list) : findPage(ctx, list));
   return showPage(ctx, list, openPage(ctx, rows));
 }
 
 export async function searchPasses(
   ctx: CallerContext,
-  search: PassSearchQuery,
+  asked: PassSearchQuery,
 ): Promise<Page<Pass>> {
-  const places = await admittedPlaces(ctx, search);
+  const { list: search, places } = await admitted(ctx, asked);
   if (searchWords(search.query).length === 0) return { items: [], nextCursor: null };
   const isMatch = hasVisitorNamed(search.query);
   let { cursor } = search;

@@ -62,7 +62,7 @@ test("people list their own passes, and only an admin the community's", async ()
   await makePass({ purpose: "Amara's" }, admin);
   const whole = { communityId, scope: "community" as const };
 
-  expect(await purposes(admin.api.listPasses({ communityId }))).toEqual(["Amara's"]);
+  expect(await purposes(admin.api.listPasses({ communityId, scope: "own" }))).toEqual(["Amara's"]);
   expect(await purposes(admin.api.listPasses(whole))).toEqual(["Amara's", "Rosa's"]);
   expect(await purposes(outsider.api.listPasses({ communityId }))).toEqual([]);
   expect(await purposes(resident.api.searchPasses({ query: "ana" }))).toEqual(["Rosa's"]);
