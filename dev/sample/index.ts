@@ -25,9 +25,9 @@ export async function loadSample(
   const regular = writeRegulars(diary, estate, days);
   const passes = writePresent(diary, estate);
   for (let hoursAgo = 0; hoursAgo < 24 * (days + 1); hoursAgo++) {
-    diary.write(diary.day(0, 24 - hoursAgo), () => server.runJob("expire-passes"));
+    diary.write(diary.day(0, 24 - hoursAgo), () => server.runJob("expire_passes"));
   }
-  diary.write(diary.ago(39), () => server.runJob("expire-passes"));
+  diary.write(diary.ago(39), () => server.runJob("expire_passes"));
   for (const person of [estate.resident, estate.guard, estate.admin, estate.harbourAdmin]) {
     diary.write(diary.ago(150), () => person.api.markAllRead());
   }

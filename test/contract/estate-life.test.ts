@@ -122,7 +122,7 @@ story(
     await guard.api.checkIn({ ...firstOn(pass), via: "scan" });
     backend.clock.advance(3 * HOUR);
     expect(await verdictOn(pass)).toBe("expired");
-    await backend.runJob("expire-passes");
+    await backend.runJob("expire_passes");
     await resident.api.getPassTimeline({ passId });
   },
   { requiresPassApproval: true },
@@ -165,7 +165,7 @@ story(
     await expectRefusal(ask(guard.id), 422);
     const unanswered = await ask();
     backend.clock.advance(TIME_TO_ANSWER);
-    await backend.runJob("expire-passes");
+    await backend.runJob("expire_passes");
     await expectRefusal(resident.api.confirmWalkIn(unanswered), 409, "walk_in_unanswered");
 
     await resident.api.confirmWalkIn(await ask());

@@ -22,7 +22,7 @@ function expirePasses(ctx: Context): void {
   }
 }
 
-const JOBS = { "expire-passes": expirePasses };
+const JOBS = { expire_passes: expirePasses };
 
 /** Like anything from a socket, it arrives after the call that caused it. */
 function deliver(step: () => void): void {

@@ -55,8 +55,8 @@ test("every subject's writes at once never deadlock, and an ending leaves nothin
       () => admin.api.changeMembership({ membershipId, role: "guard" }),
       () => admin.api.updateCommunity({ communityId, timeZone }),
       () => admin.api.postUpdate({ communityId, title: "Water", body: "Off at noon" }),
-      () => server.runJob("make-day-passes"),
-      () => server.runJob("expire-passes"),
+      () => server.runJob("make_day_passes"),
+      () => server.runJob("expire_passes"),
     ];
     const orders = fc.shuffledSubarray(writes, { minLength: writes.length });
     const [order] = fc.sample(orders, { seed: round, numRuns: 1 });

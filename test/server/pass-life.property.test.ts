@@ -119,7 +119,7 @@ test("no sequence admits on an invalid pass, or changes one without its audit ev
       const now = server.clock.now().getTime();
       if (move === "advance") server.clock.advance(span);
       if (move === "expiryJob") {
-        await server.runJob("expire-passes");
+        await server.runJob("expire_passes");
         for (const pass of passes) {
           if (now < pass.end || !["pending", "approved"].includes(pass.status)) continue;
           pass.status = "expired";

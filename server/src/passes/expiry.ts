@@ -16,7 +16,7 @@ const EXPIRE = statement<{
   hostUserId: string;
   unanswered: boolean;
 }>(
-  "expire-passes",
+  "expire_passes",
   `with due as materialized (
      select id, origin = 'walk_in' and status = 'pending' as unanswered from passes
      where status in ('pending', 'approved') and end_at <= $1
@@ -35,7 +35,7 @@ async function expireBatch(tx: Transaction): Promise<number> {
 }
 
 export const expirePasses: Job = {
-  name: "expire-passes",
+  name: "expire_passes",
   schedule: "* * * * *",
   async run(ctx: Context) {
     let count;

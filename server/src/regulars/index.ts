@@ -42,6 +42,6 @@ export const regularSubject: Subject<typeof regularRoutes> = {
         decidedBy: tx.caller.userId,
       })),
   },
-  jobs: [{ name: "make-day-passes", schedule: "*/15 * * * *", run: (ctx) => makeDuePasses(ctx) }],
+  jobs: [{ name: "make_day_passes", schedule: "*/15 * * * *", run: (ctx) => makeDuePasses(ctx) }],
   mount: mountRegularPage,
 };

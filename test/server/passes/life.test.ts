@@ -203,8 +203,8 @@ describe("ending", () => {
     const due = await Promise.all(Array.from({ length: 120 }, () => open.makePass()));
     const running = await open.makePass({ endAt: clock.in(4 * HOUR + 1) });
     clock.advance(4 * HOUR);
-    await Promise.all([server.runJob("expire-passes"), server.runJob("expire-passes")]);
-    await server.runJob("expire-passes");
+    await Promise.all([server.runJob("expire_passes"), server.runJob("expire-passes")]);
+    await server.runJob("expire_passes");
     const counts = await server.query(
       `select p.status, count(*)::int as passes, count(e.id)::int as events from passes p
        left join audit_events e on e.pass_id = p.id and e.action = 'pass_expired'
@@ -221,7 +221,7 @@ describe("ending", () => {
     const [ignored, confirmed] = [await walkIn(), await walkIn()];
     await resident.api.confirmWalkIn({ passId: confirmed.id });
     clock.advance(3 * HOUR);
-    await server.runJob("expire-passes");
+    await server.runJob("expire_passes");
     expect(await toldOf(guard, ignored.id)).toMatchObject([{ type: "visit_unanswered" }]);
     expect(await toldOf(guard, confirmed.id)).toMatchObject([{ type: "visit_confirmed" }]);
   });

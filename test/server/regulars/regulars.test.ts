@@ -81,7 +81,7 @@ test("a night's visit belongs to the day on which its window starts", async () =
 test("guards who scan together, and the job, make one pass between them", async () => {
   const { scan, regularId } = await withCleaner();
   inMarch("02T09:00");
-  await Promise.all([...Array.from({ length: 8 }, () => scan()), server.runJob("make-day-passes")]);
+  await Promise.all([...Array.from({ length: 8 }, () => scan()), server.runJob("make_day_passes")]);
   expect(await server.query("select from passes where regular_id = $1", [regularId])).toHaveLength(
     2,
   );

@@ -80,7 +80,7 @@ test.each([false, true])(
   async (jobRan) => {
     const { scan, edit } = await withCleaner({}, { to: "12:00" });
     server.clock.set("2027-03-01T13:00+01:00");
-    if (jobRan) await server.runJob("expire-passes");
+    if (jobRan) await server.runJob("expire_passes");
     await edit({ from: "13:00" });
     expect((await scan()).verdict).toBe("valid");
   },

@@ -101,9 +101,9 @@ test("after 30 minutes it can't be answered, job or no job, and the job tells gu
   });
   expect((await estate.resident.api.listMyWalkIns()).items).toEqual([]);
 
-  await server.runJob("expire-passes");
+  await server.runJob("expire_passes");
   server.clock.advance(2 * HOUR);
-  await server.runJob("expire-passes");
+  await server.runJob("expire_passes");
   expect(await toldOf(estate.guard, "visit_unanswered")).toMatchObject([{ refId: passId }]);
 });
 
