@@ -203,7 +203,7 @@ describe("ending", () => {
     const due = await Promise.all(Array.from({ length: 120 }, () => open.makePass()));
     const running = await open.makePass({ endAt: clock.in(4 * HOUR + 1) });
     clock.advance(4 * HOUR);
-    await Promise.all([server.runJob("expire_passes"), server.runJob("expire-passes")]);
+    await Promise.all([server.runJob("expire_passes"), server.runJob("expire_passes")]);
     await server.runJob("expire_passes");
     const counts = await server.query(
       `select p.status, count(*)::int as passes, count(e.id)::int as events from passes p
