@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { space, type IconName, type Tone } from "@/src/theme";
+import { space, useCramped, type IconName, type Tone } from "@/src/theme";
 import { Button, type Action } from "./Button";
 import { IconDisc } from "./IconDisc";
 import { Stack } from "./Stack";
@@ -24,9 +24,10 @@ export function EmptyState({
   action,
   compact,
 }: EmptyStateProps): ReactNode {
+  const small = useCramped() || compact;
   return (
-    <Stack gap={compact ? "md" : "lg"} style={[styles.state, !compact && styles.roomy]}>
-      <IconDisc icon={icon} tone={tone} size={compact ? 54 : 84} />
+    <Stack gap={small ? "md" : "lg"} style={[styles.state, !small && styles.roomy]}>
+      <IconDisc icon={icon} tone={tone} size={small ? 54 : 84} />
       <Stack gap="xs" style={styles.words}>
         <Text variant={compact ? "cardTitle" : "heading"} center>
           {title}

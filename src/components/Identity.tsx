@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import type { IconName, Tone } from "@/src/theme";
+import { useSqueezed, type IconName, type Tone } from "@/src/theme";
 import { Avatar } from "./Avatar";
 import { IconDisc } from "./IconDisc";
 import { Row } from "./Row";
@@ -28,15 +28,18 @@ export function Identity({
   size,
 }: IdentityProps & { size: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const squeezed = useSqueezed();
   return (
     <Row gap="md" style={[styles.identity, { flexBasis: 168 * fontScale }]}>
-      <View style={styles.disc}>
-        {icon ? (
-          <IconDisc icon={icon} tone={tone} size={size} />
-        ) : (
-          <Avatar name={name} tone={tone} size={size} />
-        )}
-      </View>
+      {!squeezed && (
+        <View style={styles.disc}>
+          {icon ? (
+            <IconDisc icon={icon} tone={tone} size={size} />
+          ) : (
+            <Avatar name={name} tone={tone} size={size} />
+          )}
+        </View>
+      )}
       <View style={styles.words}>
         <Text variant="cardTitle">{title}</Text>
         {!!line && (

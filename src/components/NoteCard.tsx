@@ -1,7 +1,7 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { makeStyles, type IconName, type Tone } from "@/src/theme";
+import { makeStyles, useSqueezed, type IconName, type Tone } from "@/src/theme";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { IconDisc } from "./IconDisc";
@@ -34,6 +34,7 @@ export function NoteCard({
   onUnfold,
 }: Props): ReactNode {
   const styles = useStyles();
+  const squeezed = useSqueezed();
   const [open, setOpen] = useRecyclingState(false, [title, body]);
   const folds = body.length > FOLDS_FROM || body.split("\n").length > FOLDED_LINES;
 
@@ -44,7 +45,7 @@ export function NoteCard({
 
   const note = (
     <>
-      <IconDisc icon={icon} tone={tone} />
+      {!squeezed && <IconDisc icon={icon} tone={tone} />}
       <Stack grow gap="xs">
         <Text variant={unread ? "section" : "cardTitle"}>{title}</Text>
         {!!body && (
@@ -78,7 +79,7 @@ export function NoteCard({
           size="small"
           label={open ? "Show less" : "Read more"}
           onPress={toggle}
-          style={styles.fold}
+          style={[styles.fold, !squeezed && styles.pastDisc]}
         />
       )}
     </Card>
@@ -96,5 +97,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     outlineOffset: -2,
   },
   dot: { width: 10, height: 10, marginTop: 6, borderRadius: 5, backgroundColor: colors.actionInk },
-  fold: { alignSelf: "flex-start", marginLeft: 62, marginTop: -space.md, marginBottom: space.xs },
+  fold: { alignSelf: "flex-start", margin: space.xs, marginTop: -space.md },
+  pastDisc: { marginLeft: 62 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { IconName } from "@/src/theme";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
@@ -22,9 +22,10 @@ export function SectionTitle({
   right,
   large,
 }: SectionTitleProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row wrap>
-      <Row style={styles.words}>
+      <Row style={[styles.words, { flexBasis: 120 * fontScale }]}>
         {icon && <Icon name={icon} tone="info" />}
         <Stack grow gap={0}>
           <Text variant={large ? "title" : "section"} heading={large ? 1 : 2}>
@@ -43,6 +44,6 @@ export function SectionTitle({
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1 },
   right: { maxWidth: "100%" },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { radius, space, type IconName } from "@/src/theme";
+import { radius, space, useSqueezed, type IconName } from "@/src/theme";
 import { IconDisc } from "./IconDisc";
 import { Stack } from "./Stack";
 import { Tap, type TapProps } from "./Tap";
@@ -28,10 +28,11 @@ export function SettingRow({
   children,
   ...rest
 }: Props): ReactNode {
+  const squeezed = useSqueezed();
   return (
     <Tap style={[styles.row, rest.disabled && styles.off]} {...rest}>
       {left}
-      {icon && <IconDisc icon={icon} size={38} tone={danger ? "danger" : "info"} />}
+      {icon && !squeezed && <IconDisc icon={icon} size={38} tone={danger ? "danger" : "info"} />}
       <Stack grow gap={0}>
         <Text variant="button" tone={danger ? "danger" : "ink"}>
           {label}

@@ -6,7 +6,7 @@ import {
   type TextInputProps,
 } from "react-native";
 import { TextInput } from "react-native-paper";
-import { makeStyles, TARGET, useTheme } from "@/src/theme";
+import { makeStyles, space, TARGET, useTheme } from "@/src/theme";
 import { IconButton } from "./IconButton";
 import { Labelled, useFieldAria, type FieldWords } from "./Labelled";
 
@@ -23,6 +23,9 @@ const KINDS = {
   code: { ...VERBATIM, autoCapitalize: "characters", autoComplete: "off" },
   digits: { ...VERBATIM, inputMode: "numeric", autoComplete: "one-time-code" },
 } satisfies Record<string, TextInputProps>;
+
+/** Not in the style sheet, which in a browser loses to the padding that Paper sets inline. */
+const BEFORE_BUTTON = { paddingRight: TARGET + space.xs };
 
 type Passed =
   | "placeholder"
@@ -99,7 +102,7 @@ export function TextBox({
           style={!input.multiline && { height: line + (large ? 34 : 26) }}
           contentStyle={[
             (kind === "code" || kind === "digits") && input.value !== "" && styles.code,
-            !!button && styles.beforeButton,
+            !!button && BEFORE_BUTTON,
             input.multiline && [styles.lines, { height: lines * line + 24 }],
           ]}
           {...KINDS[kind]}
@@ -112,9 +115,8 @@ export function TextBox({
   );
 }
 
-const useStyles = makeStyles(({ font, space }) => ({
+const useStyles = makeStyles(({ font }) => ({
   code: { fontFamily: font.mono, letterSpacing: 1 },
   lines: { paddingTop: space.md, paddingBottom: space.md },
-  beforeButton: { paddingRight: TARGET + space.sm },
   button: { position: "absolute", top: 0, bottom: 0, right: space.xs, justifyContent: "center" },
 }));

@@ -1,6 +1,6 @@
 export { makeStyles, useTheme } from "./context";
 export type { IconName } from "./icons";
-export { useColumns, useCramped, useSidePadding, useWide } from "./layout";
+export { useColumns, useCramped, useSidePadding, useSqueezed, useWide } from "./layout";
 export { NATIVE_DRIVER, useEased, useReducedMotion } from "./motion";
 export { ThemeProvider } from "./ThemeProvider";
 export type { Theme, ThemeChoice, Tone } from "./themes";

@@ -2,6 +2,7 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space, WIDTHS } from "./tokens";
 
+const SQUEEZED_BELOW = 240;
 const CRAMPED_BELOW = 350;
 const TWO_COLUMNS_FROM = 740;
 const THREE_COLUMNS_FROM = 1000;
@@ -27,6 +28,11 @@ export function useWide(): boolean {
 /** Whether a small phone or large text leaves no room for ornament. */
 export function useCramped(): boolean {
   return useRoom() < CRAMPED_BELOW;
+}
+
+/** Whether text is so large that words would break if anything stood beside them. */
+export function useSqueezed(): boolean {
+  return useRoom() < SQUEEZED_BELOW;
 }
 
 /** The padding at each side that centres content of that width, clear of a notch. */

@@ -13,6 +13,7 @@ import { Skeletons } from "@/src/components/Skeletons";
 import { Text } from "@/src/components/Text";
 import { usePassInPlace } from "@/src/hooks/passes";
 import { useShare } from "@/src/hooks/share";
+import { useSqueezed } from "@/src/theme";
 
 interface Props {
   passId: string;
@@ -23,6 +24,7 @@ interface Props {
 /** One of a party's passes. What it shares names its guests, so each knows which code is theirs. */
 export function PartyPass({ passId, title, onOpen }: Props): ReactNode {
   const share = useShare();
+  const squeezed = useSqueezed();
   const { seen, query } = usePassInPlace(passId);
   if (!seen) {
     if (!query.error) return <Skeletons shape="banner" count={1} maxColumns={1} />;
@@ -33,19 +35,19 @@ export function PartyPass({ passId, title, onOpen }: Props): ReactNode {
   const { visitors, status } = seen.pass;
   const names = visitors.map(({ name }) => name).join(", ");
   const ticket = passTicket(seen.pass, seen.community);
+  const code = ticket && (
+    <Text variant="code" tone={squeezed ? "ink" : "onFill"}>
+      {displayCode(ticket.code)}
+    </Text>
+  );
   return (
     <BannerCard
       title={title}
       line={`${countOf(visitors.length, "guest")} · ${STATUS_LABELS[status]}`}
       lineIcon="account-group-outline"
-      right={
-        ticket && (
-          <Text variant="code" tone="onFill">
-            {displayCode(ticket.code)}
-          </Text>
-        )
-      }
+      right={!squeezed && code}
     >
+      {squeezed && code}
       <Text>{names}</Text>
       <Arrivals visitors={visitors} />
       <ButtonRow>

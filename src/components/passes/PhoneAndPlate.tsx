@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
-import { ButtonRow } from "@/src/components/ButtonRow";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { TextField } from "@/src/components/form/TextField";
+import { space } from "@/src/theme";
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;
@@ -11,33 +12,43 @@ interface Props<Values extends FieldValues> {
   who?: string;
 }
 
-/** A visitor's two optional details, side by side. */
+/** A visitor's two optional details, side by side where a whole phone number still fits. */
 export function PhoneAndPlate<Values extends FieldValues>({
   control,
   phone,
   plate,
   who,
 }: Props<Values>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const of = who ? ` of ${who}` : "";
   return (
-    <ButtonRow>
-      <TextField
-        control={control}
-        name={phone}
-        kind="phone"
-        autoComplete="off"
-        label="Phone"
-        aria-label={`Phone${of}`}
-        optional
-      />
-      <TextField
-        control={control}
-        name={plate}
-        kind="code"
-        label="Plate"
-        aria-label={`Plate${of}`}
-        optional
-      />
-    </ButtonRow>
+    <View style={styles.row}>
+      <View style={[styles.field, { flexBasis: 176 * fontScale }]}>
+        <TextField
+          control={control}
+          name={phone}
+          kind="phone"
+          autoComplete="off"
+          label="Phone"
+          aria-label={`Phone${of}`}
+          optional
+        />
+      </View>
+      <View style={[styles.field, { flexBasis: 120 * fontScale }]}>
+        <TextField
+          control={control}
+          name={plate}
+          kind="code"
+          label="Plate"
+          aria-label={`Plate${of}`}
+          optional
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  field: { flexGrow: 1, flexShrink: 1 },
+});

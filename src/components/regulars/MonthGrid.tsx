@@ -39,6 +39,7 @@ export function MonthGrid({ month, marked, today }: Props): ReactNode {
               <Text
                 variant={marked.has(day) ? "label" : "body"}
                 tone={marked.has(day) ? "onFill" : "ink"}
+                maxFontSizeMultiplier={1.4}
               >
                 {at + 1}
               </Text>
