@@ -4,7 +4,7 @@ import { normalised } from "@/domain/common/text";
 import { DAY, MINUTE, SECOND } from "@/domain/common/time";
 
 export const SHORTEST_PASSWORD = 12;
-export const LONGEST_PASSWORD = 128;
+const LONGEST_PASSWORD = 128;
 /** Wrong guesses are forgotten once this long has passed without another. */
 export const GUESS_MEMORY_MS = DAY;
 

@@ -12,7 +12,7 @@ export type Proof = "phone" | "fullName";
 const PROOF_WORDS: Record<Proof, string> = { phone: "phone number", fullName: "full name" };
 
 /** What a reset must know besides its code, since an unconfirmed address may be a stranger's. */
-export function proofFor(user: User): Proof | null {
+function proofFor(user: User): Proof | null {
   if (user.signInEmailConfirmed) return null;
   if (user.phone) return "phone";
   return user.fullName ? "fullName" : null;

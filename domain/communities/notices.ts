@@ -12,7 +12,7 @@ const A_ROLE: Record<Role, string> = {
 };
 
 /** "a resident, unit B-12". */
-export function describePlace({ role, unitLabel }: Place): string {
+function describePlace({ role, unitLabel }: Place): string {
   return unitLabel ? `${A_ROLE[role]}, unit ${unitLabel}` : A_ROLE[role];
 }
 

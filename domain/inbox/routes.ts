@@ -18,7 +18,7 @@ import {
 } from "./types";
 
 export const MAX_MARKED_AT_ONCE = 200;
-export const UPDATE_LIMITS = { title: 100, body: 2000 };
+const UPDATE_LIMITS = { title: 100, body: 2000 };
 
 export const updateFields = fields({
   title: line("Enter a title", 1, UPDATE_LIMITS.title),

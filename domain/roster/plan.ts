@@ -60,7 +60,7 @@ function register<Value>(cluesOf: (person: KnownPerson) => string[]) {
   };
 }
 
-export function describeRow({ row, sheet }: RowPlace): string {
+function describeRow({ row, sheet }: RowPlace): string {
   return sheet === undefined ? `row ${row}` : `row ${row} of ${sheet}`;
 }
 

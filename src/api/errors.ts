@@ -9,7 +9,7 @@ export class NoConnection extends Error {
   }
 }
 
-export const UNEXPECTED_PROBLEM = "Something went wrong – try again";
+const UNEXPECTED_PROBLEM = "Something went wrong – try again";
 
 export function isRefusal(error: unknown, status: number): error is Refusal {
   return error instanceof Refusal && error.status === status;

@@ -9,7 +9,7 @@ import type { Transaction } from "@/server/src/platform/transaction";
 import { audit } from "@/server/src/record/audit";
 
 /** Tells the admins of each banned visitor on a pass that is at the gate, the first time only. */
-export async function reportBanMatches(tx: Transaction, pass: PassRecord): Promise<void> {
+async function reportBanMatches(tx: Transaction, pass: PassRecord): Promise<void> {
   if (pass.bans.length === 0) return;
   const untold = await tx.db
     .insertInto("ban_alerts")

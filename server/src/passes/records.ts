@@ -92,7 +92,7 @@ const FIND = statement<PassRow & { role: Role | null }>(
 const LOCK = statement("lock-pass", "select from passes where id = $1 for no key update");
 
 /** The visitor's page of a pass. */
-export function passLink(ctx: Context, linkSecret: string): string {
+function passLink(ctx: Context, linkSecret: string): string {
   return `${ctx.settings.publicUrl}/v/${linkSecret}`;
 }
 

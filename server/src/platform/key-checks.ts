@@ -4,7 +4,7 @@ import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
 
 /** Stands for LOOKUP_KEY in `key_checks`. No data key's id can have a space. */
-export const LOOKUP_KEY_ID = "lookup key";
+const LOOKUP_KEY_ID = "lookup key";
 
 function fingerprint(key: Buffer): Buffer {
   return createHmac("sha256", key).update("key check").digest();

@@ -85,4 +85,3 @@ export async function installRelease() {
 }
 
 export type Release = Awaited<ReturnType<typeof installRelease>>;
-export type ReleaseProcess = Awaited<ReturnType<Release["start"]>>;
