@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from "react";
-import { Animated, View, type LayoutRectangle } from "react-native";
-import { makeStyles, useEased, useWide } from "@/src/theme";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Animated, View, type LayoutRectangle, type ScrollView } from "react-native";
+import { makeStyles, TARGET, useEased, useReducedMotion, useWide } from "@/src/theme";
 import { CountBadge } from "./CountBadge";
 import { Scroller } from "./Scroller";
 import { Tap } from "./Tap";
@@ -29,10 +29,21 @@ export function Segments<Value extends string>({
   const index = options.findIndex((option) => option.value === value);
   const x = options.slice(0, index).reduce((sum, option) => sum + (widths[option.value] ?? 0), 0);
   const width = widths[value];
+  const strip = useRef<ScrollView>(null);
+  const [room, setRoom] = useState(0);
+  const animated = !useReducedMotion();
+
+  // Where the tabs don't all fit, the chosen one may lie past the edge.
+  useEffect(() => {
+    if (!width || !room) return;
+    strip.current?.scrollTo({ x: Math.max(0, x - (room - width) / 2), animated });
+  }, [x, width, room, animated]);
 
   return (
     <Scroller
+      ref={strip}
       horizontal
+      onLayout={({ nativeEvent: { layout } }) => setRoom(layout.width)}
       tabIndex={undefined}
       style={styles.strip}
       contentContainerStyle={styles.grow}
@@ -47,7 +58,7 @@ export function Segments<Value extends string>({
             onLayout={({ nativeEvent: { layout } }) =>
               setWidths((known) => ({ ...known, [option.value]: layout.width }))
             }
-            style={[styles.tab, !wide && styles.grow]}
+            style={[styles.tab, !wide && styles.shared]}
           >
             <Text variant="button" tone={option.value === value ? "info" : "soft"}>
               {option.label}
@@ -84,6 +95,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.badge,
     outlineOffset: -2,
   },
+  // These tabs share what room is left, so less padding only shows where there is none.
+  shared: { flexGrow: 1, minWidth: TARGET, paddingHorizontal: space.sm },
   line: {
     position: "absolute",
     left: 0,
