@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space } from "@/src/theme";
 import type { Fact } from "./FactTiles";
 import { Icon } from "./Icon";
@@ -12,15 +12,21 @@ interface Props extends Fact {
 }
 
 export function ValueRow({ label, value, icon, tone, mono }: Props): ReactNode {
+  // With large text, a value drops under its label before it breaks in the middle of a word.
+  const large = useWindowDimensions().fontScale > 1.2;
   return (
-    <View style={styles.row}>
-      <Row style={styles.label}>
+    <View style={[styles.row, large && styles.wrapping]}>
+      <Row style={large ? styles.words : styles.label}>
         {icon && <Icon name={icon} size={18} />}
         <Text tone="soft" style={styles.words}>
           {label}
         </Text>
       </Row>
-      <Text variant={mono ? "code" : "label"} tone={tone} style={styles.value}>
+      <Text
+        variant={mono ? "code" : "label"}
+        tone={tone}
+        style={[styles.value, !large && styles.beside]}
+      >
         {value}
       </Text>
     </View>
@@ -28,8 +34,10 @@ export function ValueRow({ label, value, icon, tone, mono }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: space.lg },
+  row: { flexDirection: "row", alignItems: "flex-start", columnGap: space.lg },
+  wrapping: { flexWrap: "wrap" },
   label: { maxWidth: "50%" },
   words: { flexShrink: 1 },
-  value: { flex: 1, textAlign: "right" },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  beside: { flexBasis: 0 },
 });

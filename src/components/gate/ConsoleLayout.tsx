@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useBottomInset } from "@/src/components/bottom-inset";
 import { Card } from "@/src/components/Card";
 import { EmptyState } from "@/src/components/EmptyState";
@@ -26,6 +26,8 @@ export function ConsoleLayout(parts: Props): ReactNode {
   const styles = useStyles();
   const wide = useWide();
   const short = useShort();
+  // With large text, the shortcuts would fill the foot and push the box behind the tabs.
+  const docked = useWindowDimensions().fontScale <= 1.4 && !wide;
   const inset = useBottomInset();
   const padding = {
     paddingHorizontal: useSidePadding("wide") - space.gutter,
@@ -45,7 +47,7 @@ export function ConsoleLayout(parts: Props): ReactNode {
           <View style={[styles.scanner, !crowded && { minHeight: wide ? 220 : 132 }]}>
             {scanner}
           </View>
-          {wide && shortcuts}
+          {!docked && !crowded && shortcuts}
           {!crowded && walkIns}
           {short && counts}
         </Scroller>
@@ -67,7 +69,7 @@ export function ConsoleLayout(parts: Props): ReactNode {
         ) : (
           <View style={styles.dock}>
             {!(crowded && short) && notices}
-            {task || shortcuts}
+            {task || (docked && shortcuts)}
             {box}
           </View>
         )}

@@ -63,6 +63,6 @@ export function GateVisitor({ pass, visitor, now, busy, disabled, onMove }: Prop
 }
 
 const styles = StyleSheet.create({
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: "46%" },
   button: { minHeight: 56, minWidth: 108 },
 });

@@ -4,6 +4,7 @@ import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { Card } from "@/src/components/Card";
 import { Notice } from "@/src/components/Notice";
+import { Scroller } from "@/src/components/Scroller";
 import { Spinner } from "@/src/components/Spinner";
 import { Stack } from "@/src/components/Stack";
 import { Text } from "@/src/components/Text";
@@ -27,8 +28,10 @@ export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
 
   if (problem) {
     return (
-      <Stack gap="sm">
-        <Notice tone="danger" title="This pass was not checked" message={problem} />
+      <Stack gap="sm" style={styles.verdict}>
+        <Scroller style={styles.problem}>
+          <Notice tone="danger" title="This pass was not checked" message={problem} />
+        </Scroller>
         <ButtonRow>
           {close}
           <Button label="Try again" size="large" onPress={() => onLookUp(lookUp.wanted)} />
@@ -63,5 +66,6 @@ export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   checking: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  problem: { flexGrow: 0 },
   verdict: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { looksLikeCode } from "@/domain/gate/reading";
 import type { Pass } from "@/domain/passes/types";
 import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
-import { SCROLL_MANNERS } from "@/src/components/Scroller";
+import { SCROLL_MANNERS, Scroller } from "@/src/components/Scroller";
 import { Spinner } from "@/src/components/Spinner";
 import { useGateSearch } from "@/src/hooks/gate";
 import type { Wanted } from "@/src/hooks/gate-look-up";
@@ -46,12 +46,14 @@ export function SearchResults({
       if (isCode) return null;
       if (!items) return <Spinner label="Searching" />;
       return (
-        <Notice
-          icon="account-search-outline"
-          title="No current pass matches"
-          message="Try a name, a unit or part of a plate. A code has 8 characters."
-          action={{ label: "Walk-in request", onPress: onWalkIn }}
-        />
+        <Scroller style={styles.list}>
+          <Notice
+            icon="account-search-outline"
+            title="No current pass matches"
+            message="Try a name, a unit or part of a plate. A code has 8 characters."
+            action={{ label: "Walk-in request", onPress: onWalkIn }}
+          />
+        </Scroller>
       );
     }
     return (

@@ -36,9 +36,9 @@ export function StayCard({ stay, userId, now, tick }: Props): ReactNode {
 
   return (
     <Card aria-label={name}>
-      <Row gap="md">
+      <Row gap="md" wrap={!tick}>
         {roomy && <Avatar name={name} size={46} tone={stay.overstay ? "danger" : undefined} />}
-        <Stack grow gap={0}>
+        <Stack gap={0} style={[styles.who, { flexBasis: 110 * fontScale }]}>
           <Text variant="cardTitle">{name}</Text>
           <Text variant="small" tone="soft">
             {[stay.unitLabel, stay.hostName].filter(Boolean).join(" · ")}
@@ -82,6 +82,7 @@ export function StayCard({ stay, userId, now, tick }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  checkOut: { maxWidth: "50%" },
+  who: { flexGrow: 1, flexShrink: 1 },
+  checkOut: { marginLeft: "auto" },
   undo: { alignSelf: "flex-start", margin: -10 },
 });
