@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { makeStyles } from "@/src/theme";
+import { makeStyles, useSqueezed } from "@/src/theme";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { Scroller } from "./Scroller";
@@ -40,6 +40,7 @@ function Draft<Filters extends object>({
   sections,
 }: Props<Filters>): ReactNode {
   const styles = useStyles();
+  const squeezed = useSqueezed();
   const [draft, setDraft] = useState(value);
   const [shown, setShown] = useState(0);
 
@@ -57,16 +58,19 @@ function Draft<Filters extends object>({
 
   return (
     <Sheet visible tall title="Filters" onClose={onClose} footer={footer}>
-      <View style={styles.panes}>
-        <Scroller tabIndex={undefined} style={styles.rail}>
-          <View role="tablist" aria-label="Filter by">
+      <View style={[styles.panes, !squeezed && styles.across]}>
+        <Scroller
+          tabIndex={undefined}
+          style={[styles.rail, squeezed ? styles.above : styles.beside]}
+        >
+          <View role="tablist" aria-label="Filter by" style={squeezed && styles.wrapped}>
             {sections.map(({ label, isSet }, index) => (
               <Tap
                 key={label}
                 role="tab"
                 aria-selected={index === shown}
                 onPress={() => setShown(index)}
-                style={[styles.tab, index === shown && styles.shown]}
+                style={[styles.tab, squeezed && styles.tabAbove, index === shown && styles.shown]}
               >
                 <Text
                   variant="label"
@@ -90,16 +94,17 @@ function Draft<Filters extends object>({
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  panes: { flex: 1, flexDirection: "row", borderTopWidth: 1, borderColor: colors.edge },
+  panes: { flex: 1, borderTopWidth: 1, borderColor: colors.edge },
+  across: { flexDirection: "row" },
+  wrapped: { flexDirection: "row", flexWrap: "wrap" },
   rail: {
     flexGrow: 0,
     flexShrink: 0,
-    width: "32%",
-    minWidth: 120,
-    borderRightWidth: 1,
     borderColor: colors.edge,
     backgroundColor: colors.field,
   },
+  beside: { width: "32%", minWidth: 120, borderRightWidth: 1 },
+  above: { borderBottomWidth: 1 },
   tab: {
     flexDirection: "row",
     alignItems: "center",
@@ -112,8 +117,9 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderColor: colors.field,
     outlineOffset: -2,
   },
+  tabAbove: { paddingRight: space.xl },
   shown: { borderColor: colors.actionInk, backgroundColor: colors.actionTint },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
   dot: {
     position: "absolute",
     top: 22,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { space, useSidePadding, type WIDTHS } from "@/src/theme";
+import { space, useSidePadding, useSqueezed, type WIDTHS } from "@/src/theme";
 import { Circles } from "./Circles";
 import { Row } from "./Row";
 import { Stack } from "./Stack";
@@ -18,11 +18,12 @@ interface Props {
 /** The top of a detail screen: hand it to `Screen` as `hero`. */
 export function Hero({ title, line, left, badges, width = "regular" }: Props): ReactNode {
   const paddingHorizontal = useSidePadding(width);
+  const squeezed = useSqueezed();
   return (
     <Stack style={[styles.hero, { paddingHorizontal }]}>
       <Circles faint />
       <Row gap="lg">
-        {left}
+        {!squeezed && left}
         <Stack grow gap="xs">
           <Text
             variant={title.length > 28 ? "title" : "hero"}

@@ -19,7 +19,13 @@ export function PillButton({ label, icon, onPress, loading, disabled }: Action):
     >
       <BrandGradient style={[styles.pill, styles.face]}>
         {loading ? <Spinner tone="onFill" /> : icon && <Icon name={icon} size={22} tone="onFill" />}
-        <Text variant="section" tone="onFill" center style={styles.label}>
+        <Text
+          variant="section"
+          tone="onFill"
+          center
+          maxFontSizeMultiplier={1.6}
+          style={styles.label}
+        >
           {label}
         </Text>
       </BrandGradient>

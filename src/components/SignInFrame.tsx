@@ -51,7 +51,7 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
                   style={styles.back}
                 />
               )}
-              <Text variant="title" heading={1} style={styles.title}>
+              <Text variant="title" heading={1} maxFontSizeMultiplier={1.5} style={styles.title}>
                 {title}
               </Text>
             </Row>

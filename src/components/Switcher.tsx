@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { makeStyles, TARGET } from "@/src/theme";
+import { makeStyles, TARGET, useSqueezed } from "@/src/theme";
 import { Avatar } from "./Avatar";
 import type { Action } from "./Button";
 import { Divider } from "./Divider";
@@ -22,6 +22,7 @@ export interface SwitcherProps {
 /** The active community in the header, and the menu that changes it. */
 export function Switcher({ items, activeId, onSelect, actions }: SwitcherProps): ReactNode {
   const styles = useStyles();
+  const squeezed = useSqueezed();
   const [open, setOpen] = useState(false);
   const active = items.find((item) => item.id === activeId);
   const title = active?.name ?? "Gatelight";
@@ -66,7 +67,7 @@ export function Switcher({ items, activeId, onSelect, actions }: SwitcherProps):
               aria-checked={id === activeId}
               label={name}
               hint={line}
-              left={<Avatar name={name} size={38} />}
+              left={!squeezed && <Avatar name={name} size={38} />}
               onPress={() => choose(() => onSelect(id))}
             >
               {id === activeId && <Icon name="check-bold" tone="info" />}

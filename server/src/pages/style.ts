@@ -26,7 +26,7 @@ export const STYLE = `
     font-size: 1.25rem; font-weight: 700;
   }
   header svg { width: 36px; height: 36px }
-  h1 { font-size: 1.375rem; line-height: 1.25 }
+  h1 { font-size: min(1.375rem, .5rem + 6vw); line-height: 1.25 }
   .card { overflow: hidden; border: 1px solid var(--edge); border-radius: 20px; background: var(--card) }
   .head {
     padding: 16px 20px; color: var(--onFill);
@@ -49,7 +49,7 @@ export const STYLE = `
   }
   .qr { width: min(100%, 261px); overflow: hidden; border: 1px solid var(--edge); border-radius: 12px }
   .qr svg { display: block; forced-color-adjust: none; color-scheme: only light }
-  .code { font: 700 1.875rem/1.1 ui-monospace, Menlo, Consolas, monospace; letter-spacing: .08em }
+  .code { font: 700 min(1.875rem, 11.5vw)/1.1 ui-monospace, Menlo, Consolas, monospace; letter-spacing: .08em }
   dl { width: 100%; padding: 2px 14px; border: 1px solid var(--edge); border-radius: 12px; background: var(--field) }
   dl div { display: flex; flex-wrap: wrap; gap: 0 12px; justify-content: space-between; padding: 9px 0 }
   dl div + div { border-top: 1px solid var(--edge) }
