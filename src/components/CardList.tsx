@@ -11,7 +11,7 @@ import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
 import { KeyboardSafe } from "./KeyboardSafe";
 import { Notice } from "./Notice";
 import { usePullToRefresh } from "./pull-to-refresh";
-import { SCROLL_MANNERS } from "./Scroller";
+import { focusClearOf, SCROLL_MANNERS } from "./Scroller";
 import { Skeletons, type SkeletonShape } from "./Skeletons";
 import { Spinner } from "./Spinner";
 
@@ -113,6 +113,8 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={SHOW_ARRIVALS}
+        // `style` would go to a wrapper, and not to the view that scrolls.
+        overrideProps={{ style: focusClearOf(paddingBottom) }}
         contentContainerStyle={{
           paddingTop: space.lg - HALF_GAP,
           paddingHorizontal: side - HALF_GAP,

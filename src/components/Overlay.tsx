@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext } from "react";
+import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,6 +23,7 @@ interface Props {
 }
 
 const SharesModal = createContext(false);
+const CoverLower = createContext<((covered: boolean) => void) | null>(null);
 
 /**
  * On iOS, closing a modal that has another over it closes only the upper one, and the lower then
@@ -35,6 +36,36 @@ function ModalBody({ children }: { children: ReactNode }): ReactNode {
       <Portal.Host>{children}</Portal.Host>
     </SharesModal>
   );
+}
+
+/** In a browser any `Pressable` can take the focus, and the modal's trap would hand it to this one. */
+function Outside({ onPress }: { onPress: () => void }): ReactNode {
+  const { outside } = useStyles();
+  if (Platform.OS === "web") return <View style={outside} {...{ onClick: onPress }} />;
+  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={outside} />;
+}
+
+/** A browser's modal forgets its opener when a field inside takes the focus as it opens. */
+function FocusReturn(): ReactNode {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      const lost = document.activeElement === document.body;
+      if (lost && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+  return null;
+}
+
+/** A browser leaves the sheet under a dialog marked as modal, so screen readers would meet two. */
+function useHidingLower(visible: boolean): void {
+  const coverLower = useContext(CoverLower);
+  useEffect(() => {
+    if (Platform.OS !== "web" || !visible || !coverLower) return;
+    coverLower(true);
+    return () => coverLower(false);
+  }, [visible, coverLower]);
 }
 
 /** A surface over a scrim. It is a `Modal` because that traps focus, which Paper's portal doesn't. */
@@ -50,6 +81,8 @@ export function Overlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sharesModal = useContext(SharesModal);
+  const [covered, setCovered] = useState(false);
+  useHidingLower(visible);
   if (!visible) return null;
   const isSheet = kind === "sheet";
   // A tap outside is how people put a keyboard away, and must not cost them what they typed.
@@ -79,8 +112,7 @@ export function Overlay({
         >
           <BottomInset value={0}>{children}</BottomInset>
         </Rise>
-        {/* Last, so that the browser's focus starts on the surface. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={pressOutside} style={styles.outside} />
+        <Outside onPress={pressOutside} />
       </View>
     </KeyboardAvoidingView>
   );
@@ -92,10 +124,14 @@ export function Overlay({
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
-      <ModalBody>{scrim}</ModalBody>
+      <CoverLower value={setCovered}>
+        <ModalBody>{scrim}</ModalBody>
+      </CoverLower>
       <ToastHost />
+      {Platform.OS === "web" && <FocusReturn />}
     </Modal>
   );
 }

@@ -6,7 +6,7 @@ import type { Action } from "./Button";
 import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
 import { KeyboardSafe } from "./KeyboardSafe";
 import { usePullToRefresh } from "./pull-to-refresh";
-import { Scroller } from "./Scroller";
+import { focusClearOf, Scroller } from "./Scroller";
 
 interface Props {
   width?: keyof typeof WIDTHS;
@@ -34,10 +34,16 @@ export function Screen({
   const side = useSidePadding(width);
   const inset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
-  const paddingBottom = space.xl + (footer ? 0 : inset) + (action ? FLOATING_ACTION_ROOM : 0);
+  const covered = (footer ? 0 : inset) + (action ? FLOATING_ACTION_ROOM : 0);
+  const paddingBottom = space.xl + covered;
   return (
     <KeyboardSafe style={styles.page}>
-      <Scroller ref={scrollRef} refreshControl={refreshControl} contentContainerStyle={styles.grow}>
+      <Scroller
+        ref={scrollRef}
+        style={focusClearOf(covered)}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.grow}
+      >
         {hero}
         <View style={[styles.grow, styles.content, { paddingHorizontal: side, paddingBottom }]}>
           {children}

@@ -78,6 +78,8 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={CONFIG}
+      // The library's own type would wait unseen until the first toast, and take a stop of Tab.
+      type="note"
       topOffset={top + HEADER_HEIGHT + space.sm}
       onShow={() => (showing.current = true)}
       onHide={() => (showing.current = false)}

@@ -18,7 +18,7 @@ header { display: flex; gap: 3mm; align-items: center; justify-content: center;
 header svg { width: 12mm }
 h1 { margin: 8mm 0 0; font-size: 30pt; line-height: 1.1 }
 p { margin: 3mm 0 }
-figure { width: 88mm; margin: 7mm auto; padding: 2mm; border: 1.5mm solid ${colours.brand};
+figure { max-width: 88mm; margin: 7mm auto; padding: 2mm; border: 1.5mm solid ${colours.brand};
   border-radius: 8mm }
 figure svg { display: block }
 ol { display: inline-block; margin: 0; text-align: left }
