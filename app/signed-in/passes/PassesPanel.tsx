@@ -11,6 +11,7 @@ import { type Stat, StatTiles } from "@/src/components/StatTiles";
 import { useWholeHistory } from "@/src/hooks/history";
 import { useCurrentPasses } from "@/src/hooks/passes";
 import { useNow } from "@/src/hooks/time";
+import { useCramped } from "@/src/theme";
 
 const GROUPS: (Omit<Stat, "value"> & { verdict: Verdict })[] = [
   { verdict: "valid", label: "Active", icon: "ticket-confirmation-outline", tone: "good" },
@@ -40,6 +41,8 @@ export function PassesPanel({ membership }: { membership: MyMembership }): React
     ...group,
     value: list.items && `${group.passes.length}${list.hasMore ? "+" : ""}`,
   }));
+  // On a small phone, three noughts would push the empty state behind the add button.
+  const showsStats = !useCramped() || list.items?.length !== 0;
 
   return (
     <CardList<Pass | string>
@@ -59,7 +62,7 @@ export function PassesPanel({ membership }: { membership: MyMembership }): React
       }
       header={
         <>
-          <StatTiles stats={stats} />
+          {showsStats && <StatTiles stats={stats} />}
           <QuickPasses membership={membership} onParty={() => navigation.navigate("NewParty")} />
         </>
       }
