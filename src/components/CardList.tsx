@@ -81,6 +81,8 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
   return (
     <KeyboardSafe style={styles.page}>
       <FlashList
+        // It keeps the heights of its rows when their number of columns changes.
+        key={columns}
         {...SCROLL_MANNERS}
         data={items}
         keyExtractor={props.keyOf}
