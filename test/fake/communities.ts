@@ -110,6 +110,12 @@ function settleInvitations(ctx: Context, member: MemberDetails): void {
   }
 }
 
+function releaseInvitations(ctx: Context, request: Membership): void {
+  for (const sent of where(ctx.state.invitations, { membershipId: request.id })) {
+    sent.invitation.status = "withdrawn";
+  }
+}
+
 function decide(
   ctx: CallerContext,
   request: Membership,
@@ -120,6 +126,7 @@ function decide(
   Object.assign(request, placeAfter(request, change), { status });
   announce(ctx, request, { action: `membership_${status}`, actorId: ctx.userId });
   if (status === "approved") settleInvitations(ctx, detailsOf(ctx, request));
+  else releaseInvitations(ctx, request);
   return request;
 }
 
@@ -129,6 +136,7 @@ function keepAnAdmin(ctx: Context, leaving: Membership): void {
 
 function end(ctx: CallerContext, membership: Membership): Membership {
   const actorId = ctx.userId;
+  if (membership.status === "pending") releaseInvitations(ctx, membership);
   membership.status = "removed";
   if (actorId === membership.userId)
     record(ctx, membership, { action: "membership_left", actorId });

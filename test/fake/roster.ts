@@ -106,7 +106,7 @@ function send(
     },
   };
   const earlier = state.invitations.find(({ invitation }) => invitation.id === to.id);
-  if (earlier) Object.assign(earlier, sent);
+  if (earlier) Object.assign(earlier, sent, { membershipId: undefined });
   else state.invitations.push(sent);
   state.messages.push({
     to: to.sentTo,

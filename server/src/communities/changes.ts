@@ -8,10 +8,10 @@ import { audit, type NewEvent } from "@/server/src/record/audit";
 import { saveMembership } from "./records";
 
 type Cause = Pick<NewEvent, "action" | "actorId" | "detail">;
+type Decision = Cause & { action: MembershipNews & AuditAction };
 
-/** Stores a membership's new state with the event that explains it. */
-export function recordMembership(tx: Transaction, membership: Membership, cause: Cause): void {
-  saveMembership(tx, membership);
+/** Records a change, and takes back the notices of a role that it ended. */
+function followChange(tx: Transaction, membership: Membership, cause: Cause): void {
   if (membership.status === "removed" || cause.action === "membership_changed") {
     withdrawStaffNotices(tx, membership);
   }
@@ -24,16 +24,33 @@ export function recordMembership(tx: Transaction, membership: Membership, cause:
   });
 }
 
-/** Records a decision about a member, and tells them unless it was their own. */
+/** Stores a membership's new state with the event that explains it. */
+export function recordMembership(tx: Transaction, membership: Membership, cause: Cause): void {
+  saveMembership(tx, membership);
+  followChange(tx, membership, cause);
+}
+
+/** Records a decision that has been stored, and tells the member unless it was their own. */
+export function reportDecision(
+  tx: Transaction,
+  membership: Membership,
+  communityName: string,
+  cause: Decision,
+): void {
+  followChange(tx, membership, cause);
+  if (cause.actorId !== membership.userId) {
+    notify(tx, [membership.userId], membershipNotice(cause.action, membership, communityName));
+  }
+}
+
+/** Stores a decision about a member, and reports it. */
 export function announceMembership(
   tx: Transaction,
   membership: Membership,
   communityName: string,
-  cause: Cause & { action: MembershipNews & AuditAction },
+  cause: Decision,
 ): Membership {
-  recordMembership(tx, membership, cause);
-  if (cause.actorId !== membership.userId) {
-    notify(tx, [membership.userId], membershipNotice(cause.action, membership, communityName));
-  }
+  saveMembership(tx, membership);
+  reportDecision(tx, membership, communityName, cause);
   return membership;
 }

@@ -9,10 +9,10 @@ import {
 } from "@/domain/communities/membership";
 import type { Decisions, Membership } from "@/domain/communities/types";
 import type { CallerTransaction, MemberTransaction } from "@/server/src/platform/subject";
-import { settleInvitations } from "@/server/src/roster/members";
+import { releaseInvitations, settleInvitations } from "@/server/src/roster/members";
 import { roleIn, usersWith } from "./access";
-import { announceMembership } from "./changes";
-import { type CommunityRecord, lockMembership, openMembership } from "./records";
+import { announceMembership, reportDecision } from "./changes";
+import { type CommunityRecord, lockMembership, saveDecisions, saveMembership } from "./records";
 import { lockAsAdmin } from "./settings";
 
 /** Locks a membership that the caller, as its community's admin, may change. */
@@ -26,17 +26,18 @@ export async function lockManaged(
   return locked;
 }
 
-function decide(
+/** Decides those of the requests that still wait, in as many statements for 500 as for one. */
+async function decide(
   tx: CallerTransaction,
   community: CommunityRecord,
-  request: Membership,
+  membershipIds: string[],
   status: "approved" | "rejected",
-): Membership {
-  checkPending(request);
-  return announceMembership(tx, { ...request, status }, community.name, {
-    action: `membership_${status}`,
-    actorId: tx.caller.userId,
-  });
+): Promise<Membership[]> {
+  const decided = await saveDecisions(tx, community.id, membershipIds, status);
+  const cause = { action: `membership_${status}`, actorId: tx.caller.userId } as const;
+  for (const membership of decided) reportDecision(tx, membership, community.name, cause);
+  await (status === "approved" ? settleInvitations : releaseInvitations)(tx, decided);
+  return decided;
 }
 
 export async function approveMembership(
@@ -44,10 +45,11 @@ export async function approveMembership(
   { membershipId, ...change }: Input<"approveMembership">,
 ): Promise<Membership> {
   const { membership, community } = await lockManaged(tx, membershipId);
+  checkPending(membership);
   const request = { ...membership, ...placeAfter(membership, change) };
-  const approved = decide(tx, community, request, "approved");
-  await settleInvitations(tx, [approved]);
-  return approved;
+  saveMembership(tx, request);
+  await decide(tx, community, [membershipId], "approved");
+  return { ...request, status: "approved" };
 }
 
 export async function rejectMembership(
@@ -55,25 +57,17 @@ export async function rejectMembership(
   { membershipId }: Input<"rejectMembership">,
 ): Promise<Membership> {
   const { membership, community } = await lockManaged(tx, membershipId);
-  return decide(tx, community, membership, "rejected");
+  checkPending(membership);
+  await decide(tx, community, [membershipId], "rejected");
+  return { ...membership, status: "rejected" };
 }
 
 export async function decideMemberships(
   tx: MemberTransaction,
   { membershipIds, decision }: Input<"decideMemberships">,
 ): Promise<Decisions> {
-  const community = await lockAsAdmin(tx);
-  const rows = await tx.db
-    .selectFrom("memberships")
-    .selectAll()
-    .where("id", "in", membershipIds)
-    .where("community_id", "=", community.id)
-    .where("status", "=", "pending")
-    .orderBy("id")
-    .execute();
-  const decided = rows.map((row) => decide(tx, community, openMembership(tx.vault, row), decision));
-  if (decision === "approved") await settleInvitations(tx, decided);
-  return { decided: rows.length, skipped: new Set(membershipIds).size - rows.length };
+  const { length: decided } = await decide(tx, await lockAsAdmin(tx), membershipIds, decision);
+  return { decided, skipped: new Set(membershipIds).size - decided };
 }
 
 export async function changeMembership(

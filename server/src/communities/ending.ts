@@ -10,6 +10,7 @@ import { cancelOpenPassesOf } from "@/server/src/passes/cancel";
 import type { CallerTransaction } from "@/server/src/platform/subject";
 import type { Transaction } from "@/server/src/platform/transaction";
 import { endRegularsOf } from "@/server/src/regulars/ending";
+import { releaseInvitations } from "@/server/src/roster/members";
 import { usersWith } from "./access";
 import { announceMembership, recordMembership } from "./changes";
 import { lockManaged } from "./deciding";
@@ -25,6 +26,7 @@ async function endMembership(
   // The write comes first: it waits for a pass that is being made, which is then cancelled too.
   if (actorId === ended.userId) recordMembership(tx, ended, { action: "membership_left", actorId });
   else announceMembership(tx, ended, community.name, { action: "membership_removed", actorId });
+  if (membership.status === "pending") await releaseInvitations(tx, [ended]);
   const host = { communityId: community.id, hostUserId: ended.userId, actorId };
   await endRegularsOf(tx, host);
   await cancelOpenPassesOf(tx, host);

@@ -1,4 +1,4 @@
-import type { Selectable } from "kysely";
+import { type Selectable, sql } from "kysely";
 import { notFound } from "@/domain/api/refusal";
 import { unitKey } from "@/domain/common/units";
 import { toInstant } from "@/domain/common/time";
@@ -125,4 +125,23 @@ export function saveMembership(tx: Transaction, membership: Membership): void {
     createdAt,
   ]);
   tx.hints.push({ kind: "access", userId });
+}
+
+/** Gives this status to those of a locked community's requests that still wait, and returns them. */
+export async function saveDecisions(
+  tx: Transaction,
+  communityId: string,
+  membershipIds: string[],
+  status: "approved" | "rejected",
+): Promise<Membership[]> {
+  const rows = await tx.db
+    .updateTable("memberships")
+    .set({ status })
+    .where("id", "=", sql<string>`any(${membershipIds})`)
+    .where("community_id", "=", communityId)
+    .where("status", "=", "pending")
+    .returningAll()
+    .execute();
+  for (const { user_id: userId } of rows) tx.hints.push({ kind: "access", userId });
+  return rows.map((row) => openMembership(tx.vault, row));
 }

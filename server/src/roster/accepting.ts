@@ -116,6 +116,7 @@ export async function acceptInvitation(
       action: "membership_approved",
       actorId: null,
     });
-  await markAccepted(tx, "secret_hash", secretHash(tx.vault, secret), membership);
+  const use = { hash: secretHash(tx.vault, secret), membershipId: membership.id };
+  await markAccepted(tx, "secret_hash", [use]);
   return asOwnMembership(membership, community);
 }

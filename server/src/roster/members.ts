@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Membership } from "@/domain/communities/types";
 import type { Invitee } from "@/domain/roster/types";
 import { openName } from "@/server/src/accounts/names";
@@ -23,22 +24,27 @@ export async function rosterNames(
 
 /** People on the roster who came in by the invite code have joined too, and need no link. */
 export async function settleInvitations(tx: Transaction, approved: Membership[]): Promise<void> {
-  if (approved.length === 0) return;
   const users = await tx.db
     .selectFrom("users")
     .select(["id", "sealed_name"])
-    .where(
-      "id",
-      "in",
-      approved.map(({ userId }) => userId),
-    )
+    .where("id", "=", sql<string>`any(${approved.map(({ userId }) => userId)})`)
     .execute();
   const names = new Map(users.map((user) => [user.id, openName(tx.vault, user.sealed_name)]));
-  for (const membership of approved) {
-    const hash = personHash(tx.vault, {
-      ...membership,
-      fullName: names.get(membership.userId) ?? "",
-    });
-    await markAccepted(tx, "person_hash", hash, membership);
-  }
+  const joined = approved.map(({ id, userId, communityId, unitLabel }) => ({
+    membershipId: id,
+    hash: personHash(tx.vault, { communityId, unitLabel, fullName: names.get(userId) ?? "" }),
+  }));
+  await markAccepted(tx, "person_hash", joined);
+}
+
+/**
+ * For requests that ended unapproved. Whoever used the link may have been a stranger at a mistyped
+ * address, so its invitation counts as withdrawn, and can be corrected or sent again.
+ */
+export async function releaseInvitations(tx: Transaction, requests: Membership[]): Promise<void> {
+  await tx.db
+    .updateTable("invitations")
+    .set({ status: "withdrawn" })
+    .where("membership_id", "=", sql<string>`any(${requests.map(({ id }) => id)})`)
+    .execute();
 }

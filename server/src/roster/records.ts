@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { later, toInstant } from "@/domain/common/time";
 import type { Membership } from "@/domain/communities/types";
 import { INVITATION_LIFE } from "@/domain/roster/invitations";
@@ -37,7 +38,13 @@ const REWRITTEN_COLUMNS = [
   "sealed",
   "search_tokens",
 ] as const;
-const SENDING_COLUMNS = ["delivery", "issued_at", "expires_at"] as const;
+const SENDING_COLUMNS = [
+  "delivery",
+  "issued_at",
+  "expires_at",
+  "membership_id",
+  "accepted_at",
+] as const;
 
 const ROWS_PER_INSERT = 100;
 
@@ -127,17 +134,16 @@ export async function saveInvitations(
   }
 }
 
-/** Uses up the open invitations that `column` finds. */
+/** Uses up the open invitations that have these hashes in `column`, each for its membership. */
 export async function markAccepted(
   tx: Transaction,
   column: "secret_hash" | "person_hash",
-  hash: Buffer,
-  membership: Membership,
+  uses: { hash: Buffer; membershipId: string }[],
 ): Promise<void> {
-  await tx.db
-    .updateTable("invitations")
-    .set({ status: "accepted", membership_id: membership.id, accepted_at: tx.now })
-    .where(column, "=", hash)
-    .where("status", "=", "open")
-    .execute();
+  const hashes = uses.map(({ hash }) => hash);
+  const membershipIds = uses.map(({ membershipId }) => membershipId);
+  await sql`
+    update invitations set status = 'accepted', membership_id = used.by, accepted_at = ${tx.now}
+    from unnest(${hashes}::bytea[], ${membershipIds}::uuid[]) as used (hash, by)
+    where ${sql.ref(column)} = used.hash and status = 'open'`.execute(tx.db);
 }
