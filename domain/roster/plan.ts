@@ -33,7 +33,7 @@ export interface PlannedRow<Known = StoredInvitation> extends Entry {
 /** An office's phone on every row must not make each row meet all the others. */
 const MOST_SHARING = 12;
 
-const asKnown = ({ fullName, unitLabel, email, phone }: Invitee): KnownPerson => ({
+export const asKnown = ({ fullName, unitLabel, email, phone }: Invitee): KnownPerson => ({
   fullName,
   unitLabel,
   contacts: [email, phone].filter((contact) => contact !== null),

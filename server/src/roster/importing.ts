@@ -2,11 +2,9 @@ import { tooOften } from "@/domain/api/refusal";
 import type { Input } from "@/domain/api/routes";
 import { notAWorkbook, WORKBOOK_TYPE } from "@/domain/roster/files";
 import { ROSTER_LIMITS, tally } from "@/domain/roster/invitations";
-import { type KnownPerson, planImport, type PlannedRow, toPreview } from "@/domain/roster/plan";
+import { planImport, type PlannedRow, toPreview } from "@/domain/roster/plan";
 import { type Entry, readRoster, type Roster } from "@/domain/roster/reading";
 import type { RosterPreview, RosterTally } from "@/domain/roster/types";
-import { openContactDetails } from "@/server/src/accounts/contacts";
-import { openName } from "@/server/src/accounts/names";
 import { readCommunity } from "@/server/src/communities/records";
 import { lockAsAdmin } from "@/server/src/communities/settings";
 import { spend } from "@/server/src/platform/limits";
@@ -15,14 +13,9 @@ import type { MemberContext, MemberTransaction } from "@/server/src/platform/sub
 import { audit } from "@/server/src/record/audit";
 import { readDelimited } from "./delimited";
 import { paced, pacedMap } from "./pacing";
-import {
-  type InvitationRecord,
-  issued,
-  OPENED_COLUMNS,
-  openInvitation,
-  saveInvitations,
-} from "./records";
-import { queueInvitations, whyNotTextable } from "./sending";
+import { type InvitationRecord, issued, saveInvitations } from "./records";
+import { queueInvitations } from "./sending";
+import { readStanding } from "./standing";
 import { readWorkbook } from "./workbook";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04", "latin1");
@@ -44,53 +37,9 @@ async function readFile(ctx: MemberContext, { file }: Input<"previewRoster">): P
   return paced(readRoster(sheets, country));
 }
 
-async function knownMembers({ db, vault, member }: MemberContext): Promise<KnownPerson[]> {
-  const rows = await db
-    .selectFrom("memberships as m")
-    .innerJoin("users as u", "u.id", "m.user_id")
-    .leftJoin("identities as e", (on) =>
-      on.onRef("e.user_id", "=", "u.id").on("e.kind", "=", "email"),
-    )
-    .leftJoin("identities as p", (on) =>
-      on.onRef("p.user_id", "=", "u.id").on("p.kind", "=", "phone"),
-    )
-    .select([
-      "m.sealed_unit",
-      "u.sealed_name",
-      "u.sealed",
-      "e.sealed as email",
-      "p.sealed as phone",
-    ])
-    .where("m.community_id", "=", member.communityId)
-    .where("m.status", "in", ["approved", "pending"])
-    .execute();
-  return pacedMap(rows, (row) => {
-    const { phone, contactEmail } = openContactDetails(vault, row.sealed);
-    const signsInWith = [row.email, row.phone].map((sealed) =>
-      sealed ? vault.open<string>(sealed) : "",
-    );
-    return {
-      fullName: openName(vault, row.sealed_name),
-      unitLabel: vault.open<string>(row.sealed_unit),
-      contacts: [...new Set([phone, contactEmail, ...signsInWith])].filter(Boolean),
-    };
-  });
-}
-
 async function plan(ctx: MemberContext, entries: Entry[]): Promise<PlannedRow<InvitationRecord>[]> {
-  const rows = await ctx.db
-    .selectFrom("invitations")
-    .select(OPENED_COLUMNS)
-    .where("community_id", "=", ctx.member.communityId)
-    .execute();
-  return paced(
-    planImport(entries, {
-      invitations: await pacedMap(rows, (row) => openInvitation(ctx.vault, row)),
-      members: await knownMembers(ctx),
-      whyNotTextable: (phone) => whyNotTextable(ctx.settings, phone),
-      now: ctx.now,
-    }),
-  );
+  const invitees = entries.flatMap(({ usable, invitee }) => (usable ? invitee : []));
+  return paced(planImport(entries, await readStanding(ctx, invitees)));
 }
 
 export function previewRoster(

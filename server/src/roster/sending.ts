@@ -1,16 +1,13 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { Refusal } from "@/domain/api/refusal";
 import { DAY, later, SECOND } from "@/domain/common/time";
-import { WEB_APP_PATH } from "@/domain/common/web-app";
-import { INVITATION_DAYS, INVITATION_LIFE, ROSTER_LIMITS } from "@/domain/roster/invitations";
-import { readCommunity } from "@/server/src/communities/records";
+import { INVITATION_LIFE, ROSTER_LIMITS } from "@/domain/roster/invitations";
 import type { Context } from "@/server/src/platform/context";
 import { enqueue, type Job } from "@/server/src/platform/jobs";
-import { renderLetter } from "@/server/src/platform/letter";
 import { type Limit, refund, spend } from "@/server/src/platform/limits";
 import { SendFailure } from "@/server/src/platform/senders";
 import type { Settings } from "@/server/src/platform/settings";
 import { transact, type Transaction } from "@/server/src/platform/transaction";
+import { sendLink } from "./message";
 import {
   type InvitationRecord,
   OPENED_COLUMNS,
@@ -22,44 +19,6 @@ import type { InvitationsTable } from "./tables";
 
 /** How long the details of someone who never joined are kept, once their link has expired. */
 const KEPT_AFTER_EXPIRY = 90 * DAY;
-
-export function whyNotTextable({ sms }: Settings, phone: string): string | null {
-  if (!sms) return "This server sends no text messages. Add an e-mail address";
-  if (sms.countries.length === 0) return null;
-  return sms.countries.includes(parsePhoneNumberFromString(phone)?.country ?? "")
-    ? null
-    : "Text messages can't be sent to that country. Add an e-mail address";
-}
-
-/** It names no person and no unit, since the address may be a stranger's. */
-async function send(
-  ctx: Context,
-  { communityId, sentTo: to, secret }: InvitationRecord,
-): Promise<void> {
-  const { mail, sms } = ctx.platform.senders;
-  const { name } = await readCommunity(ctx, communityId);
-  // A browser sends no fragment to any server, so the secret reaches no log and no referrer.
-  const url = `${ctx.settings.publicUrl}${WEB_APP_PATH}/invitation#${secret}`;
-  const terms = `The link works once, for ${INVITATION_DAYS} days.`;
-  if (to.includes("@")) {
-    const letter = renderLetter({
-      subject: `Join ${name} on Gatelight`,
-      heading: `You are invited to ${name}`,
-      paragraphs: [
-        `${name} uses Gatelight for visitors. Make a pass, share it, and hear when your guest is at the gate.`,
-        `${terms} Sign up under your own full name.`,
-      ],
-      action: { label: "Accept the invitation", url },
-      footnote:
-        "Not your community? Someone may have mistyped an address. You can ignore this e-mail.",
-    });
-    return mail({ to, ...letter });
-  }
-  if (!sms || whyNotTextable(ctx.settings, to)) {
-    throw new SendFailure("SMS was not sent: the settings no longer allow it", true);
-  }
-  return sms({ to, text: `${name} invites you to Gatelight, for visitor passes. ${terms} ${url}` });
-}
 
 /**
  * Anyone can create a community and import a roster, so the server as a whole has a daily cap. The
@@ -93,7 +52,7 @@ async function deliver(
     };
   }
   try {
-    await send(ctx, invitation);
+    await sendLink(ctx, invitation);
     return { delivery: "sent", expires_at: later(ctx.now, INVITATION_LIFE) };
   } catch (error) {
     if (error instanceof SendFailure && error.final) return { delivery: "refused" };

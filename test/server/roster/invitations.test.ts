@@ -98,6 +98,19 @@ describe("importing", () => {
     expect([await membershipOf(resident), await membershipOf(guard)]).toEqual(before);
   });
 
+  it("knows a member by their profile's phone or e-mail, and one with no unit by name", async () => {
+    const { importRows, resident } = await estateWith();
+    await resident.api.updateMe({ phone: "+2348071234567", contactEmail: "rosa@example.org" });
+    for (const row of [
+      "Flat 12B,Rosa Mendes,new@example.com,08071234567",
+      "Flat 12B,R. Mendes,rosa@example.org",
+      ",Gideon Bello,gideon@example.org,,guard",
+    ]) {
+      expect(await importRows(row)).toMatchObject({ invite: 0, joined: 1 });
+    }
+    expect(await importRows("C-3,Tom Reed,rosa@example.org")).toMatchObject({ skipped: 1 });
+  });
+
   it("gives a shared address one invitation, in whatever order the rows come", async () => {
     const rows = [
       NIA,
@@ -214,6 +227,48 @@ describe("accepting", () => {
     await estate.api.approveMembership({ membershipId });
     expect(await estate.progress()).toMatchObject({ sent: 0, accepted: 1 });
   });
+
+  it("is not needed by those who are approved together", async () => {
+    const others = ["A-2,Tom Reed,tom@example.com", "A-3,Lena Park,lena@example.com"];
+    const estate = await estateWith(NIA, ...others);
+    const requests = [
+      await askToJoin(server, estate, "Nia Adeyemi", "a1"),
+      await askToJoin(server, estate, "Lena Park", "A-3"),
+    ];
+    await estate.api.decideMemberships({
+      communityId: estate.communityId,
+      membershipIds: requests.map(({ membershipId }) => membershipId),
+      decision: "approved",
+    });
+    expect(await estate.waiting()).toMatchObject([{ fullName: "Tom Reed" }]);
+  });
+
+  it.each(["is rejected", "withdraws"])(
+    "by a stranger who then %s leaves the person free to be invited",
+    async (ending) => {
+      const { api, importRows, progress, secret } = await estateWith(
+        "A-1,Nia Adeyemi,nai@example.com",
+      );
+      const stranger = await signUp(server, "Nai Smith");
+      const { id: membershipId } = await stranger.api.acceptInvitation({ secret });
+      if (ending === "withdraws") await stranger.api.leaveCommunity({ membershipId });
+      else await api.rejectMembership({ membershipId });
+      expect(await progress()).toMatchObject({ accepted: 0, withdrawn: 1 });
+      await expect(stranger.api.acceptInvitation({ secret })).rejects.toMatchObject({
+        status: 404,
+      });
+
+      expect(await importRows(NIA)).toMatchObject({ invite: 1, joined: 0 });
+      const [corrected] = await sent();
+      await stranger.api.requestDeletion();
+      server.clock.advance(7 * DAY);
+      await server.runJob("purge_accounts");
+      const nia = await signUp(server, "Nia Adeyemi");
+      expect(await nia.api.acceptInvitation({ secret: corrected?.secret })).toMatchObject({
+        status: "approved",
+      });
+    },
+  );
 });
 
 describe("an admin", () => {

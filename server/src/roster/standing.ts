@@ -1,0 +1,97 @@
+import { sql } from "kysely";
+import { asKnown, type KnownPerson, type Standing } from "@/domain/roster/plan";
+import type { Invitee } from "@/domain/roster/types";
+import { contactHash, openContactDetails } from "@/server/src/accounts/contacts";
+import { openName } from "@/server/src/accounts/names";
+import { wholeUnitToken } from "@/server/src/communities/records";
+import type { MemberContext } from "@/server/src/platform/subject";
+import { whyNotTextable } from "./message";
+import { pacedMap } from "./pacing";
+import { type InvitationRecord, OPENED_COLUMNS, openInvitation, personHash } from "./records";
+
+/** What a member or an invitation must share with a row of the roster to bear on it. */
+interface Clues {
+  contacts: Set<string>;
+  contactHashes: Buffer[];
+  personHashes: Buffer[];
+  unitTokens: number[];
+}
+
+async function cluesTo({ vault, member }: MemberContext, invitees: Invitee[]): Promise<Clues> {
+  const { communityId } = member;
+  const contacts = new Set(invitees.flatMap((invitee) => asKnown(invitee).contacts));
+  return {
+    contacts,
+    contactHashes: await pacedMap([...contacts], (contact) => contactHash(vault, contact)),
+    personHashes: await pacedMap(invitees, (one) => personHash(vault, { ...one, communityId })),
+    unitTokens: await pacedMap(invitees, ({ unitLabel }) => wholeUnitToken(vault, unitLabel)),
+  };
+}
+
+const currentMembers = ({ db, member }: MemberContext) =>
+  db
+    .selectFrom("memberships as m")
+    .innerJoin("users as u", "u.id", "m.user_id")
+    .where("m.community_id", "=", member.communityId)
+    .where("m.status", "in", ["approved", "pending"]);
+
+/** A profile's phone and e-mail address have no hash, so every member's are opened. */
+async function listingAnyOf(ctx: MemberContext, contacts: Set<string>): Promise<string[]> {
+  const profiles = await currentMembers(ctx).select(["u.id", "u.sealed"]).execute();
+  const userIds = await pacedMap(profiles, ({ id, sealed }) => {
+    const { phone, contactEmail } = openContactDetails(ctx.vault, sealed);
+    return contacts.has(phone) || contacts.has(contactEmail) ? id : null;
+  });
+  return userIds.filter((id) => id !== null);
+}
+
+async function readMembers(ctx: MemberContext, clues: Clues): Promise<KnownPerson[]> {
+  const { vault } = ctx;
+  const listing = await listingAnyOf(ctx, clues.contacts);
+  const rows = await currentMembers(ctx)
+    .select(["m.sealed_unit", "u.sealed_name", "u.sealed"])
+    .select(sql<Buffer[]>`array(select sealed from identities where user_id = u.id)`.as("signIns"))
+    .where(
+      sql<boolean>`(m.user_id = any(${listing})
+        or m.user_id in (select user_id from identities where contact_hash = any(${clues.contactHashes}))
+        or m.search_tokens = '{}'
+        or exists (select from unnest(m.search_tokens) token where token = any(${clues.unitTokens})))`,
+    )
+    .execute();
+  return pacedMap(rows, (row) => {
+    const { phone, contactEmail } = openContactDetails(vault, row.sealed);
+    const signsInWith = row.signIns.map((sealed) => vault.open<string>(sealed));
+    return {
+      fullName: openName(vault, row.sealed_name),
+      unitLabel: vault.open<string>(row.sealed_unit),
+      contacts: [...new Set([phone, contactEmail, ...signsInWith])].filter(Boolean),
+    };
+  });
+}
+
+async function readInvitations(ctx: MemberContext, clues: Clues): Promise<InvitationRecord[]> {
+  const rows = await ctx.db
+    .selectFrom("invitations")
+    .select(OPENED_COLUMNS)
+    .where("community_id", "=", ctx.member.communityId)
+    .where(
+      sql<boolean>`(person_hash = any(${clues.personHashes})
+        or email_hash = any(${clues.contactHashes}) or phone_hash = any(${clues.contactHashes}))`,
+    )
+    .execute();
+  return pacedMap(rows, (row) => openInvitation(ctx.vault, row));
+}
+
+/** The members and invitations that share a unit, an e-mail address or a phone with these people. */
+export async function readStanding(
+  ctx: MemberContext,
+  invitees: Invitee[],
+): Promise<Standing<InvitationRecord>> {
+  const clues = await cluesTo(ctx, invitees);
+  return {
+    invitations: await readInvitations(ctx, clues),
+    members: await readMembers(ctx, clues),
+    whyNotTextable: (phone) => whyNotTextable(ctx.settings, phone),
+    now: ctx.now,
+  };
+}
