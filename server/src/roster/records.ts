@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 import { later, toInstant } from "@/domain/common/time";
-import type { Membership } from "@/domain/communities/types";
 import { INVITATION_LIFE } from "@/domain/roster/invitations";
 import { personKey } from "@/domain/roster/names";
 import type { Invitee, StoredInvitation } from "@/domain/roster/types";
