@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { radius } from "@/src/theme";
+import { radius, space } from "@/src/theme";
 import { Icon } from "./Icon";
 import { Identity, type IdentityProps } from "./Identity";
 import { Row } from "./Row";
@@ -41,6 +41,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 168,
+    // Room for the veil of a press, which would otherwise touch the words.
+    margin: -space.xs,
+    padding: space.xs,
     borderRadius: radius.field,
   },
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { space, type IconName, type Tone } from "@/src/theme";
+import { space, type IconName, type Tone, useWide } from "@/src/theme";
 import { Card } from "./Card";
 import { IconDisc } from "./IconDisc";
 import { Row } from "./Row";
-import { Scroller } from "./Scroller";
 import { Text } from "./Text";
 
 export interface Stat {
@@ -16,42 +15,52 @@ export interface Stat {
   onPress?: () => void;
 }
 
-/** Tiles that share the width, and scroll sideways past the gutter when they don't fit. */
+const DISC = 34;
+/** A tile's padding and border, on both sides. */
+const FRAME = 24;
+/** The widths of a value's digit and of a label's longest word, in text of the usual size. */
+const DIGIT = 15;
+const WORD = 58;
+
+/** Tiles that share a row. On a phone four go two by two, and large text puts fewer in a row. */
 export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - 2 * space.gutter + space.sm;
+  const wanted = useWide() || stats.length < 4 ? stats.length : 2;
+  const inRow = Math.min(wanted, Math.floor(room / (FRAME + WORD * fontScale + space.sm))) || 1;
+  const digits = Math.max(...stats.map(({ value = 0 }) => String(value).length));
+  const discsFit = room / inRow - space.sm >= FRAME + digits * DIGIT * fontScale + DISC;
+  // Too wide for one more to join the row. They then grow to fill it.
+  const share = { flexBasis: `${100 / (inRow + 1)}%` } as const;
+
   return (
-    <Scroller horizontal style={styles.strip} contentContainerStyle={styles.tiles}>
+    <Row wrap style={styles.tiles}>
       {stats.map(({ label, value = "–", icon, tone, onPress }) => (
         <Card
           key={label}
           aria-label={`${label}: ${value}`}
           onPress={onPress}
-          style={[
-            styles.tile,
-            { width: Math.max(112, 66 + String(value).length * 15) * Math.max(1, fontScale * 0.8) },
-          ]}
+          style={[styles.tile, share]}
         >
+          <Row spread gap={0}>
+            <Text variant="title">{value}</Text>
+            {discsFit && <IconDisc icon={icon} tone={tone} size={DISC} />}
+          </Row>
           <Text variant="caption" tone="soft">
             {label}
           </Text>
-          <Row spread gap="xs">
-            <Text variant="title">{value}</Text>
-            <IconDisc icon={icon} tone={tone} size={34} />
-          </Row>
         </Card>
       ))}
-    </Scroller>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter, marginVertical: -3 },
-  tiles: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: 3 },
+  tiles: { alignItems: "stretch" },
   tile: {
     flexGrow: 1,
-    flexDirection: "column-reverse",
     minHeight: 88,
-    padding: 11,
+    padding: FRAME / 2 - 1,
     gap: space.sm,
     justifyContent: "space-between",
   },
