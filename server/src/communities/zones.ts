@@ -14,10 +14,19 @@ export function countryOf(timeZone: string): string | null {
   return getTimezone(properZone(timeZone))?.countries[0] ?? null;
 }
 
-/** Old spellings are left out. Africa/Accra stays: it is an alias, but of another country's zone. */
-function isWorthOffering({ name, aliasOf, countries: [country] }: Timezone): boolean {
-  if (!country || !name.includes("/")) return false;
-  return !aliasOf || getTimezone(aliasOf)?.countries[0] !== country;
+/**
+ * One name for each clock of a country: the zone's own, or else its first alias there. So
+ * Africa/Accra stays, though it is an alias of another country's zone, and old spellings go.
+ */
+function isWorthOffering(zone: Timezone): boolean {
+  const [country] = zone.countries;
+  if (!country || !zone.name.includes("/")) return false;
+  if (!zone.aliasOf) return true;
+  const local = ZONES.filter(
+    ({ name, countries }) => countries[0] === country && name.includes("/"),
+  );
+  if (local.some(({ name }) => name === zone.aliasOf)) return false;
+  return local.find(({ aliasOf }) => aliasOf === zone.aliasOf) === zone;
 }
 
 const CHOICES: TimeZoneChoice[] = ZONES.filter(isWorthOffering).map(
