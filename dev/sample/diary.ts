@@ -34,11 +34,13 @@ export class Diary {
     return () => result;
   }
 
-  async play(setClock: (moment: Date) => unknown): Promise<void> {
+  /** A clock that runs by itself is never set back, which would put events out of order. */
+  async play(clock: { now: () => Date; set: (moment: Date) => unknown }): Promise<void> {
+    const reach = (moment: Date): unknown => moment > clock.now() && clock.set(moment);
     for (const { at, act } of this.#entries.sort((a, b) => a.at.getTime() - b.at.getTime())) {
-      await setClock(at);
+      await reach(at);
       await act();
     }
-    await setClock(this.now);
+    await reach(this.now);
   }
 }

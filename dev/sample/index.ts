@@ -32,6 +32,6 @@ export async function loadSample(
     diary.write(diary.ago(150), () => person.api.markAllRead());
   }
 
-  await diary.play(server.clock.set);
+  await diary.play(server.clock);
   return { ...estate, passes: passes(), regular: regular() };
 }

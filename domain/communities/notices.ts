@@ -1,15 +1,10 @@
 import { type Notice, THEIR_NAME } from "@/domain/inbox/notice";
 import type { NotificationType } from "@/domain/inbox/types";
 import type { Place } from "./membership";
-import type { Membership, Role } from "./types";
+import { A_ROLE } from "./roles";
+import type { Membership } from "./types";
 
 export type MembershipNews = Extract<NotificationType, `membership_${string}`>;
-
-const A_ROLE: Record<Role, string> = {
-  resident: "a resident",
-  guard: "a guard",
-  admin: "an admin",
-};
 
 /** "a resident, unit B-12". */
 function describePlace({ role, unitLabel }: Place): string {

@@ -13,6 +13,12 @@ export const ROLE_LABELS: Record<Role, string> = {
   admin: "Admin",
 };
 
+export const A_ROLE: Record<Role, string> = {
+  resident: "a resident",
+  guard: "a guard",
+  admin: "an admin",
+};
+
 /** `role` is that of an approved membership; anyone else has none. */
 export function hasAccess(role: Role | null | undefined, access: CommunityAccess): boolean {
   return role != null && ROLES_WITH[access].includes(role);

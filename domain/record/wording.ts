@@ -1,11 +1,11 @@
 import { countOf } from "@/domain/common/text";
 import { displayMoment, displayZone } from "@/domain/common/time";
-import { ROLE_LABELS } from "@/domain/communities/roles";
+import { A_ROLE, ROLE_LABELS } from "@/domain/communities/roles";
 import type { FoundVia } from "@/domain/gate/types";
 import type { EntryRefusal, Verdict } from "@/domain/passes/types";
 import { VERDICT_LABELS } from "@/domain/passes/verdict";
 import type { AuditAction, EventDetail } from "./actions";
-import type { RecordEvent, Tampering, Verification } from "./types";
+import type { RecordEvent, Verification } from "./types";
 
 /** Who acted, when the server did by itself. */
 export const AUTOMATIC = "Gatelight";
@@ -27,18 +27,11 @@ const WAYS: Record<FoundVia | "link", string> = {
 };
 const CAUSES = {
   membership_ended: "The host's membership ended",
-  regular: "One day of a regular",
+  regular: "A regular's day pass",
   asked_another: "Another member of the unit was asked",
 };
-const FIELDS = {
-  name: "name",
-  address: "address",
-  timeZone: "time zone",
-  requiresPassApproval: "pass approval",
-  allowsReentry: "re-entry",
-  role: "role",
-  unitLabel: "unit",
-};
+const NEW_DETAILS = { name: "New name", address: "New address", timeZone: "New time zone" };
+const SWITCHES = { requiresPassApproval: "Pass approval", allowsReentry: "Re-entry" };
 
 type Value = EventDetail[string];
 type Phrase = string | false | undefined;
@@ -47,29 +40,48 @@ const word = (words: Record<string, string>, code: Value): Phrase =>
   typeof code === "string" && (words[code] ?? code);
 const counted = (count: Value, one: string): Phrase =>
   typeof count === "number" && countOf(count, one);
-const listed = (start: string, codes: Value, show: (code: string) => Phrase = String): Phrase =>
-  Array.isArray(codes) && codes.length > 0 && `${start} ${codes.map(show).join(", ")}`;
+const codesIn = (value: Value): string[] => (Array.isArray(value) ? value : []);
+const after = (start: string, rest: Phrase): Phrase => !!rest && `${start} ${rest}`;
 
-function changes(detail: EventDetail): Phrase {
-  return listed("Changed", detail.fields, (field) => {
-    const setting = detail[field];
-    const state = typeof setting === "boolean" ? ` to ${setting ? "on" : "off"}` : "";
-    return `${word(FIELDS, field)}${state}`;
-  });
-}
+type Note = (detail: EventDetail) => Phrase[];
+
+const inRole: Note = ({ role }) => [word(ROLE_LABELS, role)];
+const asRole: Note = ({ role }) => [after("As", word(A_ROLE, role))];
+const sentOn: Note = ({ status }) => [status === "pending" && "Sent for approval"];
 
 /** What only some actions say. Details that many actions share are read in `eventNote`. */
-const OWN_NOTES: Partial<Record<AuditAction, (detail: EventDetail) => Phrase[]>> = {
+const OWN_NOTES: Partial<Record<AuditAction, Note>> = {
+  settings_changed: (detail) =>
+    codesIn(detail.fields).map((field) =>
+      field in SWITCHES
+        ? `${word(SWITCHES, field)} turned ${detail[field] ? "on" : "off"}`
+        : word(NEW_DETAILS, field),
+    ),
+  membership_requested: asRole,
+  membership_approved: asRole,
+  membership_rejected: inRole,
+  membership_removed: inRole,
+  membership_left: inRole,
+  membership_changed: ({ fields, role, by }) => [
+    codesIn(fields).includes("role") && after("Became", word(A_ROLE, role)),
+    codesIn(fields).includes("unitLabel") && "Unit changed",
+    by === "operator" && "Appointed by the server's operator",
+  ],
+  pass_created: sentOn,
+  pass_edited: sentOn,
+  regular_created: sentOn,
+  regular_edited: sentOn,
   entry_refused: ({ reason }) => [word(REFUSALS, reason)],
+  namesake_cleared: () => ["Not the same person"],
   roster_imported: ({ rows, invited, corrected }) => [
     counted(rows, "row"),
     counted(invited, "invitation"),
     corrected !== 0 && counted(corrected, "correction"),
   ],
-  update_posted: ({ recipients }) => [counted(recipients, "recipient")],
+  update_posted: ({ recipients }) => [after("Sent to", counted(recipients, "member"))],
   record_exported: ({ view, filters }) => [
     view === "inside" ? "Who was inside" : "Events",
-    listed("Filtered by", filters),
+    after("Filtered by", codesIn(filters).join(", ")),
   ],
 };
 
@@ -81,10 +93,6 @@ export function eventNote({
 }: Pick<RecordEvent, "action" | "detail" | "reason">): string {
   return [
     ...(OWN_NOTES[action]?.(detail) ?? []),
-    changes(detail),
-    word(ROLE_LABELS, detail.role),
-    detail.status === "pending" && "Waits for approval",
-    detail.by === "operator" && "Appointed by the server's operator",
     word(WAYS, detail.via),
     word(CAUSES, detail.cause),
     reason && `Reason: ${reason}`,
@@ -92,13 +100,6 @@ export function eventNote({
     .filter(Boolean)
     .join(" · ");
 }
-
-const FINDINGS: Record<Tampering["kind"], string> = {
-  altered: "was altered",
-  removed: "was removed",
-  reordered: "was reordered",
-  cut: "of the export is gone: the record's tail was cut",
-};
 
 /** The outcome of a verification's last step. */
 export function verificationText(
@@ -112,14 +113,17 @@ export function verificationText(
     };
   }
   const { kind, seq, soundUntil } = tampering;
-  const title = `Event ${seq} ${FINDINGS[kind]}`;
-  if (kind === "cut")
-    return { title, body: "Compare the record with the export to see what is missing." };
+  if (kind === "cut") {
+    return {
+      title: "The end of the record was cut off",
+      body: `Event ${seq} of the export is gone. Compare the two to see what else is missing.`,
+    };
+  }
   const until = soundUntil && `${displayMoment(soundUntil, zone)} ${displayZone(zone)}`;
   return {
-    title,
+    title: `Event ${seq} was ${kind}`,
     body: until
-      ? `The record is sound up to event ${checked}, of ${until}.`
+      ? `The record is intact up to event ${checked} (${until}).`
       : "The record is broken from its first event.",
   };
 }

@@ -1,8 +1,8 @@
-import { formatInZone, type Instant, localDay, localTime } from "@/domain/common/time";
+import { formatInZone, type Instant, localDay, localTime, SECOND } from "@/domain/common/time";
 import type { AuditAction } from "@/domain/record/actions";
 import { ACTIONS, type EventKind } from "@/domain/record/kinds";
 import type { RecordEvent, RecordStay } from "@/domain/record/types";
-import { AUTOMATIC, eventNote, NEVER_CHECKED_OUT } from "@/domain/record/wording";
+import { eventNote, NEVER_CHECKED_OUT } from "@/domain/record/wording";
 import type { RecordLine } from "@/src/hooks/record";
 import type { IconName, Tone } from "@/src/theme";
 
@@ -42,7 +42,7 @@ function eventLook(event: RecordEvent, zone: string): LineLook {
     ...KIND_LOOKS[DENIALS.includes(event.action) ? "refusal" : kind],
     title,
     note: eventNote(event),
-    by: `By ${event.actorName ?? AUTOMATIC}`,
+    by: event.actorName === null ? "Automatic" : `By ${event.actorName}`,
     time: formatInZone(event.at, zone, "HH:mm:ss"),
     mark: `No. ${event.seq}`,
   };
@@ -83,9 +83,21 @@ export interface DayHeading {
 
 const timeOf = (line: RecordLine): Instant => ("action" in line ? line.at : line.checkedInAt);
 
+const secondOf = ({ at }: RecordEvent): number => Math.floor(Date.parse(at) / SECOND);
+
+/**
+ * An event is timed when its request arrives and numbered when it is stored, so two that overlap
+ * can swap. Times show to the second, and within a second the numbers decide.
+ */
+function newestFirst(one: RecordLine, other: RecordLine): number {
+  if (!("action" in one && "action" in other))
+    return Date.parse(timeOf(other)) - Date.parse(timeOf(one));
+  return secondOf(other) - secondOf(one) || other.seq - one.seq;
+}
+
 export function underDayHeadings(lines: RecordLine[], zone: string): (RecordLine | DayHeading)[] {
   let lastDay = "";
-  return lines.flatMap((line) => {
+  return [...lines].sort(newestFirst).flatMap((line) => {
     const day = formatInZone(timeOf(line), zone, "EEEE, d MMMM yyyy");
     const isNew = day !== lastDay;
     lastDay = day;

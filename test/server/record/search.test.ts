@@ -53,7 +53,7 @@ describe("a morning's record", async () => {
     const events = await eventsOf(estate, { from });
     expect(events.map((event) => [event.action, event.actorName, eventNote(event)])).toEqual([
       ["ban_added", "Amara Okafor", "Reason: Theft"],
-      ["settings_changed", "Amara Okafor", "Changed re-entry to on"],
+      ["settings_changed", "Amara Okafor", "Re-entry turned on"],
       ["entry_refused", "Gideon Bello", "Unknown code"],
       ["check_out", "Gideon Bello", ""],
       ["check_in_undone", "Nkechi Obi", ""],
@@ -128,7 +128,7 @@ test("a regular's own events name the visitor, and are found by their plate", as
   await estate.admin.api.rejectRegular({ regularId, reason: "No parking" });
   const events = await eventsOf(estate, { query: "311xa" });
   expect(summary(events)).toEqual(["regular_rejected Grace Eze", "regular_created Grace Eze"]);
-  expect(events.map(eventNote)).toEqual(["Reason: No parking", "Waits for approval"]);
+  expect(events.map(eventNote)).toEqual(["Reason: No parking", "Sent for approval"]);
 });
 
 test("a name on too many passes to list is still found on each, once", async () => {
