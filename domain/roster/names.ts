@@ -41,3 +41,8 @@ export function namesAlike(one: string, other: string): boolean {
 export function personKey(person: { unitLabel: string; fullName: string }): string {
   return `${unitKey(person.unitLabel)}/${searchWords(person.fullName).sort().join(" ")}`;
 }
+
+/** Whether someone accepted an invitation that was made out to another name. */
+export function isUnlikeRoster(request: { fullName: string; invitedAs: string | null }): boolean {
+  return !!request.invitedAs && !namesAlike(request.invitedAs, request.fullName);
+}

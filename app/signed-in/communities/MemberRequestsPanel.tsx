@@ -52,7 +52,9 @@ export function MemberRequestsPanel({ communityId }: { communityId: string }): R
                 onPress={() => setDeciding({ decision: "rejected", requests })}
               />
               <Button
+                variant="good"
                 size="small"
+                icon="check"
                 label={`Approve ${requests.length}`}
                 onPress={() => setDeciding({ decision: "approved", requests })}
               />

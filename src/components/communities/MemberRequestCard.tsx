@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { displayPhone } from "@/domain/common/phone";
 import { displayMoment } from "@/domain/common/time";
 import type { MemberDetails } from "@/domain/communities/types";
-import { namesAlike } from "@/domain/roster/names";
+import { isUnlikeRoster } from "@/domain/roster/names";
 import { Button } from "@/src/components/Button";
 import { Checkbox } from "@/src/components/Checkbox";
 import type { Fact } from "@/src/components/FactTiles";
@@ -51,11 +51,11 @@ export function MemberRequestCard({
       actions={
         <>
           <Button variant="dangerOutlined" size="small" label="Reject" onPress={onReject} />
-          <Button size="small" label="Approve" onPress={onApprove} />
+          <Button variant="good" size="small" icon="check" label="Approve" onPress={onApprove} />
         </>
       }
     >
-      {!!invitedAs && !namesAlike(invitedAs, fullName) && (
+      {isUnlikeRoster(request) && (
         <Notice
           tone="warn"
           message={`This invitation was for ${invitedAs}. Check that it reached the right person.`}
