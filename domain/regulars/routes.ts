@@ -1,5 +1,6 @@
 import { answers, type Page } from "@/domain/api/route";
 import { cursor, exactText, fields, id, wholeNumber } from "@/domain/common/fields";
+import { gateRoutes } from "@/domain/gate/routes";
 import { reasonField } from "@/domain/passes/schemas";
 import { newRegularSchema, regularDraftSchema } from "./schemas";
 import type { Regular, RegularVisit } from "./types";
@@ -27,6 +28,14 @@ export const regularRoutes = {
     summary: "List the regulars that wait for approval, oldest first",
     access: "admin",
     input: fields({ cursor: cursor() }),
+  }),
+  searchRegulars: answers<Page<Regular>>().to({
+    method: "POST",
+    path: "/communities/:communityId/regulars/search",
+    summary: "List the approved regulars, newest first, or find them by name, host, unit or plate",
+    access: "admin",
+    readOnly: true,
+    input: gateRoutes.searchGate.input,
   }),
   getRegular: answers<Regular>().to({
     method: "GET",

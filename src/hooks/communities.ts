@@ -3,6 +3,8 @@ import type { Input } from "@/domain/api/routes";
 import { countOf } from "@/domain/common/text";
 import { DAY } from "@/domain/common/time";
 import type { MemberDetails, MyMembership, TimeZoneChoice } from "@/domain/communities/types";
+import { LONGEST_GATE_QUERY } from "@/domain/gate/routes";
+import type { Regular } from "@/domain/regulars/types";
 import { useChooseCommunity, useMemberships } from "./memberships";
 import { type PagedList, usePagedList } from "./paged-list";
 import { usePutAnswer, useRead } from "./read";
@@ -74,6 +76,11 @@ export function useMembers({
     { ...filter, query: useDebounced(query.trim()) },
     { keepPrevious: true },
   );
+}
+
+export function useCommunityRegulars(communityId: string, typed: string): PagedList<Regular> {
+  const query = useDebounced(typed.trim().slice(0, LONGEST_GATE_QUERY));
+  return usePagedList("searchRegulars", { communityId, query }, { keepPrevious: true });
 }
 
 export function useApproveMembership(): Write<"approveMembership"> {

@@ -37,6 +37,7 @@ async function readEverything({ admin, guard, resident, communityId }: Estate) {
     "countMembers",
     "listPendingPasses",
     "listPendingRegulars",
+    "searchRegulars",
     "listInvitations",
     "getRosterProgress",
     "searchRecord",

@@ -24,6 +24,7 @@ import {
 } from "@/domain/regulars/day-pass";
 import type { regularRoutes } from "@/domain/regulars/routes";
 import { comingWindows, type DayWindow, lastWindow } from "@/domain/regulars/schedule";
+import { regularMatcher } from "@/domain/regulars/search";
 import type { Regular } from "@/domain/regulars/types";
 import { regularDecisionNotice, regularRequestNotice } from "@/domain/regulars/wording";
 import {
@@ -184,6 +185,10 @@ export const regulars: Handlers<typeof regularRoutes> = {
   },
   listPendingRegulars: (ctx, { communityId, cursor }) =>
     pageOf(pendingRegulars(ctx, communityId), cursor),
+  searchRegulars(ctx, { communityId, query = "", cursor }) {
+    const approved = where(regularsWhere(ctx, { communityId }), { status: "approved" });
+    return pageOf(approved.filter(regularMatcher(query)).reverse(), cursor);
+  },
   getRegular: (ctx, { regularId }) => seeRegular(ctx, regularId),
   listRegularVisits(ctx, { regularId, month }) {
     const { timeZone } = seeRegular(ctx, regularId);

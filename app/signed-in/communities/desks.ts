@@ -7,9 +7,15 @@ export const DESKS = [
     icon: "ticket-confirmation-outline",
   },
   {
+    screen: "CommunityRegulars",
+    label: "Current regulars",
+    hint: "Everyone with standing access",
+    icon: "calendar-sync-outline",
+  },
+  {
     screen: "Inside",
-    label: "Roll call",
-    hint: "Who is inside now",
+    label: "Inside now",
+    hint: "Who is in, and the roll call",
     icon: "account-multiple-outline",
   },
   {
@@ -38,7 +44,7 @@ export const DESKS = [
   },
   {
     screen: "PostUpdate",
-    label: "Post an update",
+    label: "Post update",
     hint: "Tell every member",
     icon: "bullhorn-outline",
   },

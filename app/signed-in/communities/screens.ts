@@ -1,6 +1,7 @@
 import type { ScreenTable } from "@/app/navigation";
 import type { Role } from "@/domain/communities/types";
 import { CommunitiesScreen } from "./CommunitiesScreen";
+import { CommunityRegularsScreen } from "./CommunityRegularsScreen";
 import { CommunityScreen } from "./CommunityScreen";
 import { CreateCommunityScreen } from "./CreateCommunityScreen";
 import { JoinCommunityScreen } from "./JoinCommunityScreen";
@@ -12,6 +13,7 @@ export type CommunityParams = {
   CreateCommunity: undefined;
   Community: { communityId: string };
   Members: { communityId: string; role?: Role };
+  CommunityRegulars: { communityId: string };
 };
 
 export const communityScreens: ScreenTable<CommunityParams> = {
@@ -24,4 +26,9 @@ export const communityScreens: ScreenTable<CommunityParams> = {
   },
   Community: { path: "communities/:communityId", title: "Community", component: CommunityScreen },
   Members: { path: "communities/:communityId/members", title: "Members", component: MembersScreen },
+  CommunityRegulars: {
+    path: "communities/:communityId/regulars",
+    title: "Current regulars",
+    component: CommunityRegularsScreen,
+  },
 };

@@ -8,7 +8,7 @@ export type InboxParams = {
 export const inboxScreens: ScreenTable<InboxParams> = {
   PostUpdate: {
     path: "communities/:communityId/update",
-    title: "Post an update",
+    title: "Post update",
     component: PostUpdateScreen,
   },
 };

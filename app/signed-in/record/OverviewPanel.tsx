@@ -18,7 +18,8 @@ import { useOverview } from "@/src/hooks/record";
 import { useApprovals } from "@/src/hooks/requests";
 
 const SHORTCUTS = [
-  ...DESKS,
+  // A tile leads to who is inside.
+  ...DESKS.filter(({ screen }) => screen !== "Inside"),
   { screen: "Community", label: "Community", icon: "home-city-outline" },
 ] as const;
 

@@ -3,7 +3,7 @@ import type { regularRoutes } from "@/domain/regulars/routes";
 import type { Subject } from "@/server/src/platform/subject";
 import { changeRegular, createRegular, editRegular } from "./change";
 import { makeDuePasses } from "./day-passes";
-import { listPendingRegulars, listRegulars, listRegularVisits } from "./lists";
+import { listPendingRegulars, listRegulars, listRegularVisits, searchRegulars } from "./lists";
 import { mountRegularPage } from "./page";
 import { drawCodeAndLink, readRegularAsCaller } from "./records";
 
@@ -16,6 +16,7 @@ export const regularSubject: Subject<typeof regularRoutes> = {
     listRegulars,
     listPendingRegulars,
     listRegularVisits,
+    searchRegulars,
     getRegular: async (ctx, { regularId }) => (await readRegularAsCaller(ctx, regularId)).regular,
     pauseRegular: (tx, { regularId }) =>
       changeRegular(tx, regularId, "pause", () => ({ paused: true })),

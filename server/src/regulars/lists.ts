@@ -1,55 +1,80 @@
 import { sql } from "kysely";
 import type { Page } from "@/domain/api/route";
 import type { Input } from "@/domain/api/routes";
+import { searchWords } from "@/domain/common/text";
 import { addLocalDays, atLocal, localDay, toInstant } from "@/domain/common/time";
+import { regularMatcher } from "@/domain/regulars/search";
 import type { Regular, RegularVisit } from "@/domain/regulars/types";
 import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { CallerContext, MemberContext } from "@/server/src/platform/subject";
 import { openRegular, readRegularAsCaller, selectRegulars } from "./records";
 
-export async function listRegulars(
+type Selection = ReturnType<typeof selectRegulars>;
+
+async function readPage(
   ctx: CallerContext,
-  input: Input<"listRegulars">,
+  regulars: Selection,
+  [time, direction]: ["created_at" | "ends_at", "asc" | "desc"],
+  cursor: string | undefined,
 ): Promise<Page<Regular>> {
-  const after = readCursor(input.cursor);
-  const rows = await selectRegulars(ctx)
-    .where("r.host_user_id", "=", ctx.caller.userId)
-    .where("r.community_id", "=", input.communityId)
-    .$if(after !== null, (query) =>
-      query.where(sql<boolean>`(r.ends_at, r.id) < (${after?.at}, ${after?.id})`),
+  const from = readCursor(cursor);
+  const past = direction === "asc" ? ">" : "<";
+  const rows = await regulars
+    .$if(from !== null, (query) =>
+      query.where(sql`(${sql.ref(`r.${time}`)}, r.id)`, past, sql`(${from?.at}, ${from?.id})`),
     )
-    .orderBy("r.ends_at", "desc")
-    .orderBy("r.id", "desc")
+    .orderBy(`r.${time}`, direction)
+    .orderBy("r.id", direction)
     .limit(PAGE_SIZE + 1)
     .execute();
   return pageOf(
     rows,
-    ({ ends_at: at, id }) => ({ at, id }),
+    (row) => ({ at: row[time], id: row.id }),
     (row) => openRegular(ctx, row),
   );
 }
 
-export async function listPendingRegulars(
-  ctx: MemberContext,
-  input: Input<"listPendingRegulars">,
+function currentRegulars(ctx: MemberContext, status: "pending" | "approved"): Selection {
+  return selectRegulars(ctx)
+    .where("r.community_id", "=", ctx.member.communityId)
+    .where("r.status", "=", status)
+    .where("r.ends_at", ">", ctx.now);
+}
+
+export function listRegulars(
+  ctx: CallerContext,
+  { communityId, cursor }: Input<"listRegulars">,
 ): Promise<Page<Regular>> {
-  const after = readCursor(input.cursor);
-  const rows = await selectRegulars(ctx)
-    .where("r.community_id", "=", input.communityId)
-    .where("r.status", "=", "pending")
-    .where("r.ends_at", ">", ctx.now)
-    .$if(after !== null, (query) =>
-      query.where(sql<boolean>`(r.created_at, r.id) > (${after?.at}, ${after?.id})`),
-    )
-    .orderBy("r.created_at")
-    .orderBy("r.id")
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return pageOf(
-    rows,
-    ({ created_at: at, id }) => ({ at, id }),
-    (row) => openRegular(ctx, row),
+  const own = selectRegulars(ctx)
+    .where("r.host_user_id", "=", ctx.caller.userId)
+    .where("r.community_id", "=", communityId);
+  return readPage(ctx, own, ["ends_at", "desc"], cursor);
+}
+
+export function listPendingRegulars(
+  ctx: MemberContext,
+  { cursor }: Input<"listPendingRegulars">,
+): Promise<Page<Regular>> {
+  return readPage(ctx, currentRegulars(ctx, "pending"), ["created_at", "asc"], cursor);
+}
+
+export async function searchRegulars(
+  ctx: MemberContext,
+  { query = "", cursor }: { query?: string; cursor?: string },
+): Promise<Page<Regular>> {
+  const candidates = [...new Set(searchWords(query))].reduce(
+    (regulars, word) =>
+      regulars.where(sql<boolean>`(
+        r.search_tokens @> ${queryTokens(ctx.vault, ctx.member.communityId, word)}::integer[]
+        or (h.search_tokens || m.search_tokens) @> ${queryTokens(ctx.vault, PEOPLE, word)}::integer[])`),
+    currentRegulars(ctx, "approved"),
   );
+  const { items, nextCursor } = await readPage(ctx, candidates, ["created_at", "desc"], cursor);
+  const found = items.filter(regularMatcher(query));
+  // Tokens find a few rows too many, and a page of only those must not read as "no match".
+  if (found.length === 0 && nextCursor) return searchRegulars(ctx, { query, cursor: nextCursor });
+  return { items: found, nextCursor };
 }
 
 export async function listRegularVisits(

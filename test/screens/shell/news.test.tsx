@@ -136,7 +136,7 @@ describe("a link", () => {
     "at %s opens from a cold start, over Home",
     async (origin) => {
       await start({ link: `${origin}communities/c1/update` });
-      await screen.findByText("Post an update");
+      await screen.findByText("Post update");
       fireEvent.press(screen.getByLabelText("Back"));
       expect(await screen.findByText(/The admins have your request/)).toBeTruthy();
     },

@@ -114,6 +114,7 @@ export const CASES: Record<RouteName, Case> = {
   createRegular: [MEMBERS, (scene) => scene.regularDraft(), ALONE],
   listRegulars: [SIGNED_IN, community()],
   listPendingRegulars: [ADMIN, community()],
+  searchRegulars: [ADMIN, community({ query: "blessing" })],
   getRegular: [onRegular("resident", "admin"), fresh("regular")],
   listRegularVisits: [
     onRegular("resident", "admin"),

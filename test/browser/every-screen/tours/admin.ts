@@ -91,6 +91,13 @@ export const management: Tour = {
       steps: [fill("Visitor, host, unit or plate", "Xyzzy")],
       shows: "No match",
     },
+    {
+      name: "current regulars",
+      screen: "CommunityRegulars",
+      at: inJacaranda("/regulars"),
+      shows: "Piano lessons",
+    },
+    { name: "a regular", steps: [press(/^Blessing Okon/)], shows: "Revoke" },
     { name: "bans", screen: "Bans", at: inJacaranda("/bans"), shows: "Trevor Blake" },
     { name: "lift", steps: [press(/^Lift the ban/)], shows: "Lift this ban?" },
     { name: "new ban", screen: "NewBan", steps: [dismiss, press("New ban")], shows: "Who to stop" },

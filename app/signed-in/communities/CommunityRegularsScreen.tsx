@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from "react";
+import type { ScreenProps } from "@/app/navigation";
+import { CardList } from "@/src/components/CardList";
+import { regularFacts } from "@/src/components/regulars/facts";
+import { RegularBadges } from "@/src/components/regulars/RegularBadges";
+import { RequestCard } from "@/src/components/RequestCard";
+import { SearchBox } from "@/src/components/SearchBox";
+import { useCommunityRegulars } from "@/src/hooks/communities";
+
+const NONE = {
+  icon: "calendar-sync-outline",
+  title: "No regulars",
+  message: "Cleaners, drivers and others with a lasting code appear here once they are approved.",
+} as const;
+const NO_MATCH = {
+  icon: "magnify",
+  title: "No match",
+  message: "Regulars that wait for approval are in Requests.",
+} as const;
+
+/** Everyone with standing access, where an admin finds one to check or revoke. */
+export function CommunityRegularsScreen({
+  navigation,
+  route,
+}: ScreenProps<"CommunityRegulars">): ReactNode {
+  const [typed, setTyped] = useState("");
+  return (
+    <CardList
+      {...useCommunityRegulars(route.params.communityId, typed)}
+      header={<SearchBox label="Name, host, unit or plate" value={typed} onChange={setTyped} />}
+      keyOf={({ id }) => id}
+      renderItem={(regular) => (
+        <RequestCard
+          name={regular.visitor.name}
+          line={[regular.purpose, regular.visitor.vehiclePlate].filter(Boolean).join(" · ")}
+          badges={<RegularBadges regular={regular} />}
+          rows={regularFacts(regular)}
+          onPress={() => navigation.navigate("RegularDetail", { regularId: regular.id })}
+        />
+      )}
+      empty={typed.trim() ? NO_MATCH : NONE}
+    />
+  );
+}
