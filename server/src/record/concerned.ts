@@ -1,80 +1,91 @@
-import { sql } from "kysely";
 import type { BanTerms } from "@/domain/gate/bans";
 import { concernedMember, NOBODY, type RecordedPass } from "@/domain/record/concerned";
 import type { Concerned } from "@/domain/record/types";
+import type { Regular } from "@/domain/regulars/types";
 import type { Invitee } from "@/domain/roster/types";
-import { nameReader, openName } from "@/server/src/accounts/names";
+import { nameReader } from "@/server/src/accounts/names";
 import type { SealedPass } from "@/server/src/passes/records";
 import type { Context } from "@/server/src/platform/context";
-import { openRegular, selectRegulars } from "@/server/src/regulars/records";
+import { statement } from "@/server/src/platform/database";
 
-/* The record holds ids only. These read what the ids of one page stand for. */
-
-export type Ids = (string | null)[];
+type Ids = (string | null)[];
 type ById<Value> = Map<string | null, Value>;
 
-const anyOf = (ids: Ids) => sql<string>`any(${[...new Set(ids)]}::uuid[])`;
-
-export async function readNames(ctx: Context, ids: Ids): Promise<ById<string>> {
-  const users = await ctx.db
-    .selectFrom("users")
-    .select(["id", "sealed_name"])
-    .where("id", "=", anyOf(ids))
-    .execute();
-  return new Map(users.map((user) => [user.id, openName(ctx.vault, user.sealed_name)]));
+/** What the ids on one page of the record stand for. */
+export interface Named {
+  names: ById<string>;
+  /** Passes and regulars. */
+  visits: ById<RecordedPass>;
+  /** Memberships, invitations and bans. An invitation that has been cleared away is not here. */
+  others: ById<Concerned>;
 }
 
-export async function readPasses(ctx: Context, ids: Ids): Promise<ById<RecordedPass>> {
-  const nameOf = nameReader(ctx.vault);
-  const passes = await ctx.db
-    .selectFrom("passes")
-    .select(["id", "sealed", "host_user_id"])
-    .select(sql<Buffer | null>`(select sealed_name from users where id = host_user_id)`.as("host"))
-    .where("id", "=", anyOf(ids))
-    .execute();
-  return new Map(
-    passes.map(({ id, sealed, host_user_id, host }) => [
-      id,
-      { ...ctx.vault.open<SealedPass>(sealed), hostName: nameOf(host_user_id, host) },
-    ]),
-  );
+/** Each kind has only the columns that it selects. */
+interface NamedRow {
+  kind: "user" | "pass" | "regular" | "membership" | "invitation" | "ban";
+  id: string;
+  sealed: Buffer;
+  sealed_unit: Buffer;
+  user_id: string;
+  sealed_name: Buffer | null;
 }
 
-export async function readRegulars(ctx: Context, ids: Ids): Promise<ById<RecordedPass>> {
-  if (ids.length === 0) return new Map();
-  const rows = await selectRegulars(ctx).where("r.id", "=", anyOf(ids)).execute();
-  const regulars = rows.map((row) => openRegular(ctx, row));
-  return new Map(
-    regulars.map((regular) => [regular.id, { ...regular, guests: [regular.visitor] }]),
-  );
-}
+const FIND_NAMED = statement<NamedRow>(
+  "find-named-in-record",
+  `select named.*, (select sealed_name from users u where u.id = user_id) from (
+     select 'user', id, null::bytea, null::bytea, id from unnest($1::uuid[]) as id
+     union all
+     select 'pass', id, sealed, null, host_user_id from passes where id = any($2)
+     union all
+     select 'regular', r.id, r.sealed, m.sealed_unit, m.user_id from regulars r
+       join memberships m on m.user_id = r.host_user_id and m.community_id = r.community_id
+       where r.id = any($3)
+     union all
+     select 'membership', id, null, sealed_unit, user_id from memberships where id = any($3)
+     union all
+     select 'invitation', id, sealed, null, null from invitations where id = any($3)
+     union all
+     select 'ban', id, sealed, null, null from bans where id = any($3)
+   ) as named (kind, id, sealed, sealed_unit, user_id)`,
+);
 
-/** Memberships, bans and invitations. An invitation that has been cleared away names nobody. */
-export async function readOtherSubjects(
-  { db, vault }: Context,
-  ids: Ids,
-): Promise<ById<Concerned>> {
-  const subjects: ById<Concerned> = new Map();
-  if (ids.length === 0) return subjects;
-  const sealedRows = (table: "bans" | "invitations") =>
-    db.selectFrom(table).select(["id", "sealed"]).where("id", "=", anyOf(ids)).execute();
+const distinct = (ids: Ids = []): Ids => [...new Set(ids)].filter((id) => id !== null);
 
-  const members = await db
-    .selectFrom("memberships as m")
-    .innerJoin("users as u", "u.id", "m.user_id")
-    .select(["m.id", "m.sealed_unit", "u.sealed_name"])
-    .where("m.id", "=", anyOf(ids))
-    .execute();
-  for (const { id, sealed_unit, sealed_name } of members) {
-    const unitLabel = vault.open<string>(sealed_unit);
-    subjects.set(id, concernedMember({ fullName: openName(vault, sealed_name), unitLabel }));
+/** The record holds ids only. This reads all of a page's in one round trip. */
+export async function readNamed(
+  { run, vault }: Context,
+  ids: { users: Ids; passes: Ids; subjects?: Ids },
+): Promise<Named> {
+  const rows = await run(FIND_NAMED, [ids.users, ids.passes, ids.subjects].map(distinct));
+  const nameOf = nameReader(vault);
+  const named: Named = { names: new Map(), visits: new Map(), others: new Map() };
+  for (const { kind, id, sealed, sealed_unit, user_id, sealed_name } of rows) {
+    const fullName = nameOf(user_id, sealed_name);
+    const unit = (): string => vault.open<string>(sealed_unit);
+    switch (kind) {
+      case "user":
+        named.names.set(id, fullName);
+        break;
+      case "pass":
+        named.visits.set(id, { ...vault.open<SealedPass>(sealed), hostName: fullName });
+        break;
+      case "regular": {
+        const terms = vault.open<Pick<Regular, "visitor" | "purpose" | "rejectReason">>(sealed);
+        const guests = [terms.visitor];
+        named.visits.set(id, { ...terms, guests, unitLabel: unit(), hostName: fullName });
+        break;
+      }
+      case "membership":
+        named.others.set(id, concernedMember({ fullName, unitLabel: unit() }));
+        break;
+      case "invitation":
+        named.others.set(id, concernedMember(vault.open<Invitee>(sealed)));
+        break;
+      case "ban": {
+        const { name, vehiclePlate, reason } = vault.open<BanTerms>(sealed);
+        named.others.set(id, { ...NOBODY, people: [{ name, vehiclePlate }], reason });
+      }
+    }
   }
-  for (const { id, sealed } of await sealedRows("invitations")) {
-    subjects.set(id, concernedMember(vault.open<Invitee>(sealed)));
-  }
-  for (const { id, sealed } of await sealedRows("bans")) {
-    const { name, vehiclePlate, reason } = vault.open<BanTerms>(sealed);
-    subjects.set(id, { ...NOBODY, people: [{ name, vehiclePlate }], reason });
-  }
-  return subjects;
+  return named;
 }

@@ -4,7 +4,7 @@ import { concernedOnPass, NOBODY } from "@/domain/record/concerned";
 import type { RecordEvent, RecordStay } from "@/domain/record/types";
 import type { Context } from "@/server/src/platform/context";
 import type { StaysTable } from "@/server/src/platform/tables";
-import { type Ids, readNames, readOtherSubjects, readPasses, readRegulars } from "./concerned";
+import { readNamed } from "./concerned";
 import type { EventRow } from "./event-queries";
 
 /** A row that was tampered with must still be listed. Saying so is the job of verification. */
@@ -17,14 +17,13 @@ function readDetail(text: string | null): EventDetail {
 }
 
 export async function openEvents(ctx: Context, rows: EventRow[]): Promise<RecordEvent[]> {
-  const column = (name: "actor_id" | "pass_id"): Ids => rows.map((row) => row[name]);
-  const subjectIds = rows.flatMap((row) => (row.pass_id ? [] : (row.subject_id ?? [])));
-  const names = await readNames(ctx, column("actor_id"));
-  const passes = await readPasses(ctx, column("pass_id"));
-  const regulars = await readRegulars(ctx, subjectIds);
-  const subjects = await readOtherSubjects(ctx, subjectIds);
+  const { names, visits, others } = await readNamed(ctx, {
+    users: rows.map((row) => row.actor_id),
+    passes: rows.map((row) => row.pass_id),
+    subjects: rows.map((row) => (row.pass_id ? null : row.subject_id)),
+  });
   return rows.map((row) => {
-    const pass = passes.get(row.pass_id) ?? regulars.get(row.subject_id);
+    const pass = visits.get(row.pass_id ?? row.subject_id);
     return {
       id: row.id,
       seq: row.seq,
@@ -36,18 +35,18 @@ export async function openEvents(ctx: Context, rows: EventRow[]): Promise<Record
       detail: readDetail(row.detail),
       ...(pass
         ? concernedOnPass(pass, row.pass_id && row.subject_id, row.action)
-        : (subjects.get(row.subject_id) ?? NOBODY)),
+        : (others.get(row.subject_id) ?? NOBODY)),
     };
   });
 }
 
 export async function openStays(ctx: Context, rows: StaysTable[]): Promise<RecordStay[]> {
-  const guardIds = rows.flatMap((row) => [row.in_by, row.out_by]);
-  const passIds = rows.map((row) => row.pass_id);
-  const names = await readNames(ctx, guardIds);
-  const passes = await readPasses(ctx, passIds);
+  const { names, visits } = await readNamed(ctx, {
+    users: rows.flatMap((row) => [row.in_by, row.out_by]),
+    passes: rows.map((row) => row.pass_id),
+  });
   return rows.map((row) => {
-    const pass = passes.get(row.pass_id);
+    const pass = visits.get(row.pass_id);
     return {
       id: row.id,
       passId: row.pass_id,
