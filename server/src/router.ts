@@ -91,8 +91,8 @@ async function answer(
     route: `${request.method} ${request.url}`,
     body: comparableBody(request),
   };
-  // Input is read after the look-up, since a repeat gets its answer even if the rules now say no.
-  return transact(ctx, (tx) => once(tx, attempt, () => handle(tx)));
+  // Input is read under the claim, since a repeat gets its answer even if the rules now say no.
+  return once(ctx, attempt, handle);
 }
 
 function register(

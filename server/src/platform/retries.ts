@@ -1,18 +1,21 @@
+import pg from "pg";
 import { keyReused } from "@/domain/api/refusal";
 import { DAY, later } from "@/domain/common/time";
+import type { Context } from "./context";
 import { statement } from "./database";
-import type { Transaction } from "./transaction";
+import { KeptRefusal, transact, type Transaction } from "./transaction";
 
-const WAIT_FOR_TWIN = statement("wait-for-twin", "select pg_advisory_xact_lock($1)");
+const CLAIM = statement(
+  "claim-retry",
+  `insert into retry_records (key_hash, user_id, request_hash, expires_at, sealed)
+   values ($1, $2, $3, $4, '')`,
+);
+const STORE = statement("store-retry", "update retry_records set sealed = $2 where key_hash = $1");
+const RELEASE = statement("release-retry", "delete from retry_records where key_hash = $1");
 const FIND = statement<{ request_hash: Buffer; sealed: Buffer }>(
   "find-retry",
-  "select request_hash, sealed from retry_records where key_hash = $1 and expires_at > $2",
-);
-const STORE = statement(
-  "store-retry",
-  `insert into retry_records (key_hash, user_id, request_hash, sealed, expires_at)
-   values ($1, $2, $3, $4, $5)
-   on conflict (key_hash) do update set request_hash = $3, sealed = $4, expires_at = $5`,
+  `with lapsed as (delete from retry_records where key_hash = $1 and expires_at <= $2)
+   select request_hash, sealed from retry_records where key_hash = $1 and expires_at > $2`,
 );
 
 export interface Attempt {
@@ -22,21 +25,39 @@ export interface Attempt {
   body: string | Uint8Array;
 }
 
-/** Runs a write once for its key. A success is stored with the write, and a repeat gets it back. */
-export async function once(
-  tx: Transaction,
+const isClaimed = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.constraint === "retry_records_pkey";
+
+/**
+ * Runs a write once for its key, in a transaction. A success is stored with the write, and a repeat
+ * gets it back. The claim costs no round trip: it waits for a twin in flight, and if the key is
+ * taken, it fails the transaction before the write's first statement runs.
+ */
+export async function once<C extends Context>(
+  ctx: C,
   attempt: Attempt,
-  write: () => Promise<unknown>,
+  write: (tx: C & Transaction) => Promise<unknown>,
 ): Promise<unknown> {
-  const keyHash = tx.vault.hash(`retry ${attempt.userId}`, attempt.idempotencyKey);
-  const requestHash = tx.vault.hash(`request ${attempt.route}`, attempt.body);
-  tx.send(WAIT_FOR_TWIN, [keyHash.readBigInt64BE()]);
-  const [earlier] = await tx.run(FIND, [keyHash, tx.now]);
-  if (earlier) {
-    if (earlier.request_hash.equals(requestHash)) return tx.vault.open(earlier.sealed);
-    throw keyReused();
+  const { vault, now } = ctx;
+  const keyHash = vault.hash(`retry ${attempt.userId}`, attempt.idempotencyKey);
+  const requestHash = vault.hash(`request ${attempt.route}`, attempt.body);
+  try {
+    return await transact(ctx, async (tx) => {
+      tx.send(CLAIM, [keyHash, attempt.userId, requestHash, later(now, DAY)]);
+      try {
+        const answer = await write(tx);
+        tx.send(STORE, [keyHash, vault.seal(answer)]);
+        return answer;
+      } catch (error) {
+        if (error instanceof KeptRefusal) tx.send(RELEASE, [keyHash]);
+        throw error;
+      }
+    });
+  } catch (error) {
+    if (!isClaimed(error)) throw error;
   }
-  const answer = await write();
-  tx.send(STORE, [keyHash, attempt.userId, requestHash, tx.vault.seal(answer), later(tx.now, DAY)]);
-  return answer;
+  const [earlier] = await ctx.run(FIND, [keyHash, now]);
+  if (!earlier) return once(ctx, attempt, write);
+  if (!earlier.request_hash.equals(requestHash)) throw keyReused();
+  return vault.open(earlier.sealed);
 }

@@ -59,13 +59,30 @@ test("a write runs once for its key, also when the repeats arrive together", asy
   const attempt = { userId: newId(), idempotencyKey: "k", route: "POST /x", body: "{}" };
   let runs = 0;
   const write = (changes = {}) =>
-    transact(ctx(), (tx) => once(tx, { ...attempt, ...changes }, async () => ({ run: ++runs })));
+    once(ctx(), { ...attempt, ...changes }, async (tx) => {
+      await tx.run(MARK, [newId()]);
+      return { run: ++runs };
+    });
   expect(await Promise.all([write(), write(), write()])).toEqual(Array(3).fill({ run: 1 }));
   await expect(write({ body: "[]" })).rejects.toMatchObject({ status: 409 });
   await expect(write({ route: "POST /y" })).rejects.toMatchObject({ status: 409 });
   expect(await write({ userId: newId() })).toEqual({ run: 2 });
   server.clock.advance(DAY);
   expect(await write()).toEqual({ run: 3 });
+});
+
+test("a kept refusal leaves its key free, and a repeat of a success keeps nothing", async () => {
+  const attempt = { userId: newId(), idempotencyKey: "k", route: "POST /x", body: "{}" };
+  const refusal = wrongState("no", "No");
+  const refuse = (name: string) =>
+    once(ctx(), attempt, async (tx) => {
+      tx.send(MARK, [name]);
+      throw new KeptRefusal(refusal);
+    });
+  await expect(refuse("first try")).rejects.toBe(refusal);
+  expect(await once(ctx(), attempt, async () => "done")).toBe("done");
+  expect(await refuse("repeat")).toBe("done");
+  expect([await marked("first try"), await marked("repeat")]).toEqual([true, false]);
 });
 
 test("a limit refuses past its count, says when to try again, and opens again", async () => {
