@@ -17,6 +17,11 @@ export function statement<Row = never>(name: string, text: string): Statement<Ro
   return { name, text };
 }
 
+/** Bytes as PostgreSQL reads them from a JSON parameter. */
+export function byteaInJson(bytes: Buffer): string {
+  return `\\x${bytes.toString("hex")}`;
+}
+
 /** The pool, or one connection taken from it. */
 export interface Connection {
   db: Kysely<Tables>;

@@ -1,5 +1,5 @@
 import type { AuditAction, EventDetail } from "@/domain/record/actions";
-import { statement } from "@/server/src/platform/database";
+import { byteaInJson, statement } from "@/server/src/platform/database";
 import { newId } from "@/server/src/platform/random";
 import type { Transaction } from "@/server/src/platform/transaction";
 import { chainHash, type UnsignedEvent } from "./chain";
@@ -22,11 +22,9 @@ const LOCK_HEAD = statement<{ seq: number; chain_hash: Buffer }>(
   "select seq, chain_hash from audit_heads where community_id = $1 for no key update",
 );
 const APPEND = statement(
-  "append-audit-event",
-  `with head as (update audit_heads set seq = $2, chain_hash = $10 where community_id = $1)
-   insert into audit_events
-     (community_id, seq, id, at, action, actor_id, pass_id, subject_id, detail, chain_hash)
-   values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+  "append-audit-events",
+  `with head as (update audit_heads set seq = $2, chain_hash = $3 where community_id = $1)
+   insert into audit_events select * from json_populate_recordset(null::audit_events, $4)`,
 );
 
 /** Keyed by something that every copy of one transaction shares. */
@@ -40,7 +38,7 @@ async function appendToChain(
   const [head] = await tx.run(LOCK_HEAD, [communityId]);
   if (!head) throw new Error("A community has no audit head");
   let { seq, chain_hash: hash } = head;
-  for (const { action, actorId, passId, subjectId, detail } of events) {
+  const rows = events.map(({ action, actorId, passId, subjectId, detail }) => {
     const event: UnsignedEvent = {
       community_id: communityId,
       seq: ++seq,
@@ -53,8 +51,9 @@ async function appendToChain(
       detail: detail ? JSON.stringify(detail) : null,
     };
     hash = chainHash(tx.vault, hash, event);
-    tx.send(APPEND, [...Object.values(event), hash]);
-  }
+    return { ...event, chain_hash: byteaInJson(hash) };
+  });
+  tx.send(APPEND, [communityId, seq, hash, JSON.stringify(rows)]);
 }
 
 /**
