@@ -11,13 +11,15 @@ import type { Vault } from "@/server/src/platform/vault";
 interface CallerRow {
   user_id: string;
   sign_in_id: string;
+  sealed_name: Buffer | null;
   leaving: boolean;
   role: Role | null;
 }
 
 const FIND_CALLER = statement<CallerRow>(
   "find-caller",
-  `select t.user_id, t.sign_in_id, u.deletion_requested_at is not null as leaving, m.role
+  `select t.user_id, t.sign_in_id, u.sealed_name, m.role,
+     u.deletion_requested_at is not null as leaving
    from access_tokens t
    join users u on u.id = t.user_id
    left join memberships m on m.user_id = t.user_id and m.community_id = $3 and m.status = 'approved'
@@ -42,7 +44,7 @@ export async function admitCaller(
     communityId,
   ]);
   if (!row) throw notSignedIn();
-  const caller = { userId: row.user_id, signInId: row.sign_in_id };
+  const caller = { userId: row.user_id, signInId: row.sign_in_id, sealedName: row.sealed_name };
   if (access === "account") return { caller };
   if (row.leaving) throw deletionRequested();
   if (access === "user") return { caller };

@@ -20,10 +20,6 @@ interface Movement {
   visitorIds: string[];
 }
 
-const GUARD_NAME = statement<{ sealed_name: Buffer | null }>(
-  "find-guard-name",
-  "select sealed_name from users where id = $1",
-);
 const OPEN = statement(
   "open-stay",
   `insert into stays (id, pass_id, visitor_id, community_id, in_at, in_by, due_out_at)
@@ -56,12 +52,8 @@ export async function checkIn(
   tx: CallerTransaction,
   input: Movement & { via?: FoundVia },
 ): Promise<Pass> {
-  const { userId } = tx.caller;
-  // Sent together, these take one round trip.
-  const [[guard], { pass, viewer }] = await Promise.all([
-    tx.run(GUARD_NAME, [userId]),
-    lockPassAsCaller(tx, input.passId),
-  ]);
+  const { userId, sealedName } = tx.caller;
+  const { pass, viewer } = await lockPassAsCaller(tx, input.passId);
   const guests = guestsAtGate(pass, viewer, input.visitorIds);
   const refused = refusedCheckIn(pass, guests, tx.now);
   if (refused) {
@@ -73,7 +65,7 @@ export async function checkIn(
   const admission = {
     checkedInAt: toInstant(tx.now),
     checkedInBy: userId,
-    checkedInByName: openName(tx.vault, guard?.sealed_name ?? null),
+    checkedInByName: openName(tx.vault, sealedName),
     checkedOutAt: null,
   };
   const stays = [...pass.stays];

@@ -34,7 +34,8 @@ export async function mountLiveFeed(app: FastifyInstance, platform: Platform): P
     const { caller } = await admitCaller(contextOf(platform), accessToken, "user");
     if (socket.readyState !== socket.OPEN) return;
 
-    const listener: Listener = { ...caller, socket, staffOf: null };
+    const { userId, signInId } = caller;
+    const listener: Listener = { userId, signInId, socket, staffOf: null };
     audience.add(listener);
     socket.on("close", () => audience.remove(listener));
     socket.on("message", () => tell(socket, { type: "pong" }));

@@ -9,6 +9,7 @@ import type { Transaction } from "./transaction";
 export interface Caller {
   userId: string;
   signInId: string;
+  sealedName: Buffer | null;
 }
 
 /** The caller's approved place in the community that the route names. Also a pass's `Viewer`. */
