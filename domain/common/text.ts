@@ -1,7 +1,10 @@
-/** Control characters, direction overrides and the object mark. Joiners stay: scripts need them. */
+/**
+ * A terminal's colour codes, control characters, direction overrides and the object mark. Joiners
+ * stay: scripts need them.
+ */
 const UNPRINTABLE =
   // eslint-disable-next-line no-control-regex
-  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
+  /\u001b\[[\d;]*[mK]|[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 /** With Hebrew's points, and Arabic's vowel marks, hamzas and stretching stroke. */
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]|\u0640/g;

@@ -54,12 +54,15 @@ export function notAWorkbook(): Refusal {
 /** Titles, headers and totals take rows too. People are counted exactly once rows are read. */
 const MOST_FILLED_ROWS = MOST_ROWS + 1000;
 
+/** Nothing, a table's rule such as `:---:`, or the fence that a chat puts round pasted text. */
+const DECORATION = /^[\s:=+|_\p{Pd}\u2500-\u257f]*$|^(```|~~~)\S*\s*$/u;
+
 /** Adds a row unless it is blank, and refuses as soon as one file has given too many. */
 export function rowGatherer(): (sheet: Sheet, row: SheetRow) => void {
   let filled = 0;
   return (sheet, { number, cells }) => {
     const kept = Array.from(cells.slice(0, MOST_COLUMNS), (cell = "") => cell);
-    if (kept.every((cell) => cell.trim() === "")) return;
+    if (kept.every((cell) => DECORATION.test(cell))) return;
     if (++filled > MOST_FILLED_ROWS) throw tooManyRows();
     sheet.rows.push({ number, cells: kept });
   };

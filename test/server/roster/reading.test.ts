@@ -64,6 +64,12 @@ describe("files as people save them read like a clean one", () => {
         "\t007\t\tJosé Díaz\tjose@example.com\t08031234567",
       ),
     ],
+    ["text in a chat's fence", csv("```csv", HEADER, ROW, "```")],
+    [
+      "a Markdown table",
+      csv(`| ${split(" | ")[0]} |`, "|:--|---|---|--:|:-:|", `| ${split(" | ")[1]} |`),
+    ],
+    ["a terminal's colours", withCell(1, "\u001b[01;31m\u001b[KJosé\u001b[m\u001b[K Díaz")],
     ["a header sorted to the bottom", csv(ROW, HEADER)],
     ["a unit kept as text by a formula", withCell(0, '="007"')],
     ["an address with a name", withCell(2, "José Díaz <jose@example.com>")],
