@@ -1,6 +1,6 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { WEB_APP_PATH } from "@/domain/common/web-app";
 import { INVITATION_DAYS } from "@/domain/roster/invitations";
+import { isTextable } from "@/server/src/accounts/options";
 import { readCommunity } from "@/server/src/communities/records";
 import type { Context } from "@/server/src/platform/context";
 import { renderLetter } from "@/server/src/platform/letter";
@@ -8,10 +8,9 @@ import { SendFailure } from "@/server/src/platform/senders";
 import type { Settings } from "@/server/src/platform/settings";
 import type { InvitationRecord } from "./records";
 
-export function whyNotTextable({ sms }: Settings, phone: string): string | null {
-  if (!sms) return "This server sends no text messages. Add an e-mail address";
-  if (sms.countries.length === 0) return null;
-  return sms.countries.includes(parsePhoneNumberFromString(phone)?.country ?? "")
+export function whyNotTextable(settings: Settings, phone: string): string | null {
+  if (!settings.sms) return "This server sends no text messages. Add an e-mail address";
+  return isTextable(settings, phone)
     ? null
     : "Text messages can't be sent to that country. Add an e-mail address";
 }
@@ -40,7 +39,7 @@ export async function sendLink(
     });
     return mail({ to, ...letter });
   }
-  if (!sms || whyNotTextable(ctx.settings, to)) {
+  if (!sms || !isTextable(ctx.settings, to)) {
     throw new SendFailure("SMS was not sent: the settings no longer allow it", true);
   }
   return sms({ to, text: `${name} invites you to Gatelight, for visitor passes. ${terms} ${url}` });

@@ -3,6 +3,7 @@ import { displayZone, HOUR, localTime } from "@/domain/common/time";
 import type { PassRecord } from "@/domain/passes/types";
 import { walkInName } from "@/domain/walk-ins/notices";
 import { confirmedContacts } from "@/server/src/accounts/contacts";
+import { isTextable } from "@/server/src/accounts/options";
 import { readCommunity } from "@/server/src/communities/records";
 import { type Limit, spend } from "@/server/src/platform/limits";
 import { type Message, queueMessages } from "@/server/src/platform/outbox";
@@ -12,8 +13,8 @@ import { answerLink } from "./link";
 /** Texts cost the operator money. Past this, the host still has the inbox and the e-mail. */
 const TEXTS: Limit = { name: "walk-in texts", most: 10, windowMs: HOUR, message: "Too many texts" };
 
-async function mayText(tx: Transaction, userId: string): Promise<boolean> {
-  if (!tx.settings.sms) return false;
+async function mayText(tx: Transaction, userId: string, phone: string): Promise<boolean> {
+  if (!isTextable(tx.settings, phone)) return false;
   try {
     await spend(tx, TEXTS, userId);
     return true;
@@ -49,7 +50,7 @@ export async function reachHost(tx: Transaction, pass: PassRecord): Promise<void
     };
     messages.push({ mail, userIds });
   }
-  if (phone && (await mayText(tx, pass.hostUserId))) {
+  if (phone && (await mayText(tx, pass.hostUserId, phone))) {
     const text = `Gatelight: ${heading} of ${name}. Confirm or decline by ${deadline}: ${url}`;
     messages.push({ sms: { to: phone, text }, userIds });
   }

@@ -109,11 +109,24 @@ test("an unconfirmed address and the profile's phone get nothing", async () => {
   expect(await requestsTo(phone)).toEqual([]);
 });
 
-test("a confirmed phone gets the link by SMS, ten times an hour at most", async () => {
+async function withConfirmedPhone() {
   const estate = await makeEstate(server);
   const phone = newPhone();
   await estate.resident.api.offerPhone({ phone, password: PASSWORD });
   await estate.resident.api.confirmPhone({ code: await codeSentTo(server, phone) });
+  return { estate, phone };
+}
+
+test("a phone gets nothing once its country may no longer be texted", async () => {
+  const { estate, phone } = await withConfirmedPhone();
+  const { countries } = server.platform.settings.sms!;
+  countries.push("NG");
+  await askAbout(estate).finally(() => countries.pop());
+  expect(await requestsTo(phone)).toEqual([]);
+});
+
+test("a confirmed phone gets the link by SMS, ten times an hour at most", async () => {
+  const { estate, phone } = await withConfirmedPhone();
   for (let count = 0; count < 11; count++) await askAbout(estate);
   const texts = await requestsTo(phone);
   expect(texts).toHaveLength(10);
