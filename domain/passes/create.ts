@@ -27,18 +27,29 @@ export type DraftedPass = Pick<
   | "guests"
 >;
 
-/** Visitors as they are stored, with their phones in E.164. */
+/** A visitor as they are stored, with their phone in E.164. A bad one is refused under `path`. */
+export function guestOf(
+  visitor: VisitorDraft,
+  id: string,
+  country: string | null,
+  path: string,
+): Guest {
+  return {
+    id,
+    name: visitor.name,
+    phone: visitor.phone ? requirePhone(visitor.phone, country, `${path}.phone`) : null,
+    vehiclePlate: visitor.vehiclePlate ?? null,
+  };
+}
+
 export function guestsOf(
   visitors: VisitorDraft[],
   country: string | null,
   idFor: (visitor: VisitorDraft) => string,
 ): Guest[] {
-  return visitors.map((visitor, at) => ({
-    id: idFor(visitor),
-    name: visitor.name,
-    phone: visitor.phone ? requirePhone(visitor.phone, country, `visitors[${at}].phone`) : null,
-    vehiclePlate: visitor.vehiclePlate ?? null,
-  }));
+  return visitors.map((visitor, at) =>
+    guestOf(visitor, idFor(visitor), country, `visitors[${at}]`),
+  );
 }
 
 /** The pass that a checked draft becomes, before it has a code. */

@@ -1,9 +1,8 @@
-import { requirePhone } from "@/domain/api/input";
 import { invalid, notAllowed, wrongState } from "@/domain/api/refusal";
 import { addLocalDays, localDay } from "@/domain/common/time";
 import { hasAccess } from "@/domain/communities/roles";
 import { isSamePerson } from "@/domain/passes/changes";
-import type { HostTerms } from "@/domain/passes/create";
+import { guestOf, type HostTerms } from "@/domain/passes/create";
 import type { PassStatus } from "@/domain/passes/types";
 import { isOpen } from "@/domain/passes/verdict";
 import type { Viewer } from "@/domain/passes/view";
@@ -116,6 +115,8 @@ export function draftedRegular(
   const days = [...new Set(draft.days)].sort();
   const problem = untilProblem({ days, from, to, until, timeZone: terms.timeZone }, terms.now);
   if (problem) throw invalid({ until: problem });
+  const visitorId =
+    earlier && isSamePerson(earlier.visitor, visitor) ? earlier.visitor.id : terms.newId();
   const waits = terms.requiresPassApproval || earlier?.status === "pending";
   return {
     visitType,
@@ -124,12 +125,7 @@ export function draftedRegular(
     from,
     to,
     until,
-    visitor: {
-      id: earlier && isSamePerson(earlier.visitor, visitor) ? earlier.visitor.id : terms.newId(),
-      name: visitor.name,
-      phone: visitor.phone ? requirePhone(visitor.phone, terms.country, "visitor.phone") : null,
-      vehiclePlate: visitor.vehiclePlate ?? null,
-    },
+    visitor: guestOf(visitor, visitorId, terms.country, "visitor"),
     status: waits ? "pending" : "approved",
     version: (earlier?.version ?? 0) + 1,
     decidedBy: null,

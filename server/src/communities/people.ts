@@ -10,17 +10,11 @@ import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { rosterNames } from "@/server/src/roster/members";
 import { matchingPeople } from "./matching";
+import { openPerson, PERSON_COLUMNS, selectPeople } from "./person";
 import { openMembership, wholeUnitToken } from "./records";
 
 /** Enough rows that the few which tokens let through in error never crowd out a match. */
 const DIRECTORY_CANDIDATES = 200;
-
-const people = (ctx: MemberContext, status: "approved" | "pending") =>
-  ctx.db
-    .selectFrom("memberships as m")
-    .innerJoin("users as u", "u.id", "m.user_id")
-    .where("m.community_id", "=", ctx.member.communityId)
-    .where("m.status", "=", status);
 
 function holdsTokens(tokens: number[]): RawBuilder<SqlBool> {
   return sql`(u.search_tokens || m.search_tokens) @> ${tokens}::integer[]`;
@@ -33,7 +27,7 @@ export function listMembers(
   const { vault } = ctx;
   const [order, past] = status === "pending" ? (["asc", ">"] as const) : (["desc", "<"] as const);
   return matchingPeople(vault, search, async (tokens, from) => {
-    let found = people(ctx, status).selectAll("m").select(["u.sealed_name", "u.sealed"]);
+    let found = selectPeople(ctx, status).selectAll("m").select(["u.sealed_name", "u.sealed"]);
     if (role) found = found.where("m.role", "=", role);
     if (tokens.length > 0) found = found.where(holdsTokens(tokens));
     if (from) found = found.where(sql`(m.created_at, m.id)`, past, sql`(${from.at}, ${from.id})`);
@@ -77,17 +71,13 @@ export async function searchDirectory(
   const { vault } = ctx;
   const tokens = queryTokens(vault, PEOPLE, query);
   if (tokens.length === 0) return { items: [], nextCursor: null };
-  const rows = await people(ctx, "approved")
-    .select(["m.user_id", "m.sealed_unit", "u.sealed_name"])
+  const rows = await selectPeople(ctx, "approved")
+    .select(PERSON_COLUMNS)
     .where(holdsTokens(tokens))
     .orderBy(sql`${wholeUnitToken(vault, query)} = any(m.search_tokens)`, "desc")
     .orderBy("m.id")
     .limit(DIRECTORY_CANDIDATES)
     .execute();
-  const candidates = rows.map((row) => ({
-    userId: row.user_id,
-    fullName: openName(vault, row.sealed_name),
-    unitLabel: vault.open<string>(row.sealed_unit),
-  }));
+  const candidates = rows.map((row) => openPerson(vault, row));
   return { items: directoryMatches(candidates, query), nextCursor: null };
 }

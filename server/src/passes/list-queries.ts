@@ -27,24 +27,17 @@ function pageStatements(name: string, whose: string): Record<Direction, Statemen
     statement(
       `${name}-${direction}`,
       `select ${PASS_COLUMNS} from ${PASS_TABLES}
-       where ${whose} and (p.over_at, p.id) ${DIRECTIONS[direction].after} ($3, $4)
+       where ${whose} and (p.over_at, p.id) ${DIRECTIONS[direction].after} ($1, $2)
        order by ${DIRECTIONS[direction].order} limit ${PAGE_SIZE + 1}`,
     );
   return { onward: going("onward"), back: going("back") };
 }
 
-const PAGES = {
-  own: pageStatements(
-    "own-passes",
-    "p.host_user_id = $1 and ($2::uuid is null or p.community_id = $2)",
-  ),
-  community: pageStatements(
-    "community-passes",
-    `p.community_id = $2 and exists (
-       select from memberships
-       where user_id = $1 and community_id = $2 and status = 'approved' and role = 'admin')`,
-  ),
-};
+const OWN_PAGE = pageStatements(
+  "own-passes",
+  "p.host_user_id = $4 and ($3::uuid is null or p.community_id = $3)",
+);
+const COMMUNITY_PAGE = pageStatements("community-passes", "p.community_id = $3");
 
 const PENDING = statement<PassRow>(
   "pending-passes",
@@ -70,15 +63,12 @@ function courseOf({ when, cursor }: PassListQuery, now: Date): Position & { dire
     : { direction: "back", ...(left && left.at <= edge.at ? left : edge) };
 }
 
-/** A page with no filter, in one round trip. A community's is empty for anyone but its admin. */
+/** A page with no filter, in one round trip. A community's scope must come from `scopeOf`. */
 export function findPage(ctx: CallerContext, list: PassListQuery): Promise<PassRow[]> {
   const { direction, at, id } = courseOf(list, ctx.now);
-  return ctx.run(PAGES[list.scope ?? "own"][direction], [
-    ctx.caller.userId,
-    list.communityId,
-    at,
-    id,
-  ]);
+  return list.scope === "community"
+    ? ctx.run(COMMUNITY_PAGE[direction], [at, id, list.communityId])
+    : ctx.run(OWN_PAGE[direction], [at, id, list.communityId, ctx.caller.userId]);
 }
 
 /** Days and search tokens both differ from one community to the next. */

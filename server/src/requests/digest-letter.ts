@@ -1,4 +1,5 @@
 import { countOf } from "@/domain/common/text";
+import { WEB_APP_PATH } from "@/domain/common/web-app";
 import type { Notification } from "@/domain/inbox/types";
 import { MAIL_OPTIONS } from "@/domain/requests/mail";
 import type { Letter } from "@/server/src/platform/letter";
@@ -14,8 +15,8 @@ export function digestLetter(
   const toDecide = types.every((type) => MAIL_OPTIONS.approvals.types.includes(type));
   const ending = {
     action: toDecide
-      ? { label: "Open Requests", url: `${publicUrl}/app/requests` }
-      : { label: "Open Notifications", url: `${publicUrl}/app/notifications` },
+      ? { label: "Open Requests", url: `${publicUrl}${WEB_APP_PATH}/requests` }
+      : { label: "Open Notifications", url: `${publicUrl}${WEB_APP_PATH}/notifications` },
     footnote: "You can choose what reaches you by e-mail in Gatelight's Settings.",
   };
   const [only] = items;

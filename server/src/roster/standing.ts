@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { asKnown, type KnownPerson, type Standing } from "@/domain/roster/plan";
 import type { Invitee } from "@/domain/roster/types";
 import { contactHash, openContactDetails } from "@/server/src/accounts/contacts";
-import { openName } from "@/server/src/accounts/names";
+import { openPerson, PERSON_COLUMNS, selectPeople } from "@/server/src/communities/person";
 import { wholeUnitToken } from "@/server/src/communities/records";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { whyNotTextable } from "./message";
@@ -28,12 +28,7 @@ async function cluesTo({ vault, member }: MemberContext, invitees: Invitee[]): P
   };
 }
 
-const currentMembers = ({ db, member }: MemberContext) =>
-  db
-    .selectFrom("memberships as m")
-    .innerJoin("users as u", "u.id", "m.user_id")
-    .where("m.community_id", "=", member.communityId)
-    .where("m.status", "in", ["approved", "pending"]);
+const currentMembers = (ctx: MemberContext) => selectPeople(ctx, "approved", "pending");
 
 /** A profile's phone and e-mail address have no hash, so every member's are opened. */
 async function listingAnyOf(ctx: MemberContext, contacts: Set<string>): Promise<string[]> {
@@ -49,7 +44,7 @@ async function readMembers(ctx: MemberContext, clues: Clues): Promise<KnownPerso
   const { vault } = ctx;
   const listing = await listingAnyOf(ctx, clues.contacts);
   const rows = await currentMembers(ctx)
-    .select(["m.sealed_unit", "u.sealed_name", "u.sealed"])
+    .select([...PERSON_COLUMNS, "u.sealed"])
     .select(sql<Buffer[]>`array(select sealed from identities where user_id = u.id)`.as("signIns"))
     .where(
       sql<boolean>`(m.user_id = any(${listing})
@@ -62,8 +57,7 @@ async function readMembers(ctx: MemberContext, clues: Clues): Promise<KnownPerso
     const { phone, contactEmail } = openContactDetails(vault, row.sealed);
     const signsInWith = row.signIns.map((sealed) => vault.open<string>(sealed));
     return {
-      fullName: openName(vault, row.sealed_name),
-      unitLabel: vault.open<string>(row.sealed_unit),
+      ...openPerson(vault, row),
       contacts: [...new Set([phone, contactEmail, ...signsInWith])].filter(Boolean),
     };
   });

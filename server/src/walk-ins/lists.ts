@@ -1,4 +1,5 @@
 import { sql, type SqlBool } from "kysely";
+import { MAX } from "uuid";
 import type { Page } from "@/domain/api/route";
 import type { Input } from "@/domain/api/routes";
 import { later } from "@/domain/common/time";
@@ -8,7 +9,7 @@ import { isOnShow, isWaitingWalkIn, TIME_ON_SHOW, TIME_TO_ENTER } from "@/domain
 import type { WalkIn } from "@/domain/walk-ins/types";
 import { type Reachable, showWalkIn } from "@/domain/walk-ins/view";
 import { openContactDetails } from "@/server/src/accounts/contacts";
-import { openName } from "@/server/src/accounts/names";
+import { openPerson, PERSON_COLUMNS, selectPeople } from "@/server/src/communities/person";
 import { wholeUnitToken } from "@/server/src/communities/records";
 import { PASS_COLUMNS, PASS_TABLES, passReader, type PassRow } from "@/server/src/passes/records";
 import type { Context } from "@/server/src/platform/context";
@@ -30,7 +31,6 @@ const FOR_HOST = statement<PassRow>(
   "walk-ins-for-host",
   walkInsWhere("p.host_user_id = $1 and p.status = 'pending'"),
 );
-const LAST_ID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 
 /** Walk-ins that end after `since`, the soonest first. */
 async function readWalkIns(
@@ -38,7 +38,7 @@ async function readWalkIns(
   list: Statement<PassRow>,
   from: { ownerId: string; since: Date; cursor: string | undefined },
 ): Promise<Page<PassRecord>> {
-  const { at, id } = readCursor(from.cursor) ?? { at: from.since, id: LAST_ID };
+  const { at, id } = readCursor(from.cursor) ?? { at: from.since, id: MAX };
   // Twice the longest that one can last, as another process's clock may be ahead.
   const rows = await ctx.run(list, [from.ownerId, at, id, later(ctx.now, 2 * TIME_TO_ENTER)]);
   return pageOf(rows, (row) => ({ at: new Date(row.over_at), id: row.id }), passReader(ctx));
@@ -50,19 +50,13 @@ async function readHouseholds(ctx: MemberContext, passes: PassRecord[]): Promise
   const { vault } = ctx;
   const units = passes.map((pass) => wholeUnitToken(vault, pass.unitLabel));
   const hostIds = passes.map((pass) => pass.hostUserId);
-  const members = await ctx.db
-    .selectFrom("memberships as m")
-    .innerJoin("users as u", "u.id", "m.user_id")
-    .select(["m.user_id", "m.sealed_unit", "u.sealed_name", "u.sealed"])
-    .where("m.community_id", "=", ctx.member.communityId)
-    .where("m.status", "=", "approved")
+  const members = await selectPeople(ctx, "approved")
+    .select([...PERSON_COLUMNS, "u.sealed"])
     .where(sql<SqlBool>`(m.search_tokens && ${units}::integer[] or m.user_id = any(${hostIds}))`)
     .orderBy("m.created_at")
     .execute();
   return members.map((member) => ({
-    userId: member.user_id,
-    fullName: openName(vault, member.sealed_name),
-    unitLabel: vault.open<string>(member.sealed_unit),
+    ...openPerson(vault, member),
     phone: openContactDetails(vault, member.sealed).phone,
   }));
 }
