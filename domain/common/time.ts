@@ -70,12 +70,17 @@ export function formatInZone(moment: Moment, zone: string, pattern: string): str
   return format(new TZDate(new Date(moment).getTime(), knownName(zone)), pattern);
 }
 
+/** What the wall clock of `zone` shows, laid out as ISO 8601. It costs far less than a pattern. */
+function wallClock(moment: Moment, zone: string): string {
+  return toInstant(later(moment, tzOffset(knownName(zone), new Date(moment)) * MINUTE));
+}
+
 export function localDay(moment: Moment, zone: string): LocalDay {
-  return formatInZone(moment, zone, "yyyy-MM-dd");
+  return wallClock(moment, zone).slice(0, 10);
 }
 
 export function localTime(moment: Moment, zone: string): LocalTime {
-  return formatInZone(moment, zone, "HH:mm");
+  return wallClock(moment, zone).slice(11, 16);
 }
 
 /** The moment when the wall clock of `zone` shows that day and time. */
