@@ -2,45 +2,23 @@ import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation";
 import { isCurrent } from "@/domain/communities/membership";
 import { BannerCard } from "@/src/components/BannerCard";
-import { Button } from "@/src/components/Button";
-import { ButtonRow } from "@/src/components/ButtonRow";
 import { CardGrid } from "@/src/components/CardGrid";
 import { MembershipBadge, PlacePills } from "@/src/components/communities/badges";
-import { EmptyState } from "@/src/components/EmptyState";
 import { Icon } from "@/src/components/Icon";
 import { Row } from "@/src/components/Row";
 import { Screen } from "@/src/components/Screen";
 import { NotLoaded } from "@/src/components/shell/NotLoaded";
 import { useMemberships } from "@/src/hooks/memberships";
+import { JoinOrCreate, NoCommunityYet } from "./JoinOrCreate";
 
 export function CommunitiesScreen({ navigation }: ScreenProps<"Communities">): ReactNode {
   const { all, current, query } = useMemberships();
   if (!query.data) return <NotLoaded query={query} />;
   const past = all.filter(({ status }) => !isCurrent(status));
   return (
-    <Screen
-      onRefresh={() => query.refetch()}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            label="Create community"
-            onPress={() => navigation.navigate("CreateCommunity")}
-          />
-          <Button
-            label="Join"
-            icon="key-outline"
-            onPress={() => navigation.navigate("JoinCommunity")}
-          />
-        </ButtonRow>
-      }
-    >
+    <Screen onRefresh={() => query.refetch()}>
       {all.length === 0 && (
-        <EmptyState
-          icon="home-city-outline"
-          title="Join or create a community"
-          message="Residents and guards join with an invite code. A manager creates the community."
-        />
+        <NoCommunityYet why="Residents and guards join with an invite code. A manager creates the community." />
       )}
       <CardGrid maxColumns={2}>
         {[...current, ...past].map(({ community, ...membership }) => (
@@ -60,6 +38,7 @@ export function CommunitiesScreen({ navigation }: ScreenProps<"Communities">): R
           </BannerCard>
         ))}
       </CardGrid>
+      <JoinOrCreate />
     </Screen>
   );
 }

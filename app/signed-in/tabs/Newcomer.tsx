@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useAppNavigation } from "@/app/navigation";
+import { JoinOrCreate, NoCommunityYet } from "@/app/signed-in/communities/JoinOrCreate";
 import type { MyMembership } from "@/domain/communities/types";
 import { ConfirmEmailBanner } from "@/src/components/accounts/ConfirmEmailBanner";
 import { BannerCard } from "@/src/components/BannerCard";
-import { Card } from "@/src/components/Card";
-import { Divider } from "@/src/components/Divider";
-import { EmptyState } from "@/src/components/EmptyState";
-import { LinkRow } from "@/src/components/LinkRow";
+import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
 import { Screen } from "@/src/components/Screen";
 import { useMemberships } from "@/src/hooks/memberships";
@@ -16,28 +14,17 @@ function NewcomerHome({ children }: { children: ReactNode }): ReactNode {
   const navigation = useAppNavigation();
   const { query } = useMemberships();
   return (
-    <Screen
-      width="narrow"
-      onRefresh={() => query.refetch()}
-      action={{ label: "New pass", icon: "plus", onPress: () => navigation.navigate("NewPass") }}
-    >
+    <Screen width="narrow" onRefresh={() => query.refetch()}>
       <ConfirmEmailBanner />
       {children}
-      <Card>
-        <LinkRow
-          icon="key-outline"
-          label="Join with an invite code"
-          hint="Your property manager has it"
-          onPress={() => navigation.navigate("JoinCommunity")}
-        />
-        <Divider />
-        <LinkRow
-          icon="home-plus-outline"
-          label="Create community"
-          hint="You become its admin"
-          onPress={() => navigation.navigate("CreateCommunity")}
-        />
-      </Card>
+      <JoinOrCreate />
+      <Button
+        variant="text"
+        icon="plus"
+        label="New pass"
+        style={{ alignSelf: "center" }}
+        onPress={() => navigation.navigate("NewPass")}
+      />
     </Screen>
   );
 }
@@ -45,11 +32,7 @@ function NewcomerHome({ children }: { children: ReactNode }): ReactNode {
 export function NoCommunity(): ReactNode {
   return (
     <NewcomerHome>
-      <EmptyState
-        icon="home-city-outline"
-        title="Join or create a community"
-        message="Link your profile to where you live or work, and you can invite visitors through its gate."
-      />
+      <NoCommunityYet why="Link your profile to where you live or work, and you can invite visitors through its gate." />
     </NewcomerHome>
   );
 }

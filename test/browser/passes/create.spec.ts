@@ -10,7 +10,7 @@ test("acceptance check 1: with no membership, New pass prompts to join and offer
 }) => {
   const page = await open(await signUp(server, "Nadia Newcomer"), "/");
   await button(page, "New pass").click();
-  await expect(button(page, "Join a community")).toBeVisible();
+  await expect(button(page, "Join With an invite code")).toBeVisible();
   await expect(shown(page, "Join or create a community")).toBeVisible();
   await expect(button(page, "Create pass")).toHaveCount(0);
 });
