@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, useWindowDimensions, View, type TextInputProps } from "react-native";
 import { makeStyles, TARGET, useTheme } from "@/src/theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
+import { Text } from "./Text";
 
 interface Props extends Pick<
   TextInputProps,
@@ -20,6 +21,7 @@ interface Props extends Pick<
 
 export function SearchBox({
   label,
+  placeholder = label,
   value,
   onChange,
   onFilter,
@@ -29,28 +31,37 @@ export function SearchBox({
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
+  // An input cuts its placeholder off at one line, so large text gets one that can wrap.
+  const wrapped = useWindowDimensions().fontScale > 1 && value === "";
   return (
     <Row>
       <View style={[styles.well, styles.box, focused && styles.active]}>
         <Icon name="magnify" size={22} />
-        <TextInput
-          role="searchbox"
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors.inkFaint}
-          value={value}
-          onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          keyboardAppearance={dark ? "dark" : "light"}
-          maxLength={80}
-          maxFontSizeMultiplier={2}
-          style={styles.input}
-          {...input}
-        />
+        <View style={styles.field}>
+          {wrapped && (
+            <Text aria-hidden variant="input" tone="faint" style={styles.placeholder}>
+              {placeholder}
+            </Text>
+          )}
+          <TextInput
+            role="searchbox"
+            aria-label={label}
+            placeholder={wrapped ? undefined : placeholder}
+            placeholderTextColor={colors.inkFaint}
+            value={value}
+            onChangeText={onChange}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            keyboardAppearance={dark ? "dark" : "light"}
+            maxLength={80}
+            maxFontSizeMultiplier={2}
+            style={[styles.input, wrapped && styles.over]}
+            {...input}
+          />
+        </View>
         {value !== "" && (
           <IconButton icon="close" label="Clear" tone="soft" onPress={() => onChange("")} />
         )}
@@ -79,10 +90,11 @@ const useStyles = makeStyles(({ colors, radius, space, typography }) => ({
   },
   box: { flex: 1, flexDirection: "row", alignItems: "center", paddingLeft: space.md },
   active: { borderColor: colors.actionInk },
+  field: { flex: 1, justifyContent: "center", minHeight: TARGET },
+  placeholder: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  over: { position: "absolute", width: "100%", height: "100%" },
   input: {
     ...typography.input,
-    flex: 1,
-    minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: space.sm,
     color: colors.ink,

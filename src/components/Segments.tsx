@@ -1,5 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { Animated, View, type LayoutRectangle, type ScrollView } from "react-native";
+import {
+  Animated,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ScrollView,
+} from "react-native";
 import { makeStyles, TARGET, useEased, useReducedMotion, useWide } from "@/src/theme";
 import { CountBadge } from "./CountBadge";
 import { Scroller } from "./Scroller";
@@ -7,6 +13,7 @@ import { Tap } from "./Tap";
 import { Text } from "./Text";
 
 const LINE_WIDTH = 100;
+const LARGEST_TEXT = 1.5;
 
 interface Props<Value extends string> {
   /** Names the group for screen readers. */
@@ -24,6 +31,8 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   const wide = useWide();
+  // Large text would push whole tabs out of sight, so they go on to another row.
+  const wraps = useWindowDimensions().fontScale > 1;
   // Only widths are kept: a browser reports a change of size, but not a move.
   const [widths, setWidths] = useState<Partial<Record<Value, number>>>({});
   const index = options.findIndex((option) => option.value === value);
@@ -48,7 +57,11 @@ export function Segments<Value extends string>({
       style={styles.strip}
       contentContainerStyle={styles.grow}
     >
-      <View role="tablist" aria-label={label} style={styles.tabs}>
+      <View
+        role="tablist"
+        aria-label={label}
+        style={[styles.tabs, wraps && room > 0 && { width: room, flexWrap: "wrap" }]}
+      >
         {options.map((option) => (
           <Tap
             key={option.value}
@@ -60,16 +73,21 @@ export function Segments<Value extends string>({
             }
             style={[styles.tab, !wide && styles.shared]}
           >
-            <Text variant="button" tone={option.value === value ? "info" : "soft"}>
+            <Text
+              variant="button"
+              tone={option.value === value ? "info" : "soft"}
+              maxFontSizeMultiplier={LARGEST_TEXT}
+            >
               {option.label}
             </Text>
             {!!option.count && (
               <CountBadge count={option.count} tone={option.value === value ? "info" : "quiet"} />
             )}
+            {wraps && option.value === value && <View style={[styles.line, styles.whole]} />}
           </Tap>
         ))}
       </View>
-      {index >= 0 && !!width && <Underline x={x} width={width} />}
+      {!wraps && index >= 0 && !!width && <Underline x={x} width={width} />}
     </Scroller>
   );
 }
@@ -97,6 +115,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   // These tabs share what room is left, so less padding only shows where there is none.
   shared: { flexGrow: 1, minWidth: TARGET, paddingHorizontal: space.sm },
+  whole: { width: "100%" },
   line: {
     position: "absolute",
     left: 0,

@@ -25,7 +25,7 @@ export function ValueRow({ label, value, icon, tone, mono }: Props): ReactNode {
       <Text
         variant={mono ? "code" : "label"}
         tone={tone}
-        style={[styles.value, !large && styles.beside]}
+        style={large ? styles.words : styles.beside}
       >
         {value}
       </Text>
@@ -35,9 +35,8 @@ export function ValueRow({ label, value, icon, tone, mono }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start", columnGap: space.lg },
-  wrapping: { flexWrap: "wrap" },
+  wrapping: { flexWrap: "wrap", justifyContent: "space-between" },
   label: { maxWidth: "50%" },
   words: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
-  beside: { flexBasis: 0 },
+  beside: { flex: 1, textAlign: "right" },
 });
