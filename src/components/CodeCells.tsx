@@ -5,12 +5,8 @@ import { makeStyles } from "@/src/theme";
 import { Labelled, useFieldAria, type FieldWords } from "./Labelled";
 import { Text } from "./Text";
 
-const DIGITS = { inputMode: "numeric", autoComplete: "one-time-code" } as const;
-const LETTERS = { autoCapitalize: "characters", autoComplete: "off" } as const;
-
 interface Props extends FieldWords {
-  /** 6 is a one-time code of digits; 8 is a pass or invite code. */
-  length: 6 | 8;
+  length: number;
   value: string;
   onChange: (code: string) => void;
   onComplete?: (code: string) => void;
@@ -33,12 +29,9 @@ export function CodeCells({
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const { noteId, aria } = useFieldAria(words);
-  const digits = length === 6;
 
   function change(typed: string): void {
-    const code = readCode(typed)
-      .replace(digits ? /\D/g : /[^A-Z0-9]/g, "")
-      .slice(0, length);
+    const code = readCode(typed).replace(/\D/g, "").slice(0, length);
     onChange(code);
     if (code.length === length && code !== value) onComplete?.(code);
   }
@@ -52,8 +45,6 @@ export function CodeCells({
               key={index}
               style={[
                 styles.cell,
-                digits ? styles.round : styles.square,
-                !digits && index === length / 2 && styles.secondHalf,
                 focused && index === Math.min(value.length, length - 1) && styles.next,
                 !!words.error && styles.wrong,
               ]}
@@ -76,7 +67,8 @@ export function CodeCells({
           spellCheck={false}
           caretHidden
           style={styles.input}
-          {...(digits ? DIGITS : LETTERS)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
           {...aria}
         />
       </View>
@@ -95,15 +87,15 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   cell: {
     flex: 1,
+    maxWidth: 46,
+    aspectRatio: 1,
+    borderRadius: radius.round,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 1,
     borderColor: colors.fieldEdge,
     backgroundColor: colors.field,
   },
-  round: { maxWidth: 46, aspectRatio: 1, borderRadius: radius.round },
-  square: { height: 48, borderRadius: radius.badge },
-  secondHalf: { marginLeft: space.sm },
   next: { borderColor: colors.actionInk, boxShadow: `0px 0px 0px 1px ${colors.actionInk}` },
   wrong: { borderColor: colors.dangerInk },
   letter: { fontSize: 20, lineHeight: 26, letterSpacing: 0 },
@@ -115,5 +107,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     opacity: 0.02,
     color: "transparent",
     fontSize: 16,
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
 }));

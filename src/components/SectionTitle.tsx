@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { IconName } from "@/src/theme";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
-import { Stack } from "./Stack";
 import { Text } from "./Text";
 
 export interface SectionTitleProps {
@@ -25,25 +24,26 @@ export function SectionTitle({
   const { fontScale } = useWindowDimensions();
   return (
     <Row wrap>
-      <Row style={[styles.words, { flexBasis: 120 * fontScale }]}>
-        {icon && <Icon name={icon} tone="info" />}
-        <Stack grow gap={0}>
-          <Text variant={large ? "title" : "section"} heading={large ? 1 : 2}>
+      <View style={[styles.words, { flexBasis: 120 * fontScale }]}>
+        <Row>
+          {icon && <Icon name={icon} tone="info" />}
+          <Text variant={large ? "title" : "section"} heading={large ? 1 : 2} style={styles.title}>
             {title}
           </Text>
-          {!!subtitle && (
-            <Text variant={large ? "body" : "small"} tone="soft">
-              {subtitle}
-            </Text>
-          )}
-        </Stack>
-      </Row>
+        </Row>
+        {!!subtitle && (
+          <Text variant={large ? "body" : "small"} tone="soft">
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {!!right && <View style={styles.right}>{right}</View>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  title: { flex: 1 },
   right: { maxWidth: "100%" },
 });
