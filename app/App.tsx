@@ -62,9 +62,7 @@ function SignedInPart({ link }: { link: WaitingLink }): ReactNode {
   if (typeof part === "object") return <part.SignedIn link={link} />;
   return (
     <Starting>
-      {part && (
-        <ErrorState message={new NoConnection().message} onRetry={() => setPart(undefined)} />
-      )}
+      {part && <ErrorState error={new NoConnection().message} onRetry={() => setPart(undefined)} />}
     </Starting>
   );
 }

@@ -22,3 +22,19 @@ export function problemText(error: unknown): string {
   const unexplained = error.status === 403 && !error.message.includes("not allowed");
   return unexplained ? `${notAllowed().message}. ${error.message}` : error.message;
 }
+
+/** Why a read has no answer, under the names of `ErrorState`'s props. */
+export interface Failure {
+  error?: string;
+  offline?: boolean;
+  /** An answer that asking again would not change. */
+  refused?: 403 | 404;
+}
+
+export function failureOf(error: unknown): Failure {
+  return {
+    error: error ? problemText(error) : undefined,
+    offline: error instanceof NoConnection,
+    refused: ([403, 404] as const).find((status) => isRefusal(error, status)),
+  };
+}

@@ -1,6 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
+import type { Failure } from "@/src/api/errors";
 import { makeStyles, space, useColumns, useSidePadding } from "@/src/theme";
 import { useBottomInset } from "./bottom-inset";
 import type { Action } from "./Button";
@@ -20,7 +21,7 @@ const HALF_GAP = space.cards / 2;
 /** FlashList would hold the old first card in place, and so hide one that arrives above it. */
 const SHOW_ARRIVALS = { disabled: true };
 
-interface Props<Item> {
+interface Props<Item> extends Failure {
   items: readonly Item[] | undefined;
   keyOf: (item: Item) => string;
   /** Cards are recycled: one that keeps state needs its own `key`. */
@@ -30,8 +31,6 @@ interface Props<Item> {
   footer?: ReactNode;
   empty: EmptyStateProps | null;
   loading?: boolean;
-  error?: string;
-  offline?: boolean;
   /** Pull to refresh, and "Try again". */
   onRefresh?: () => unknown;
   onLoadMore?: () => void;
@@ -51,6 +50,7 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
     empty,
     error,
     offline,
+    refused,
     onRefresh,
     maxColumns = 3,
     isFullWidth,
@@ -62,9 +62,17 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
   const paddingBottom = useBottomInset() + (action ? FLOATING_ACTION_ROOM : 0);
   const refreshControl = usePullToRefresh(onRefresh);
 
+  // The list would keep the heights of its rows when their number of columns changes.
+  const list = useRef<FlashListRef<Item>>(null);
+  const laidOutIn = useRef(columns);
+  useLayoutEffect(() => {
+    if (laidOutIn.current !== columns) list.current?.clearLayoutCacheOnUpdate();
+    laidOutIn.current = columns;
+  }, [columns]);
+
   function whenEmpty(): ReactNode {
     if (error || (offline && (props.loading || !props.items)))
-      return <ErrorState offline={offline} message={error} onRetry={onRefresh} />;
+      return <ErrorState error={error} offline={offline} refused={refused} onRetry={onRefresh} />;
     if (props.loading)
       return <Skeletons shape={props.skeleton} count={3 * columns} maxColumns={maxColumns} />;
     return empty && <EmptyState {...empty} />;
@@ -74,15 +82,14 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
     <Notice
       tone="warn"
       message={error}
-      action={onRefresh && { label: "Try again", onPress: onRefresh }}
+      action={onRefresh && !refused ? { label: "Try again", onPress: onRefresh } : undefined}
     />
   );
 
   return (
     <KeyboardSafe style={styles.page}>
       <FlashList
-        // It keeps the heights of its rows when their number of columns changes.
-        key={columns}
+        ref={list}
         {...SCROLL_MANNERS}
         data={items}
         keyExtractor={props.keyOf}

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import type { Page } from "@/domain/api/route";
 import type { Input, Result, RouteName } from "@/domain/api/routes";
 import { callRoute } from "@/src/api/api";
-import { NoConnection, problemText } from "@/src/api/errors";
+import { type Failure, failureOf } from "@/src/api/errors";
 import { type DatedPage, readSparingly } from "@/src/api/settled-pages";
 import { useServices } from "@/src/context";
 import { type ReadOptions, useReadSettings } from "./read";
@@ -20,7 +20,7 @@ interface ListOptions extends ReadOptions {
 }
 
 /** A list's state, under the names of `CardList`'s props. */
-export interface PagedList<Item, Answer = Page<Item>> {
+export interface PagedList<Item, Answer = Page<Item>> extends Failure {
   /** Undefined until the first page is in. */
   items: Item[] | undefined;
   /** For what a route says besides its items. */
@@ -28,8 +28,6 @@ export interface PagedList<Item, Answer = Page<Item>> {
   hasMore: boolean;
   loading: boolean;
   loadingMore: boolean;
-  error: string | undefined;
-  offline: boolean;
   onRefresh: () => Promise<unknown>;
   onLoadMore: () => void;
 }
@@ -70,8 +68,7 @@ export function usePagedList<Name extends ListName>(
     hasMore: query.hasNextPage,
     loading: query.isPending && options.enabled !== false,
     loadingMore: query.isFetchingNextPage,
-    error: query.error ? problemText(query.error) : undefined,
-    offline: query.error instanceof NoConnection,
+    ...failureOf(query.error),
     onRefresh: () => query.refetch(),
     onLoadMore: () => void (query.hasNextPage && loadMore()),
   };

@@ -25,7 +25,7 @@ export function PhoneNumberForm(props: Props): ReactNode {
   const { data, error, refetch } = useSignInOptions();
   if (data?.phoneSignIn) return <NumberFields countries={data.phoneCountries} {...props} />;
   if (data) return <Notice message="This server sends no text messages. Use e-mail to sign in." />;
-  if (error) return <ErrorState compact message={problemText(error)} onRetry={refetch} />;
+  if (error) return <ErrorState compact error={problemText(error)} onRetry={refetch} />;
   return <Spinner large />;
 }
 

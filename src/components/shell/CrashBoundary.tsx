@@ -1,15 +1,17 @@
-import { Component, type ReactNode } from "react";
+import { Component, type ReactNode, useContext } from "react";
 import { EmptyState } from "@/src/components/EmptyState";
 import { Screen } from "@/src/components/Screen";
 import { useServices } from "@/src/context";
+import { ScreenBack } from "@/src/context/screen";
 
 interface Props {
   /** Without it, the way out is to draw the same screen again. */
   onBack?: () => void;
+  report: (error: unknown) => void;
   children: ReactNode;
 }
 
-class Boundary extends Component<Props & { report: (error: unknown) => void }> {
+class Boundary extends Component<Props> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): { crashed: boolean } {
@@ -42,7 +44,8 @@ class Boundary extends Component<Props & { report: (error: unknown) => void }> {
   }
 }
 
-export function CrashBoundary(props: Props): ReactNode {
+export function CrashBoundary({ children }: { children: ReactNode }): ReactNode {
+  const onBack = useContext(ScreenBack);
   const { crashes, offline, queryClient } = useServices();
 
   function report(error: unknown): void {
@@ -55,5 +58,9 @@ export function CrashBoundary(props: Props): ReactNode {
     );
   }
 
-  return <Boundary {...props} report={report} />;
+  return (
+    <Boundary onBack={onBack} report={report}>
+      {children}
+    </Boundary>
+  );
 }

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { NoConnection, problemText } from "@/src/api/errors";
+import { failureOf } from "@/src/api/errors";
 import { ErrorState } from "@/src/components/ErrorState";
 import { Screen } from "@/src/components/Screen";
 import { Skeletons, type SkeletonShape } from "@/src/components/Skeletons";
@@ -15,11 +15,7 @@ export function NotLoaded({ query: { error, refetch }, shape = "banner" }: Props
   return (
     <Screen>
       {error ? (
-        <ErrorState
-          offline={error instanceof NoConnection}
-          message={problemText(error)}
-          onRetry={() => refetch()}
-        />
+        <ErrorState {...failureOf(error)} onRetry={() => refetch()} />
       ) : (
         <Skeletons shape={shape} count={2} maxColumns={1} />
       )}

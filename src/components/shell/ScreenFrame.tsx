@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
-import { ScreenShowing } from "@/src/context/screen";
+import { ScreenBack, ScreenShowing } from "@/src/context/screen";
 import { CrashBoundary } from "./CrashBoundary";
 
 const SHOWING = { flex: 1 };
@@ -9,7 +9,7 @@ const SHOWING = { flex: 1 };
 const COVERED = Platform.OS === "web" ? { flex: 1, visibility: "hidden" } : SHOWING;
 
 interface Props {
-  /** The way out of a crash. */
+  /** The way out of a crash, or of something that is refused. */
   onBack?: () => void;
   children: ReactNode;
 }
@@ -19,7 +19,9 @@ export function ScreenFrame({ onBack, children }: Props): ReactNode {
   return (
     <ScreenShowing value={showing}>
       <View style={showing ? SHOWING : COVERED}>
-        <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
+        <ScreenBack value={onBack}>
+          <CrashBoundary>{children}</CrashBoundary>
+        </ScreenBack>
       </View>
     </ScreenShowing>
   );

@@ -64,6 +64,24 @@ test('a 422 shows at its field, and a 403 as "not allowed"', async ({ estate, op
   await expect(page.getByRole("alert")).toContainText("not allowed");
 });
 
+test("a read that is refused names the cause, and offers the way back and no retry", async ({
+  estate,
+  open,
+}) => {
+  const page = await open(estate.resident);
+  const causes = {
+    [`/communities/${estate.communityId}/members`]: "You are not allowed to see this",
+    [`/passes/${estate.admin.id}`]: "That pass was not found",
+  };
+  for (const [path, cause] of Object.entries(causes)) {
+    await page.goto(`/app${path}`);
+    await expect(page.getByText(cause)).toBeVisible();
+    await expect(button(page, "Try again")).toHaveCount(0);
+    await button(page, "Go back").click();
+    await expect(tab(page, "Home")).toBeVisible();
+  }
+});
+
 test("leaving a form with changes asks first, by the browser's reload and Back too", async ({
   estate,
   open,

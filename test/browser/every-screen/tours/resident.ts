@@ -94,7 +94,7 @@ export const trouble: Tour = {
   name: "loading, failure and no connection",
   person: ({ resident }) => resident,
   sights: [
-    { name: "a missing pass", at: ({ admin }) => `/passes/${admin.id}`, shows: "This didn't load" },
+    { name: "a missing pass", at: ({ admin }) => `/passes/${admin.id}`, shows: "was not found" },
     { name: "loading", at: "/", steps: [neverAnswer, press("Regulars", "tab")], shows: "Loading" },
     {
       name: "no match",
