@@ -19,13 +19,7 @@ const DOCUMENT_TITLE = {
 };
 
 function header({ options, back, navigation }: NativeStackHeaderProps): ReactNode {
-  return (
-    <ScreenTop
-      title={options.title}
-      onBack={back && (() => navigation.goBack())}
-      right={options.headerRight?.({ canGoBack: back !== undefined })}
-    />
-  );
+  return <ScreenTop title={options.title} onBack={back && (() => navigation.goBack())} />;
 }
 
 /** A link from one pass to another changes only params. The screen must start afresh all the same. */

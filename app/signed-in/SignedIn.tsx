@@ -72,7 +72,7 @@ export function SignedIn({ link: { path, forget } }: { link: WaitingLink }): Rea
       <Starting>
         {error && (
           <>
-            <ErrorState compact message={problemText(error)} onRetry={() => refetch()} />
+            <ErrorState compact error={problemText(error)} onRetry={() => refetch()} />
             <Button variant="text" label="Sign out" onPress={session.signOut} />
           </>
         )}

@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { HEADER_HEIGHT, makeStyles } from "@/src/theme";
+import Toast from "react-native-toast-message";
+import { HEADER_HEIGHT, makeStyles, useWide } from "@/src/theme";
 import { Avatar, initialsOf } from "./Avatar";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Switcher, type SwitcherProps } from "./Switcher";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
+import { TOAST_WIDTH, useToastRoom } from "./toast";
 
 interface Props {
   title?: string;
@@ -16,13 +18,14 @@ interface Props {
   onBack?: () => void;
   /** The initials disc, where there is no way back. */
   profile?: { name: string; onPress: () => void };
-  /** Icon buttons, with the tone "onFill". */
-  right?: ReactNode;
 }
 
-export function HeaderBar({ title, switcher, onBack, profile, right }: Props): ReactNode {
+/** Makes room for a toast: beside the title, or on a phone in its place. */
+export function HeaderBar({ title, switcher, onBack, profile }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const toastRoom = useToastRoom();
+  const givesWay = !useWide() && toastRoom > 0;
   return (
     <View
       style={[
@@ -30,7 +33,7 @@ export function HeaderBar({ title, switcher, onBack, profile, right }: Props): R
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Row gap="xs" style={styles.bar}>
+      <Row gap="xs" style={[styles.bar, { minHeight: Math.max(HEADER_HEIGHT, toastRoom) }]}>
         {onBack && <IconButton icon="chevron-left" label="Back" tone="onFill" onPress={onBack} />}
         {!onBack && profile && (
           <Tap
@@ -41,8 +44,11 @@ export function HeaderBar({ title, switcher, onBack, profile, right }: Props): R
             <Avatar name={profile.name} size={40} tone="onFill" />
           </Tap>
         )}
-        <View style={styles.middle}>
-          {switcher && <Switcher {...switcher} />}
+        <View
+          collapsable={false}
+          style={[styles.middle, toastRoom > 0 && (givesWay ? styles.unseen : styles.beside)]}
+        >
+          {switcher && <Switcher {...switcher} onFocus={givesWay ? Toast.hide : undefined} />}
           {!switcher && !!title && (
             <Text
               variant="heading"
@@ -56,7 +62,6 @@ export function HeaderBar({ title, switcher, onBack, profile, right }: Props): R
             </Text>
           )}
         </View>
-        {right}
       </Row>
     </View>
   );
@@ -64,8 +69,11 @@ export function HeaderBar({ title, switcher, onBack, profile, right }: Props): R
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   fill: { backgroundColor: colors.brand },
-  bar: { minHeight: HEADER_HEIGHT, paddingHorizontal: space.sm },
+  bar: { paddingHorizontal: space.sm },
   profile: { marginLeft: 6, padding: 2, borderRadius: radius.round, outlineColor: colors.onFill },
   middle: { flex: 1 },
+  // Screen readers and the keyboard still reach it.
+  unseen: { opacity: 0 },
+  beside: { marginRight: TOAST_WIDTH },
   title: { marginLeft: space.sm },
 }));

@@ -2,11 +2,11 @@ import { createContext, type ReactNode, useContext, useEffect, useState } from "
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles } from "@/src/theme";
+import { HEADER_HEIGHT, makeStyles, space } from "@/src/theme";
 import { BottomInset } from "./bottom-inset";
 import { isTypingOnScreen } from "./keyboard";
 import { Rise } from "./Rise";
-import { ToastHost } from "./toast";
+import { ToastHost, useToastRoom } from "./toast";
 
 const TRAVEL = { sheet: 320, dialog: 16, menu: -12 };
 const PLACES = { sheet: "flex-end", dialog: "center", menu: "flex-start" } as const;
@@ -68,6 +68,24 @@ function useHidingLower(visible: boolean): void {
   }, [visible, coverLower]);
 }
 
+/** Where a surface may lie: never under a toast, and for a dialog as far from foot as from top. */
+function Place({ kind, children }: Pick<Props, "kind" | "children">): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const margin = Math.max(kind === "menu" ? HEADER_HEIGHT : space.lg, useToastRoom());
+  return (
+    <View
+      style={[
+        styles.place,
+        { justifyContent: PLACES[kind], paddingTop: top + margin },
+        kind !== "sheet" && { paddingHorizontal: space.gutter, paddingBottom: margin },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** A surface over a scrim. It is a `Modal` because that traps focus, which Paper's portal doesn't. */
 export function Overlay({
   visible,
@@ -93,13 +111,7 @@ export function Overlay({
       accessibilityViewIsModal={sharesModal}
       style={styles.scrim}
     >
-      <View
-        style={[
-          styles.stage,
-          !isSheet && styles.inset,
-          { justifyContent: PLACES[kind], paddingTop: insets.top + 16 },
-        ]}
-      >
+      <Place kind={kind}>
         <Rise
           distance={TRAVEL[kind]}
           onAccessibilityEscape={onClose}
@@ -113,7 +125,7 @@ export function Overlay({
           <BottomInset value={0}>{children}</BottomInset>
         </Rise>
         <Outside onPress={pressOutside} />
-      </View>
+      </Place>
     </KeyboardAvoidingView>
   );
   if (sharesModal) return <Portal>{scrim}</Portal>;
@@ -136,10 +148,9 @@ export function Overlay({
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space, lift }) => ({
+const useStyles = makeStyles(({ colors, radius, lift }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1, alignItems: "center" },
-  inset: { padding: space.gutter },
+  place: { flex: 1, alignItems: "center" },
   outside: { position: "absolute", inset: 0, cursor: "auto" },
   surface: {
     zIndex: 1,
@@ -153,7 +164,6 @@ const useStyles = makeStyles(({ colors, radius, space, lift }) => ({
   dialog: { borderRadius: radius.banner, borderWidth: 1, borderColor: colors.edge },
   menu: {
     alignSelf: "flex-start",
-    marginTop: 40,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.edge,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, space, useSidePadding } from "@/src/theme";
 import { Circles } from "./Circles";
@@ -11,6 +11,9 @@ import { Scroller } from "./Scroller";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
 import { Wordmark } from "./Wordmark";
+
+/** About the height of the wordmark and the sign-in card with what is beneath it. */
+const USUAL_HEIGHT = 690;
 
 interface Props {
   title: string;
@@ -26,6 +29,11 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const paddingHorizontal = useSidePadding("narrow");
+  // From the window alone, so that nothing moves when an error appears or the next step is shorter.
+  const paddingTop = Math.max(
+    space.xl,
+    Math.round((useWindowDimensions().height - top - bottom - USUAL_HEIGHT) / 2),
+  );
   return (
     <KeyboardSafe style={styles.page}>
       <Circles />
@@ -33,7 +41,7 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
         style={{ marginTop: top }}
         contentContainerStyle={[
           styles.content,
-          { paddingHorizontal, paddingBottom: bottom + space.xl },
+          { paddingHorizontal, paddingTop, paddingBottom: bottom + space.xl },
         ]}
       >
         <View style={styles.centre}>
@@ -67,7 +75,7 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
 
 const useStyles = makeStyles(({ colors, radius, lift }) => ({
   page: { backgroundColor: colors.page },
-  content: { flexGrow: 1, justifyContent: "center", gap: space.xl, paddingTop: 40 },
+  content: { gap: space.xl },
   centre: { alignItems: "center" },
   card: {
     gap: space.lg,

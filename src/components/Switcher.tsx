@@ -17,10 +17,17 @@ export interface SwitcherProps {
   onSelect: (id: string) => void;
   /** The rows beneath the communities, such as "Join or create". */
   actions: Action[];
+  onFocus?: () => void;
 }
 
 /** The active community in the header, and the menu that changes it. */
-export function Switcher({ items, activeId, onSelect, actions }: SwitcherProps): ReactNode {
+export function Switcher({
+  items,
+  activeId,
+  onSelect,
+  actions,
+  onFocus,
+}: SwitcherProps): ReactNode {
   const styles = useStyles();
   const squeezed = useSqueezed();
   const [open, setOpen] = useState(false);
@@ -38,6 +45,7 @@ export function Switcher({ items, activeId, onSelect, actions }: SwitcherProps):
         aria-label={[title, active?.line, "switch community"].filter(Boolean).join(", ")}
         aria-expanded={open}
         onPress={() => setOpen(true)}
+        onFocus={onFocus}
         style={styles.button}
       >
         <View style={styles.words}>

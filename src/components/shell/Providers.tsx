@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo, useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
@@ -11,7 +11,7 @@ import { haptics } from "@/src/components/haptics";
 import { showToast, ToastHost } from "@/src/components/toast";
 import { type Feedback, FeedbackContext } from "@/src/context/feedback";
 import type { Runtime } from "@/src/context/runtime";
-import { ServicesContext } from "@/src/context/services";
+import { ServicesContext, useServices } from "@/src/context/services";
 import { DatePickerContext } from "@/src/context/date-picker";
 import { useThemeChoice } from "@/src/hooks/theme-choice";
 import { ThemeProvider, useTheme } from "@/src/theme";
@@ -32,12 +32,14 @@ function feedbackOf({ crashes }: Runtime): Feedback {
 
 function Ground({ children }: { children: ReactNode }): ReactNode {
   const { dark, colors } = useTheme();
+  const { status } = useServices();
+  const signedIn = useSyncExternalStore(status.subscribe, status.get) === "signedIn";
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors.page]);
   return (
     <View style={{ flex: 1, backgroundColor: colors.page }}>
       <StatusBar style={dark ? "light" : "dark"} />
       {children}
-      <ToastHost />
+      <ToastHost inHeader={signedIn} />
     </View>
   );
 }

@@ -54,8 +54,7 @@ for (const tour of TOURS) {
         await expect.poll(() => overflowing(page)).toEqual([]);
         for (const scheme of schemes) {
           await turn(page, scheme);
-          // A passing toast is faint as it fades in, and covers controls for a few seconds.
-          await expect(() => expectAccessible(page)).toPass({ timeout: 30_000 });
+          await expectAccessible(page);
         }
         schemes.reverse();
       });

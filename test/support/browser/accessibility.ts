@@ -6,6 +6,15 @@ const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 export async function expectAccessible(page: Page): Promise<void> {
   // Evaluated, since the page's content policy rightly refuses an added script.
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  // Only a spinner or a skeleton moves for ever.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ effect, playState }) =>
+          playState !== "running" || effect?.getTiming().iterations === Infinity,
+      ),
+  );
   const { violations } = await page.evaluate(
     (runOnly) =>
       (window as unknown as { axe: typeof axe }).axe.run({ runOnly, resultTypes: ["violations"] }),
