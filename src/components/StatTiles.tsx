@@ -42,13 +42,13 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
           onPress={onPress}
           style={[styles.tile, share]}
         >
+          <Text variant="caption" tone="soft">
+            {label}
+          </Text>
           <Row spread gap={0}>
             <Text variant="title">{value}</Text>
             {discsFit && <IconDisc icon={icon} tone={tone} size={DISC} />}
           </Row>
-          <Text variant="caption" tone="soft">
-            {label}
-          </Text>
         </Card>
       ))}
     </Row>
@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
   tiles: { alignItems: "stretch" },
   tile: {
     flexGrow: 1,
+    // The label is read first, and drawn beneath.
+    flexDirection: "column-reverse",
     minHeight: 88,
     padding: FRAME / 2 - 1,
     gap: space.sm,
