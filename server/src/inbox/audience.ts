@@ -1,7 +1,7 @@
 import type { WebSocket } from "@fastify/websocket";
 import type { Caller } from "@/server/src/platform/subject";
 
-export interface Listener extends Caller {
+export interface Listener extends Pick<Caller, "userId" | "signInId"> {
   socket: WebSocket;
   /** Where its user is a guard or an admin. Null until that has been read for the first time. */
   staffOf: string[] | null;
