@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { makeStyles, useSqueezed } from "@/src/theme";
+import { makeStyles, useCramped } from "@/src/theme";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { Scroller } from "./Scroller";
@@ -40,7 +40,7 @@ function Draft<Filters extends object>({
   sections,
 }: Props<Filters>): ReactNode {
   const styles = useStyles();
-  const squeezed = useSqueezed();
+  const cramped = useCramped();
   const [draft, setDraft] = useState(value);
   const [shown, setShown] = useState(0);
 
@@ -58,19 +58,19 @@ function Draft<Filters extends object>({
 
   return (
     <Sheet visible tall title="Filters" onClose={onClose} footer={footer}>
-      <View style={[styles.panes, !squeezed && styles.across]}>
+      <View style={[styles.panes, !cramped && styles.across]}>
         <Scroller
           tabIndex={undefined}
-          style={[styles.rail, squeezed ? styles.above : styles.beside]}
+          style={[styles.rail, cramped ? styles.above : styles.beside]}
         >
-          <View role="tablist" aria-label="Filter by" style={squeezed && styles.wrapped}>
+          <View role="tablist" aria-label="Filter by" style={cramped && styles.wrapped}>
             {sections.map(({ label, isSet }, index) => (
               <Tap
                 key={label}
                 role="tab"
                 aria-selected={index === shown}
                 onPress={() => setShown(index)}
-                style={[styles.tab, squeezed && styles.tabAbove, index === shown && styles.shown]}
+                style={[styles.tab, cramped && styles.tabAbove, index === shown && styles.shown]}
               >
                 <Text
                   variant="label"
@@ -117,7 +117,14 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderColor: colors.field,
     outlineOffset: -2,
   },
-  tabAbove: { paddingRight: space.xl },
+  tabAbove: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.lg,
+    borderLeftWidth: 0,
+    borderBottomWidth: 3,
+  },
   shown: { borderColor: colors.actionInk, backgroundColor: colors.actionTint },
   name: { flexShrink: 1 },
   dot: {

@@ -13,7 +13,7 @@ import { EmptyState } from "@/src/components/EmptyState";
 import { AppliedFilters } from "@/src/components/record/AppliedFilters";
 import { underDayHeadings } from "@/src/components/record/line-look";
 import { RecordFilters } from "@/src/components/record/RecordFilters";
-import { RecordRow } from "@/src/components/record/RecordRow";
+import { RecordRow, RecordTitles } from "@/src/components/record/RecordRow";
 import { VerifySheet } from "@/src/components/record/VerifySheet";
 import { Row } from "@/src/components/Row";
 import { Screen } from "@/src/components/Screen";
@@ -25,7 +25,7 @@ import { Suggestions } from "@/src/components/Suggestions";
 import { useMembership, useMemberships } from "@/src/hooks/memberships";
 import { useRecord, useRecordExport } from "@/src/hooks/record";
 import { useDebounced } from "@/src/hooks/time";
-import { useWide } from "@/src/theme";
+import { useCramped, useWide } from "@/src/theme";
 
 const VIEWS: { value: RecordView; label: string }[] = [
   { value: "events", label: "Events" },
@@ -57,6 +57,7 @@ function RecordDesk({ community, today }: { community: Community; today?: EventK
   const { id: communityId, timeZone: zone } = community;
   const navigation = useAppNavigation();
   const wide = useWide();
+  const cramped = useCramped();
   const [view, setView] = useState<RecordView>("events");
   const [sheet, setSheet] = useState<"filters" | "verify">();
   const [typed, setTyped] = useState("");
@@ -100,7 +101,7 @@ function RecordDesk({ community, today }: { community: Community; today?: EventK
   const header = (
     <>
       <SectionTitle
-        large
+        large={!cramped}
         title={community.name}
         subtitle={`Shown in ${displayZone(zone)}`}
         right={wide && tools}
@@ -140,7 +141,10 @@ function RecordDesk({ community, today }: { community: Community; today?: EventK
         isFullWidth={() => true}
         renderItem={(item) =>
           "day" in item ? (
-            <SectionTitle title={item.day} />
+            <>
+              <SectionTitle title={item.day} />
+              <RecordTitles />
+            </>
           ) : (
             <RecordRow
               line={item}

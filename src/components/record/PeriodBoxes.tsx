@@ -32,10 +32,6 @@ export function PeriodBoxes({ zone, value, onChange }: Props): ReactNode {
   );
   return (
     <>
-      <Row wrap gap="md" style={styles.boxes}>
-        {box("From", "from")}
-        {box("To", "to", periodProblem(value))}
-      </Row>
       <PickMany
         label="Usual periods"
         options={periods.map((period) => ({ value: period, label: period.label }))}
@@ -45,6 +41,10 @@ export function PeriodBoxes({ zone, value, onChange }: Props): ReactNode {
           onChange({ from: period?.from, to: period?.to });
         }}
       />
+      <Row wrap gap="md" style={styles.boxes}>
+        {box("From", "from")}
+        {box("To", "to", periodProblem(value))}
+      </Row>
     </>
   );
 }

@@ -41,15 +41,24 @@ export function VerifySheet({ community, onClose }: Props): ReactNode {
   );
   return (
     <Sheet visible title="Verify record" onClose={onClose} footer={footer}>
-      <Text tone="soft">
-        Each event is signed together with the one before it. This follows the chain from its start,
-        and names the first event that was altered, removed or reordered.
-      </Text>
+      {outcome ? (
+        <Notice
+          tone={step.tampering ? "danger" : "good"}
+          icon={step.tampering ? "shield-alert-outline" : "shield-check-outline"}
+          title={outcome.title}
+          message={outcome.body}
+        />
+      ) : (
+        <Text tone="soft">
+          Each event is signed together with the one before it. This checks that chain, and names
+          the first event that was altered, removed or reordered.
+        </Text>
+      )}
       <TextField
         control={form.control}
         name="head"
         label="Chain head"
-        hint="From the last row of an earlier export. It also shows whether the record's end was cut off."
+        hint="Paste it from an export's last row, to check too that the record's end wasn't cut off."
         optional
         autoComplete="off"
         onSubmit={verify}
@@ -61,14 +70,6 @@ export function VerifySheet({ community, onClose }: Props): ReactNode {
             {progress}
           </Text>
         </Stack>
-      )}
-      {outcome && (
-        <Notice
-          tone={step.tampering ? "danger" : "good"}
-          icon={step.tampering ? "shield-alert-outline" : "shield-check-outline"}
-          title={outcome.title}
-          message={outcome.body}
-        />
       )}
     </Sheet>
   );

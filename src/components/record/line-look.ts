@@ -49,9 +49,10 @@ function eventLook(event: RecordEvent, zone: string): LineLook {
 }
 
 function stayLook(stay: RecordStay, zone: string): LineLook {
-  const { checkedInAt, checkedOutAt } = stay;
+  const { checkedInAt, checkedInByName, checkedOutAt, checkedOutByName } = stay;
   const arrival = {
-    by: `In by ${stay.checkedInByName}`,
+    by: `In by ${checkedInByName}`,
+    note: "",
     time: `In at ${localTime(checkedInAt, zone)}`,
   };
   if (!checkedOutAt) {
@@ -60,7 +61,6 @@ function stayLook(stay: RecordStay, zone: string): LineLook {
       icon: "clock-alert-outline",
       tone: "warn",
       title: NEVER_CHECKED_OUT,
-      note: "",
     };
   }
   const sameDay = localDay(checkedInAt, zone) === localDay(checkedOutAt, zone);
@@ -68,7 +68,10 @@ function stayLook(stay: RecordStay, zone: string): LineLook {
     ...arrival,
     ...KIND_LOOKS.exit,
     title: `Stayed until ${formatInZone(checkedOutAt, zone, sameDay ? "HH:mm" : "HH:mm 'on' d MMM")}`,
-    note: `Out by ${stay.checkedOutByName}`,
+    by:
+      checkedOutByName === checkedInByName
+        ? `In and out by ${checkedInByName}`
+        : `${arrival.by}, out by ${checkedOutByName}`,
   };
 }
 
