@@ -5,8 +5,8 @@ import { ROLE_LABELS } from "@/domain/communities/roles";
 import { placeLine } from "@/domain/communities/view";
 import type { Invitee } from "@/domain/roster/types";
 import { Card } from "@/src/components/Card";
+import { MemberRow } from "@/src/components/MemberRow";
 import { Row } from "@/src/components/Row";
-import { Stack } from "@/src/components/Stack";
 import { Text } from "@/src/components/Text";
 import { makeStyles, useColumns } from "@/src/theme";
 
@@ -34,6 +34,7 @@ interface Props {
 export function RosterLine({ person, place, badge, actions, children }: Props): ReactNode {
   const styles = useStyles();
   const table = useTable();
+  const standing = place ? `${place} · ${placeLine(person)}` : placeLine(person);
   const contacts = [person.email, person.phone && displayPhone(person.phone)].filter(Boolean);
   return (
     <Card aria-label={place ?? person.fullName} style={table ? styles.line : styles.card}>
@@ -53,29 +54,19 @@ export function RosterLine({ person, place, badge, actions, children }: Props): 
           {actions !== undefined && <Row style={[styles.actions, styles.end]}>{actions}</Row>}
         </Row>
       ) : (
-        <Stack gap="xs">
-          <Row spread wrap>
-            <Text variant="cardTitle" style={styles.name}>
-              {person.fullName || "–"}
-            </Text>
-            {badge}
-          </Row>
-          <Text variant="small">
-            {place ? `${place} · ${placeLine(person)}` : placeLine(person)}
-          </Text>
-          <Row wrap style={styles.contacts}>
-            {contacts.map((contact) => (
-              <Text key={contact} variant="small" tone="soft" style={styles.name}>
-                {contact}
-              </Text>
-            ))}
-          </Row>
-        </Stack>
+        <MemberRow
+          name={person.fullName || "–"}
+          line={[standing, ...contacts].join("\n")}
+          badges={!actions && badge}
+        />
       )}
       {children}
       {!table && !!actions && (
-        <Row wrap style={styles.end}>
-          {actions}
+        <Row wrap>
+          <Row>{badge}</Row>
+          <Row wrap style={[styles.beside, styles.end]}>
+            {actions}
+          </Row>
         </Row>
       )}
     </Card>
@@ -112,8 +103,7 @@ const useStyles = makeStyles(({ radius, space }) => ({
     borderRadius: radius.field,
   },
   titles: { paddingHorizontal: space.lg + 1, marginBottom: -space.xs },
-  name: { flexShrink: 1 },
-  contacts: { columnGap: space.md, rowGap: 0 },
+  beside: { flexGrow: 1, maxWidth: "100%" },
   place: { width: 76 },
   badge: { width: 132 },
   actions: { width: 196 },

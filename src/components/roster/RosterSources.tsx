@@ -39,7 +39,7 @@ export function RosterSources({ reader, pasted, onPaste }: Props): ReactNode {
         <SectionCard
           icon="file-table-outline"
           title="From a file"
-          subtitle="CSV or .xlsx, up to 10,000 rows and 5 MB"
+          subtitle="CSV or .xlsx, up to 10,000 rows and 5 MB, with these columns:"
         >
           <Stack gap="sm">
             <ValueRow label="Unit" value="Needed for residents" />
@@ -64,8 +64,8 @@ export function RosterSources({ reader, pasted, onPaste }: Props): ReactNode {
         </SectionCard>
         <SectionCard
           icon="content-paste"
-          title="From a spreadsheet"
-          subtitle="Copy the cells with their header row"
+          title="By pasting"
+          subtitle="Copy a sheet's cells with their header row"
         >
           <TextBox
             label="Pasted cells"
