@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "./Card";
 import type { Fact } from "./FactTiles";
 import { MemberRow, type MemberRowProps } from "./MemberRow";
@@ -8,16 +8,23 @@ import { Stack } from "./Stack";
 import { ValueRow } from "./ValueRow";
 
 interface Props extends MemberRowProps {
+  /** A small control that stays at the top right. */
+  corner?: ReactNode;
   rows?: Fact[];
   /** The buttons at the foot. */
   actions?: ReactNode;
   children?: ReactNode;
 }
 
-export function RequestCard({ rows, actions, children, ...head }: Props): ReactNode {
+export function RequestCard({ corner, rows, actions, children, ...head }: Props): ReactNode {
   return (
     <Card aria-label={head.title ?? head.name}>
-      <MemberRow {...head} />
+      <Row gap={0}>
+        <Stack grow>
+          <MemberRow {...head} />
+        </Stack>
+        {!!corner && <View style={styles.corner}>{corner}</View>}
+      </Row>
       {!!rows?.length && (
         <Stack gap="sm">
           {rows.map((row) => (
@@ -35,4 +42,7 @@ export function RequestCard({ rows, actions, children, ...head }: Props): ReactN
   );
 }
 
-const styles = StyleSheet.create({ actions: { justifyContent: "flex-end", marginTop: "auto" } });
+const styles = StyleSheet.create({
+  corner: { alignSelf: "flex-start", marginTop: -10, marginRight: -10 },
+  actions: { justifyContent: "flex-end", marginTop: "auto" },
+});

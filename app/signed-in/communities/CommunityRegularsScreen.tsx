@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from "react";
 import type { ScreenProps } from "@/app/navigation";
 import { CardList } from "@/src/components/CardList";
+import { PersonCard } from "@/src/components/PersonCard";
 import { regularFacts } from "@/src/components/regulars/facts";
 import { RegularBadges } from "@/src/components/regulars/RegularBadges";
-import { RequestCard } from "@/src/components/RequestCard";
 import { SearchBox } from "@/src/components/SearchBox";
+import { Stack } from "@/src/components/Stack";
+import { ValueRow } from "@/src/components/ValueRow";
 import { useCommunityRegulars } from "@/src/hooks/communities";
 
 const NONE = {
@@ -30,13 +32,18 @@ export function CommunityRegularsScreen({
       header={<SearchBox label="Name, host, unit or plate" value={typed} onChange={setTyped} />}
       keyOf={({ id }) => id}
       renderItem={(regular) => (
-        <RequestCard
+        <PersonCard
           name={regular.visitor.name}
           line={[regular.purpose, regular.visitor.vehiclePlate].filter(Boolean).join(" · ")}
           badges={<RegularBadges regular={regular} />}
-          rows={regularFacts(regular)}
           onPress={() => navigation.navigate("RegularDetail", { regularId: regular.id })}
-        />
+        >
+          <Stack gap="sm">
+            {regularFacts(regular).map((fact) => (
+              <ValueRow key={fact.label} {...fact} />
+            ))}
+          </Stack>
+        </PersonCard>
       )}
       empty={typed.trim() ? NO_MATCH : NONE}
     />

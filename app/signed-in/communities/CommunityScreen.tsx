@@ -16,7 +16,7 @@ import { AdminHub } from "./AdminHub";
 
 const STANDING: Record<MembershipStatus, string> = {
   approved: "Only an admin can change your role or your unit.",
-  pending: "An admin has your request. You will get a notification when they answer.",
+  pending: "The admins have your request. You will get a notification when they answer.",
   rejected: "Your request was not approved.",
   removed: "You are no longer a member. Your past visits stay in History.",
 };

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { useAppNavigation } from "@/app/navigation";
 import { MOST_DECISIONS } from "@/domain/communities/routes";
 import type { MemberDetails } from "@/domain/communities/types";
 import { Button } from "@/src/components/Button";
@@ -11,13 +12,15 @@ import { Row } from "@/src/components/Row";
 import { Text } from "@/src/components/Text";
 import { useMembers } from "@/src/hooks/communities";
 import { useMembership } from "@/src/hooks/memberships";
-import { space, useSidePadding } from "@/src/theme";
+import { space, useCramped, useSidePadding } from "@/src/theme";
 
 /** A community's requests to join, as a screen's whole body. */
 export function MemberRequestsPanel({ communityId }: { communityId: string }): ReactNode {
   const list = useMembers({ communityId, status: "pending" });
   const timeZone = useMembership(communityId)?.community.timeZone ?? "UTC";
   const paddingHorizontal = useSidePadding("wide");
+  const cramped = useCramped();
+  const navigation = useAppNavigation();
   const [ticked, setTicked] = useState<string[]>([]);
   const [approving, setApproving] = useState<MemberDetails>();
   const [deciding, setDeciding] = useState<Decision>();
@@ -31,7 +34,7 @@ export function MemberRequestsPanel({ communityId }: { communityId: string }): R
   return (
     <>
       {several && (
-        <Row wrap spread style={{ paddingHorizontal, paddingTop: space.sm }}>
+        <Row wrap spread style={{ paddingHorizontal, paddingVertical: space.sm }}>
           <Row gap="xs">
             <Checkbox
               bare
@@ -44,7 +47,7 @@ export function MemberRequestsPanel({ communityId }: { communityId: string }): R
             </Text>
           </Row>
           {requests.length > 0 && (
-            <Row wrap>
+            <Row wrap style={{ maxWidth: "100%" }}>
               <Button
                 variant="dangerOutlined"
                 size="small"
@@ -54,7 +57,7 @@ export function MemberRequestsPanel({ communityId }: { communityId: string }): R
               <Button
                 variant="good"
                 size="small"
-                icon="check"
+                icon={cramped ? undefined : "check"}
                 label={`Approve ${requests.length}`}
                 onPress={() => setDeciding({ decision: "approved", requests })}
               />
@@ -69,6 +72,10 @@ export function MemberRequestsPanel({ communityId }: { communityId: string }): R
           icon: "account-check-outline",
           title: "No requests to join",
           message: "People who enter the invite code appear here.",
+          action: {
+            label: "Show invite code",
+            onPress: () => navigation.navigate("Community", { communityId }),
+          },
         }}
         renderItem={(request, index) => (
           <MemberRequestCard

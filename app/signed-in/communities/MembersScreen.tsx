@@ -53,6 +53,10 @@ export function MembersScreen({ navigation, route }: ScreenProps<"Members">): Re
                 title: `No ${role ?? "member"}s yet`,
                 message:
                   "Share the invite code, and choose each person's role when you approve them.",
+                action: {
+                  label: "Show invite code",
+                  onPress: () => navigation.popTo("Community", { communityId }),
+                },
               }
         }
         renderItem={(member) => (

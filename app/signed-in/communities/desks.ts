@@ -3,7 +3,7 @@ export const DESKS = [
   {
     screen: "CommunityPasses",
     label: "Current passes",
-    hint: "Every home's active and upcoming passes",
+    hint: "Every home's, active and upcoming",
     icon: "ticket-confirmation-outline",
   },
   {

@@ -8,21 +8,24 @@ import { PassBadges } from "@/src/components/passes/PassBadges";
 import { ApprovePass, RejectPass } from "@/src/components/passes/PassButtons";
 import { Pill } from "@/src/components/Pill";
 import { RequestCard } from "@/src/components/RequestCard";
+import { useNothingToApprove } from "@/src/components/requests/nothing-to-approve";
 import { usePendingPasses } from "@/src/hooks/passes";
 
 function factsOf(pass: Pass): Fact[] {
-  const facts = [
-    { label: "Host", value: hostAndUnit(pass) },
-    { label: "When", value: passTimes(pass) },
+  const facts: Fact[] = [
+    { label: "Host", value: hostAndUnit(pass), icon: "home-outline" },
+    { label: "When", value: passTimes(pass), icon: "calendar-clock-outline" },
   ];
   // The title names no more than two, and nobody should be approved unseen.
-  const everyone = { label: "Visitors", value: pass.visitors.map(({ name }) => name).join(", ") };
+  const names = pass.visitors.map(({ name }) => name).join(", ");
+  const everyone: Fact = { label: "Visitors", value: names, icon: "account-multiple-outline" };
   return pass.visitors.length > 2 ? [...facts, everyone] : facts;
 }
 
 /** The passes that wait for an admin: a whole screen body. */
 export function PassRequestsPanel({ communityId }: { communityId: string }): ReactNode {
   const navigation = useAppNavigation();
+  const empty = useNothingToApprove(communityId, "passes");
   return (
     <CardList
       {...usePendingPasses(communityId)}
@@ -51,11 +54,7 @@ export function PassRequestsPanel({ communityId }: { communityId: string }): Rea
           }
         />
       )}
-      empty={{
-        icon: "clipboard-check-outline",
-        title: "No passes to approve",
-        message: "Where passes need approval, new and edited ones wait here.",
-      }}
+      empty={{ icon: "clipboard-check-outline", ...empty }}
     />
   );
 }

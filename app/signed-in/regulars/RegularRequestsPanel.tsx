@@ -5,11 +5,13 @@ import { regularFacts } from "@/src/components/regulars/facts";
 import { RegularBadges } from "@/src/components/regulars/RegularBadges";
 import { ApproveRegular, RefuseRegular } from "@/src/components/regulars/RegularButtons";
 import { RequestCard } from "@/src/components/RequestCard";
+import { useNothingToApprove } from "@/src/components/requests/nothing-to-approve";
 import { usePendingRegulars } from "@/src/hooks/regulars";
 
 /** The regulars that wait for an admin: a whole screen body. */
 export function RegularRequestsPanel({ communityId }: { communityId: string }): ReactNode {
   const navigation = useAppNavigation();
+  const empty = useNothingToApprove(communityId, "regulars");
   return (
     <CardList
       {...usePendingRegulars(communityId)}
@@ -30,11 +32,7 @@ export function RegularRequestsPanel({ communityId }: { communityId: string }): 
           }
         />
       )}
-      empty={{
-        icon: "calendar-sync-outline",
-        title: "No regulars to approve",
-        message: "A regular is approved once, and again after each edit.",
-      }}
+      empty={{ icon: "calendar-sync-outline", ...empty }}
     />
   );
 }

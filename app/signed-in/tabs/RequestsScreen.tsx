@@ -12,7 +12,7 @@ import { Segments } from "@/src/components/Segments";
 import { MyWalkIns } from "@/src/components/walk-ins/MyWalkIns";
 import { useActiveMembership } from "@/src/hooks/memberships";
 import { useApprovals, useRequestCounts } from "@/src/hooks/requests";
-import { useSidePadding } from "@/src/theme";
+import { space, useSidePadding, useWide } from "@/src/theme";
 
 interface Segment {
   value: RequestSegment;
@@ -40,7 +40,8 @@ export function RequestsScreen(): ReactNode {
 function AdminRequests({ communityId }: { communityId: string }): ReactNode {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, "Requests">>();
   const { params } = useRoute<RouteProp<TabParams, "Requests">>();
-  const paddingHorizontal = useSidePadding("wide");
+  const side = useSidePadding("wide");
+  const wide = useWide();
   const walkIns = useRequestCounts()?.walkIns;
   const approvals = useApprovals(communityId);
   const segments: [Segment, ...Segment[]] = [
@@ -77,7 +78,8 @@ function AdminRequests({ communityId }: { communityId: string }): ReactNode {
 
   return (
     <>
-      <View style={{ paddingHorizontal }}>
+      {/* With their counts, they need a small phone's whole width. */}
+      <View style={{ paddingHorizontal: wide ? side : side - space.gutter }}>
         <Segments
           label="Requests"
           options={segments}

@@ -42,7 +42,7 @@ export function MemberRequestCard({
     <RequestCard
       name={fullName}
       badges={<PlacePills {...request} />}
-      right={
+      corner={
         onSelect && (
           <Checkbox bare label={`Select ${fullName}`} value={selected} onChange={onSelect} />
         )

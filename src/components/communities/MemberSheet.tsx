@@ -1,6 +1,4 @@
-import * as Linking from "expo-linking";
 import { type ReactNode, useState } from "react";
-import { displayPhone } from "@/domain/common/phone";
 import { ROLE_LABELS } from "@/domain/communities/roles";
 import { placeSchema } from "@/domain/communities/schemas";
 import { type MemberDetails, type Role, ROLES } from "@/domain/communities/types";
@@ -8,11 +6,7 @@ import { problemText } from "@/src/api/errors";
 import { FormFooter } from "@/src/components/form/FormFooter";
 import { PickOneField } from "@/src/components/form/PickOneField";
 import { TextField } from "@/src/components/form/TextField";
-import { LinkRow } from "@/src/components/LinkRow";
 import { Sheet } from "@/src/components/Sheet";
-import { Stack } from "@/src/components/Stack";
-import { ValueRow } from "@/src/components/ValueRow";
-import { useFeedback } from "@/src/context/feedback";
 import {
   useApproveMembership,
   useChangeMembership,
@@ -21,6 +15,7 @@ import {
 import { useAppForm } from "@/src/hooks/form";
 import { useMe } from "@/src/hooks/session";
 import { EndingButton } from "./EndingButton";
+import { MemberContacts } from "./MemberContacts";
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
@@ -71,7 +66,7 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
         />
       }
     >
-      <Contacts member={member} />
+      <MemberContacts member={member} />
       <PickOneField
         control={control}
         name="role"
@@ -99,33 +94,5 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
         />
       )}
     </Sheet>
-  );
-}
-
-function Contacts({ member: { phone, contactEmail, address } }: Pick<Props, "member">): ReactNode {
-  const { failed } = useFeedback();
-  const open = (link: string) => () => Linking.openURL(link).catch(failed);
-  const postal = [address.unit, address.street, address.city].filter(Boolean).join(", ");
-  if (!phone && !contactEmail && !postal) return null;
-  return (
-    <Stack gap="xs">
-      {!!phone && (
-        <LinkRow
-          icon="phone-outline"
-          label={displayPhone(phone)}
-          hint="Call"
-          onPress={open(`tel:${phone}`)}
-        />
-      )}
-      {!!contactEmail && (
-        <LinkRow
-          icon="email-outline"
-          label={contactEmail}
-          hint="Write"
-          onPress={open(`mailto:${contactEmail.split("@").map(encodeURIComponent).join("@")}`)}
-        />
-      )}
-      {!!postal && <ValueRow label="Profile address" value={postal} />}
-    </Stack>
   );
 }
