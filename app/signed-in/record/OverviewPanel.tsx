@@ -16,6 +16,7 @@ import { Skeletons } from "@/src/components/Skeletons";
 import { type Stat, StatTiles } from "@/src/components/StatTiles";
 import { useOverview } from "@/src/hooks/record";
 import { useApprovals } from "@/src/hooks/requests";
+import { FirstSteps } from "./FirstSteps";
 
 const SHORTCUTS = [
   // A tile leads to who is inside.
@@ -51,6 +52,7 @@ export function OverviewPanel({
   const navigation = useAppNavigation();
   const { data: overview, error, refetch } = useOverview(communityId);
   const approvals = useApprovals(communityId);
+  const unvisited = overview?.arrivalsByDay.every(({ count }) => count === 0);
   const stats: Stat[] = [
     {
       label: "Pending approvals",
@@ -83,6 +85,7 @@ export function OverviewPanel({
 
   return (
     <Screen width="wide" onRefresh={refetch}>
+      {unvisited && <FirstSteps communityId={communityId} />}
       <StatTiles stats={stats} />
       <Shortcuts
         items={SHORTCUTS.map(({ screen, ...look }) => ({
@@ -92,10 +95,10 @@ export function OverviewPanel({
       />
       {overview && (
         <CardGrid maxColumns={2}>
-          <ArrivalsChart title="Arrivals by hour" period="Today" bars={hourBars(overview)} />
+          <ArrivalsChart title="Arrivals by hour" period="today" bars={hourBars(overview)} />
           <ArrivalsChart
             title="Arrivals by day"
-            period={`${CHARTED_DAYS} days`}
+            period={`in ${CHARTED_DAYS} days`}
             bars={dayBars(overview)}
           />
         </CardGrid>

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { SectionCard } from "@/src/components/SectionCard";
 import { Text } from "@/src/components/Text";
-import { makeStyles } from "@/src/theme";
+import { makeStyles, useWide } from "@/src/theme";
 
 export interface Bar {
   /** In full, for the summary and for screen readers. */
@@ -12,12 +12,13 @@ export interface Bar {
   count: number;
 }
 
-const TALLEST_BAR = 112;
+const TALLEST_BAR = { phone: 112, wide: 200 };
+const FIGURE_HEIGHT = 22;
 const DIGIT_WIDTH = 8;
 
 interface Props {
   title: string;
-  /** Such as "Today". */
+  /** Follows the total, such as "today". */
   period: string;
   bars: Bar[];
 }
@@ -25,15 +26,19 @@ interface Props {
 export function ArrivalsChart({ title, period, bars }: Props): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const wide = useWide();
+  const total = bars.reduce((sum, { count }) => sum + count, 0);
   const most = Math.max(...bars.map(({ count }) => count));
   const busy = bars.filter(({ count }) => count > 0);
   const busiest = busy.find(({ count }) => count === most);
+  // An empty chart folds down to its axis, unless it stands beside another.
+  const tallest = wide ? TALLEST_BAR.wide : most && TALLEST_BAR.phone;
   const numbersFit = width / bars.length >= (String(most).length + 0.5) * DIGIT_WIDTH;
   const inWords = busy.map(({ name, count }) => `${name}: ${count}`).join(", ") || "none";
-  const summary = busiest ? `busiest ${busiest.name}, with ${most}` : "no arrivals yet";
+  const summary = busiest ? `${total} ${period} · busiest ${busiest.name}` : `None ${period}`;
 
   return (
-    <SectionCard title={title} subtitle={`${period} · ${summary}`}>
+    <SectionCard title={title} subtitle={summary}>
       <View
         accessible
         role="img"
@@ -43,14 +48,14 @@ export function ArrivalsChart({ title, period, bars }: Props): ReactNode {
       >
         {bars.map((bar) => (
           <View key={bar.name} style={styles.column}>
-            <View style={styles.plot}>
+            <View style={[styles.plot, { height: tallest + FIGURE_HEIGHT }]}>
               {bar.count > 0 && (numbersFit || bar === busiest) && (
                 <Text variant="caption" maxFontSizeMultiplier={1} style={styles.figure}>
                   {bar.count}
                 </Text>
               )}
               {bar.count > 0 && (
-                <View style={[styles.bar, { height: (bar.count / most) * TALLEST_BAR }]} />
+                <View style={[styles.bar, { height: (bar.count / most) * tallest }]} />
               )}
             </View>
             {!!bar.tick && (
@@ -73,7 +78,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     alignItems: "center",
     justifyContent: "flex-end",
     gap: 2,
-    height: TALLEST_BAR + 22,
     borderBottomWidth: 1,
     borderColor: colors.fieldEdge,
   },

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "@/src/components/Card";
-import { Icon } from "@/src/components/Icon";
-import { Row } from "@/src/components/Row";
+import { IconDisc } from "@/src/components/IconDisc";
+import { Tap } from "@/src/components/Tap";
 import { Text } from "@/src/components/Text";
-import { type IconName, space, useColumns } from "@/src/theme";
+import { type IconName, radius, space, useWide } from "@/src/theme";
 
 export interface Shortcut {
   label: string;
@@ -12,36 +12,42 @@ export interface Shortcut {
   onPress: () => void;
 }
 
-/** Widths that put two or four in a row. */
-const SHARES = { 1: "40%", 2: "22%", 3: "22%" } as const;
+/** The width of the labels' longest word, in text of the usual size. */
+const WORD = 68;
 
+/** One card of discs: eight to a row on a desk, four on a phone, and two in large text. */
 export function Shortcuts({ items }: { items: Shortcut[] }): ReactNode {
-  const share = SHARES[useColumns()];
-  const minWidth = 132 * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - 2 * (space.gutter + space.xs + 1);
+  const onPhone = room >= 4 * WORD * fontScale ? 4 : 2;
+  const inRow = useWide() ? 8 : onPhone;
   return (
-    <Row wrap style={styles.grid}>
+    <Card style={styles.card}>
       {items.map(({ label, icon, onPress }) => (
-        <Card key={label} onPress={onPress} style={[styles.tile, { flexBasis: share, minWidth }]}>
-          <Icon name={icon} tone="info" size={22} />
-          <Text variant="label" style={styles.label}>
+        <Tap key={label} onPress={onPress} style={[styles.item, { width: `${99.9 / inRow}%` }]}>
+          <IconDisc icon={icon} />
+          <Text variant="badge" center>
             {label}
           </Text>
-        </Card>
+        </Tap>
       ))}
-    </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: "stretch" },
-  tile: {
-    flexGrow: 1,
+  card: {
     flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    minHeight: 52,
+    flexWrap: "wrap",
+    gap: 0,
     paddingVertical: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xs,
   },
-  label: { flex: 1 },
+  item: {
+    alignItems: "center",
+    gap: 6,
+    paddingVertical: space.sm,
+    paddingHorizontal: 1,
+    borderRadius: radius.field,
+  },
 });

@@ -2,9 +2,19 @@ import { expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { MINUTE } from "@/domain/common/time";
 import { fakeEstate } from "@/test/screens/support/on-fake";
-import { press, settle, type } from "@/test/screens/support/steps";
+import { meanwhile, press, settle, type } from "@/test/screens/support/steps";
 import { signUp } from "@/test/support/estate";
 import { makeCleaner } from "@/test/support/regulars";
+
+it("shows the first steps until a community has a resident", async () => {
+  const { admin, resident, addMember, open } = await fakeEstate();
+  await admin.api.removeMembership({ membershipId: resident.membershipId });
+  await open(admin);
+  expect(await screen.findByText("Bring in your residents")).toBeTruthy();
+
+  await meanwhile(() => addMember("Nia Adeyemi", "resident", "A-7"));
+  expect(screen.queryByText("Bring in your residents")).toBeNull();
+});
 
 it("finds a home's regular from the overview, and revokes it", async () => {
   const estate = await fakeEstate();

@@ -1,4 +1,5 @@
 import { HOUR } from "@/domain/common/time";
+import { signUp } from "@/test/support/estate";
 import { dismiss, fill, inJacaranda, passPath, press, type Tour, type World } from "../tour";
 import { verify } from "./guard";
 
@@ -122,6 +123,36 @@ export const management: Tour = {
       steps: [press("Verify record"), press("Verify")],
       shows: "The record is intact",
     },
+  ],
+};
+
+const fromHome = (name: string) => [press("Back"), press(name)];
+
+export const firstDay: Tour = {
+  name: "an admin's first day",
+  async person({ server }) {
+    const founder = await signUp(server, "Nkechi Obi");
+    await founder.api.createCommunity({
+      name: "Palm Grove",
+      address: "3 Ring Road, Ibadan",
+      timeZone: "Africa/Lagos",
+    });
+    return founder;
+  },
+  sights: [
+    { name: "overview", at: "/", shows: "Bring in your residents" },
+    { name: "invite code", steps: [press(/^Share the invite code/)], shows: "Print poster" },
+    { name: "no guards", steps: [press("Guards: 0")], shows: "No guards yet" },
+    {
+      name: "no passes",
+      steps: [press("Show invite code"), ...fromHome("Current passes")],
+      shows: "No current passes",
+    },
+    { name: "no regulars", steps: fromHome("Current regulars"), shows: "No regulars" },
+    { name: "no roster", steps: fromHome("Roster"), shows: "No roster yet" },
+    { name: "record", steps: fromHome("Security record"), shows: "Community created" },
+    { name: "no requests", steps: fromHome("Pending approvals: 0"), shows: "approved at once" },
+    { name: "nobody asks", steps: [press("Members", "tab")], shows: "No requests to join" },
   ],
 };
 
