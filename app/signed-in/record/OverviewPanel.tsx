@@ -6,7 +6,7 @@ import type { MyMembership } from "@/domain/communities/types";
 import { CHARTED_DAYS, HOURS } from "@/domain/record/overview";
 import type { Overview } from "@/domain/record/types";
 import { approvalTotal } from "@/domain/requests/counts";
-import { NoConnection, problemText } from "@/src/api/errors";
+import { failureOf } from "@/src/api/errors";
 import { CardGrid } from "@/src/components/CardGrid";
 import { ErrorState } from "@/src/components/ErrorState";
 import { ArrivalsChart, type Bar } from "@/src/components/record/ArrivalsChart";
@@ -104,14 +104,7 @@ export function OverviewPanel({
         </CardGrid>
       )}
       {!overview && !error && <Skeletons shape="banner" count={2} maxColumns={2} />}
-      {!overview && error && (
-        <ErrorState
-          compact
-          offline={error instanceof NoConnection}
-          message={problemText(error)}
-          onRetry={() => refetch()}
-        />
-      )}
+      {!overview && error && <ErrorState compact {...failureOf(error)} onRetry={() => refetch()} />}
     </Screen>
   );
 }

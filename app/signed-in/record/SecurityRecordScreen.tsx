@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { type ScreenProps, useAppNavigation } from "@/app/navigation";
-import { notAllowed } from "@/domain/api/refusal";
 import { displayZone } from "@/domain/common/time";
 import type { Community } from "@/domain/communities/types";
 import { filtersInUse, type RecordFilter, type RecordView } from "@/domain/record/filter";
@@ -9,7 +8,7 @@ import { usualPeriods, wholeDay } from "@/domain/record/periods";
 import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { CardList } from "@/src/components/CardList";
-import { EmptyState } from "@/src/components/EmptyState";
+import { ErrorState } from "@/src/components/ErrorState";
 import { AppliedFilters } from "@/src/components/record/AppliedFilters";
 import { underDayHeadings } from "@/src/components/record/line-look";
 import { RecordFilters } from "@/src/components/record/RecordFilters";
@@ -40,11 +39,7 @@ export function SecurityRecordScreen({ route }: ScreenProps<"SecurityRecord">): 
   if (!query.data) return <NotLoaded query={query} shape="row" />;
   return (
     <Screen>
-      <EmptyState
-        icon="lock-outline"
-        title={notAllowed().message}
-        message="Only a community's admins read its record."
-      />
+      <ErrorState refused={403} />
     </Screen>
   );
 }
