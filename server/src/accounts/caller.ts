@@ -4,7 +4,7 @@ import type { Access } from "@/domain/api/route";
 import { hasAccess } from "@/domain/communities/roles";
 import type { Role } from "@/domain/communities/types";
 import type { Context } from "@/server/src/platform/context";
-import { statement } from "@/server/src/platform/database";
+import { sharedLookUp } from "@/server/src/platform/look-up";
 import type { Caller, Member } from "@/server/src/platform/subject";
 import type { Vault } from "@/server/src/platform/vault";
 
@@ -16,14 +16,16 @@ interface CallerRow {
   role: Role | null;
 }
 
-const FIND_CALLER = statement<CallerRow>(
+const findCaller = sharedLookUp<CallerRow>(
   "find-caller",
+  { token_hash: "bytea", now: "timestamptz", community_id: "uuid" },
   `select t.user_id, t.sign_in_id, u.sealed_name, m.role,
      u.deletion_requested_at is not null as leaving
    from access_tokens t
    join users u on u.id = t.user_id
-   left join memberships m on m.user_id = t.user_id and m.community_id = $3 and m.status = 'approved'
-   where t.token_hash = $1 and t.expires_at > $2`,
+   left join memberships m
+     on m.user_id = t.user_id and m.community_id = asked.community_id and m.status = 'approved'
+   where t.token_hash = asked.token_hash and t.expires_at > asked.now`,
 );
 
 export function tokenHash(vault: Vault, token: string): Buffer {
@@ -38,11 +40,7 @@ export async function admitCaller(
   communityId?: string,
 ): Promise<{ caller: Caller; member?: Member }> {
   if (!accessToken) throw notSignedIn();
-  const [row] = await ctx.run(FIND_CALLER, [
-    tokenHash(ctx.vault, accessToken),
-    ctx.now,
-    communityId,
-  ]);
+  const row = await findCaller(ctx, [tokenHash(ctx.vault, accessToken), ctx.now, communityId]);
   if (!row) throw notSignedIn();
   const caller = { userId: row.user_id, signInId: row.sign_in_id, sealedName: row.sealed_name };
   if (access === "account") return { caller };

@@ -11,20 +11,27 @@ import {
   readPass,
 } from "@/server/src/passes/records";
 import { codeHash } from "@/server/src/passes/store";
-import { statement } from "@/server/src/platform/database";
 import { counterKey, spend } from "@/server/src/platform/limits";
+import { sharedLookUp } from "@/server/src/platform/look-up";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { transact } from "@/server/src/platform/transaction";
 import { regularAtGate } from "@/server/src/regulars/at-gate";
 import { recordRefusals } from "./refusals";
 
 // A guard who has reached the limit finds nothing, and so is refused as for an unknown code.
-const FIND_BY_CODE = statement<PassRow>(
-  "find-pass-by-code",
-  `select ${PASS_COLUMNS} from ${PASS_TABLES}
-   where p.code_hash = $1 and p.community_id = $2 and not exists (
+const findByCode = sharedLookUp<PassRow | { id: null; regular: string | null }>(
+  "find-by-code",
+  { code_hash: "bytea", community_id: "uuid", counter: "bytea", now: "timestamptz" },
+  `select pass.*,
+     (select r.id from regulars r where pass.id is null
+        and r.code_hash = asked.code_hash and r.community_id = asked.community_id) as regular
+   from (select where not exists (
      select from counters
-     where key_hash = $3 and count >= ${UNKNOWN_CODES.most} and expires_at > $4)`,
+     where key_hash = asked.counter and count >= ${UNKNOWN_CODES.most} and expires_at > asked.now
+   )) allowed
+   left join (
+     select ${PASS_COLUMNS} from ${PASS_TABLES}
+     where p.code_hash = asked.code_hash and p.community_id = asked.community_id) pass on true`,
 );
 
 /** Only a refusal opens a transaction. */
@@ -39,16 +46,17 @@ async function answerFor(ctx: MemberContext, pass: PassRecord | undefined): Prom
 export async function verifyCode(ctx: MemberContext, input: { code: string }): Promise<GateAnswer> {
   const { communityId, userId } = ctx.member;
   const hash = codeHash(ctx.vault, readCode(input.code));
-  const [row] = await ctx.run(FIND_BY_CODE, [
+  const row = await findByCode(ctx, [
     hash,
     communityId,
     counterKey(ctx.vault, UNKNOWN_CODES, userId),
     ctx.now,
   ]);
-  if (row) return answerFor(ctx, passReader(ctx)(row));
-
-  const found = await regularAtGate(ctx, hash);
-  if (found) return { ...(await answerFor(ctx, found.pass)), regular: found.regular };
+  if (row?.id === null && row.regular) {
+    const { pass, regular } = await regularAtGate(ctx, row.regular);
+    return { ...(await answerFor(ctx, pass)), regular };
+  }
+  if (row?.id) return answerFor(ctx, passReader(ctx)(row));
 
   await spend(ctx, UNKNOWN_CODES, userId);
   return answerFor(ctx, undefined);

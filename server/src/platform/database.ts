@@ -14,7 +14,8 @@ export interface Statement<Row> {
 }
 
 export function statement<Row = never>(name: string, text: string): Statement<Row> {
-  return { name, text };
+  // For each query, pg copies the own properties of what it is given, slowly, and keeps the rest.
+  return Object.create({ name, text }) as Statement<Row>;
 }
 
 /** Bytes as PostgreSQL reads them from a JSON parameter. */
@@ -30,6 +31,8 @@ export interface Connection {
 
 export interface Database extends Connection {
   pool: pg.Pool;
+  /** Requests that wait on a look-up that they share with another, unseen by the pool. */
+  riders: number;
   /** Lends one connection to `work`. Statements sent to it without waiting run in order. */
   reserve: <T>(work: (connection: Connection) => Promise<T>) => Promise<T>;
   close: () => Promise<void>;
@@ -43,8 +46,8 @@ function connectionOver(target: pg.Pool | pg.PoolClient): Connection {
   };
   return {
     db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
-    run: async <Row>({ name, text }: Statement<Row>, values: unknown[] = []) =>
-      (await target.query({ name, text, values })).rows as Row[],
+    run: async <Row>(sent: Statement<Row>, values: unknown[] = []) =>
+      (await target.query(sent, values)).rows as Row[],
   };
 }
 
@@ -62,6 +65,7 @@ export function openDatabase(config: pg.PoolConfig): Database {
   return {
     ...connectionOver(pool),
     pool,
+    riders: 0,
     async reserve(work) {
       const client = await pool.connect();
       const connection = connections.get(client) ?? connectionOver(client);

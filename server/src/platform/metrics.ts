@@ -4,6 +4,7 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from "prom-client";
 import { notSignedIn } from "@/domain/api/refusal";
 import type { Platform } from "./context";
 import { statement } from "./database";
+import { queueOf } from "./overload";
 
 const OUTBOX = statement<{ waiting: number; oldest: Date | null }>(
   "measure-outbox",
@@ -44,9 +45,9 @@ export function serveMetrics(app: FastifyInstance, platform: Platform, token: st
     const given = vault.hash("metrics", request.headers.authorization ?? "");
     if (!timingSafeEqual(given, expected)) throw notSignedIn();
 
-    for (const [name, { pool }] of Object.entries({ general: database, gate: gateDatabase })) {
-      connections.set({ pool: name }, pool.totalCount);
-      queue.set({ pool: name }, pool.waitingCount);
+    for (const [name, pooled] of Object.entries({ general: database, gate: gateDatabase })) {
+      connections.set({ pool: name }, pooled.pool.totalCount);
+      queue.set({ pool: name }, queueOf(pooled));
     }
     sockets.set(app.websocketServer.clients.size);
     const [outbox] = await gateDatabase.run(OUTBOX).catch(() => []);

@@ -1,24 +1,16 @@
-import { UNKNOWN_CODES } from "@/domain/gate/look-up";
+import type { GateAnswer } from "@/domain/gate/types";
 import type { PassRecord } from "@/domain/passes/types";
 import { isRunning, standingOf } from "@/domain/regulars/day-pass";
 import { comingWindows, displaySchedule } from "@/domain/regulars/schedule";
 import type { Regular } from "@/domain/regulars/types";
 import type { Context } from "@/server/src/platform/context";
-import { counterKey } from "@/server/src/platform/limits";
-import type { MemberContext } from "@/server/src/platform/subject";
 import { transact } from "@/server/src/platform/transaction";
 import { ensureDayPass, findDayPass } from "./day-passes";
-import { lockRegular, openRegular, readRegular, selectRegulars } from "./records";
+import { lockRegular, readRegular } from "./records";
 
-export interface RegularAtGate {
+interface RegularAtGate extends Pick<GateAnswer, "regular"> {
   /** For a regular that isn't running, this is no stored pass, and its id is the regular's. */
   pass: PassRecord;
-  regular: {
-    schedule: string;
-    paused: boolean;
-    /** A stay from an earlier day that has no check-out yet. */
-    openStay?: { passId: string; visitorId: string; checkedInAt: string };
-  };
 }
 
 async function passFor(ctx: Context, seen: Regular): Promise<PassRecord> {
@@ -37,24 +29,8 @@ async function passFor(ctx: Context, seen: Regular): Promise<PassRecord> {
 }
 
 /** Where a regular's code leads: to the pass of the window that is open, or else of the next. */
-export async function regularAtGate(
-  ctx: MemberContext,
-  codeHash: Buffer,
-): Promise<RegularAtGate | undefined> {
-  const { communityId, userId } = ctx.member;
-  const guessedOut = ctx.db
-    .selectFrom("counters")
-    .where("key_hash", "=", counterKey(ctx.vault, UNKNOWN_CODES, userId))
-    .where("count", ">=", UNKNOWN_CODES.most)
-    .where("expires_at", ">", ctx.now);
-  const row = await selectRegulars(ctx)
-    .where("r.code_hash", "=", codeHash)
-    .where("r.community_id", "=", communityId)
-    .where((where) => where.not(where.exists(guessedOut)))
-    .executeTakeFirst();
-  if (!row) return undefined;
-
-  const regular = openRegular(ctx, row);
+export async function regularAtGate(ctx: Context, regularId: string): Promise<RegularAtGate> {
+  const regular = await readRegular(ctx, regularId);
   const pass = await passFor(ctx, regular);
   const last = await ctx.db
     .selectFrom("passes as p")

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { LONGEST_QUEUE } from "@/server/src/platform/overload";
+import { LONGEST_QUEUE, queueOf } from "@/server/src/platform/overload";
 import { makeEstate } from "@/test/support/estate";
 import { serverForFile } from "@/test/support/file-server";
 
@@ -15,7 +15,7 @@ test("with every other connection taken, the surplus is shed at once and the gat
   const queued = Array.from({ length: LONGEST_QUEUE }, () => resident.api.getMe());
 
   try {
-    await expect.poll(() => database.pool.waitingCount).toBe(LONGEST_QUEUE);
+    await expect.poll(() => queueOf(database)).toBe(LONGEST_QUEUE);
     const busy = { status: 503, code: "busy", retryAfterSeconds: 1 };
     await expect(
       server.client().signIn({ email: resident.email, password: "a guess" }),
