@@ -94,15 +94,29 @@ export function addLocalDays(day: LocalDay, days: number): LocalDay {
   return toInstant(later(`${day}T00:00:00Z`, days * DAY)).slice(0, 10);
 }
 
-/** "07 Jan 2027, 18:00". */
-export function displayMoment(moment: Moment, zone: string): string {
-  return formatInZone(moment, zone, "dd MMM yyyy, HH:mm");
+/** Formats a calendar day, which has no zone, with a date-fns pattern. */
+export function formatDay(day: LocalDay, pattern = "dd MMM yyyy"): string {
+  return formatInZone(`${day}T00:00:00Z`, "UTC", pattern);
 }
 
-/** "07 Jan 2027, 18:00 – 22:00", with both dates when the window spans days. */
-export function displayWindow(start: Moment, end: Moment, zone: string): string {
-  const from = displayMoment(start, zone);
-  const to = displayMoment(end, zone);
+/** "Today", "Tomorrow", "Yesterday" or "Thu 07 Jan", and "07 Jan 2027" in another year. */
+export function relativeDay(day: LocalDay, today: LocalDay): string {
+  if (day === today) return "Today";
+  if (day === addLocalDays(today, 1)) return "Tomorrow";
+  if (day === addLocalDays(today, -1)) return "Yesterday";
+  return day.slice(0, 4) === today.slice(0, 4) ? formatDay(day, "EEE dd MMM") : formatDay(day);
+}
+
+/** "07 Jan 2027, 18:00". Given `now` it is "Today, 18:00", which suits no text that is kept or sent. */
+export function displayMoment(moment: Moment, zone: string, now?: Date): string {
+  if (!now) return formatInZone(moment, zone, "dd MMM yyyy, HH:mm");
+  return `${relativeDay(localDay(moment, zone), localDay(now, zone))}, ${localTime(moment, zone)}`;
+}
+
+/** "07 Jan 2027, 18:00 – 22:00", with both days when the window spans several. */
+export function displayWindow(start: Moment, end: Moment, zone: string, now?: Date): string {
+  const from = displayMoment(start, zone, now);
+  const to = displayMoment(end, zone, now);
   const sameDay = from.slice(0, -5) === to.slice(0, -5);
   return `${from} – ${sameDay ? to.slice(-5) : to}`;
 }

@@ -1,4 +1,5 @@
-import type { PassStatus, VisitType } from "./types";
+import type { Progress } from "./progress";
+import type { VisitType } from "./types";
 
 export const VISIT_TYPE_LABELS: Record<VisitType, string> = {
   guest: "Guest",
@@ -7,12 +8,14 @@ export const VISIT_TYPE_LABELS: Record<VisitType, string> = {
   other: "Other",
 };
 
-export const STATUS_LABELS: Record<PassStatus, string> = {
+export const STATUS_LABELS: Record<Progress, string> = {
   pending: "Pending",
   approved: "Approved",
   rejected: "Rejected",
   cancelled: "Cancelled",
   expired: "Expired",
+  inside: "Inside",
+  visited: "Visited",
 };
 
 /** Whose pass it is: "Ana Cruz", "Ana Cruz and Luis Díaz", "Ana Cruz and 5 others". */

@@ -1,14 +1,9 @@
-import { displayZone, formatInZone, type LocalDay } from "@/domain/common/time";
+import { displayZone, formatDay } from "@/domain/common/time";
 import type { Community } from "@/domain/communities/types";
 import { type Notice, THEIR_NAME } from "@/domain/inbox/notice";
 import type { Ticket } from "@/domain/passes/share";
 import { displaySchedule } from "./schedule";
 import type { Regular } from "./types";
-
-/** Formats a calendar day, which has no zone, with a date-fns pattern. */
-export function formatDay(day: LocalDay, pattern = "dd MMM yyyy"): string {
-  return formatInZone(`${day}T00:00:00Z`, "UTC", pattern);
-}
 
 export function regularTicket(
   regular: Regular,

@@ -21,6 +21,7 @@ interface Props {
   right?: ReactNode;
   tiles?: Fact[];
   onPress?: () => void;
+  "aria-label"?: string;
   children?: ReactNode;
 }
 
@@ -35,12 +36,13 @@ export function BannerCard({
   tiles,
   onPress,
   children,
+  "aria-label": label,
 }: Props): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
   const Head = tone ? View : BrandGradient;
   return (
-    <Card flush onPress={onPress} style={styles.card}>
+    <Card flush aria-label={label} onPress={onPress} style={styles.card}>
       <Head style={[styles.head, tone && { backgroundColor: tones[tone].fill }]}>
         {icon && <Icon name={icon} size={large ? 44 : 28} tone="onFill" />}
         <Stack grow gap="xs" role={large ? "alert" : undefined}>
@@ -48,7 +50,7 @@ export function BannerCard({
             variant={large ? "hero" : "heading"}
             tone="onFill"
             heading={onPress ? undefined : 2}
-            maxFontSizeMultiplier={large ? 1.3 : 2}
+            maxFontSizeMultiplier={large ? 1.3 : 1.6}
           >
             {title}
           </Text>

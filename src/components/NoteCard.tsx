@@ -47,7 +47,12 @@ export function NoteCard({
     <>
       {!squeezed && <IconDisc icon={icon} tone={tone} />}
       <Stack grow gap="xs">
-        <Text variant={unread ? "section" : "cardTitle"}>{title}</Text>
+        <View style={styles.head}>
+          <Text variant={unread ? "section" : "cardTitle"} style={styles.title}>
+            {title}
+          </Text>
+          {unread && <View role="img" aria-label="Unread" style={styles.dot} />}
+        </View>
         {!!body && (
           <Text
             tone={unread ? "ink" : "soft"}
@@ -60,7 +65,6 @@ export function NoteCard({
           {date}
         </Text>
       </Stack>
-      {unread && <View role="img" aria-label="Unread" style={styles.dot} />}
     </>
   );
 
@@ -96,6 +100,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.card,
     outlineOffset: -2,
   },
+  head: { flexDirection: "row", gap: space.sm },
+  title: { flex: 1 },
   dot: { width: 10, height: 10, marginTop: 6, borderRadius: 5, backgroundColor: colors.actionInk },
   fold: { alignSelf: "flex-start", margin: space.xs, marginTop: -space.md },
   pastDisc: { marginLeft: 62 },

@@ -7,21 +7,25 @@ import { Screen } from "@/src/components/Screen";
 
 export function PartyScreen({ navigation, route }: ScreenProps<"Party">): ReactNode {
   const passIds = route.params.passIds.split(",");
+  const several = passIds.length > 1;
+  const width = several ? "regular" : "narrow";
   return (
     <Screen
+      width={width}
       hero={
         <Hero
+          width={width}
           title="Ready to share"
-          line="Send each pass to the guests it names. The guard can also find them by name."
+          line={`Send ${several ? "each pass to the guests it names" : "it to your guests"}. The guard can also find them by name.`}
         />
       }
     >
-      <CardGrid maxColumns={2}>
+      <CardGrid maxColumns={several ? 2 : 1}>
         {passIds.map((passId, index) => (
           <PartyPass
             key={passId}
             passId={passId}
-            title={passIds.length > 1 ? `Pass ${index + 1} of ${passIds.length}` : "Party pass"}
+            title={several ? `Pass ${index + 1} of ${passIds.length}` : "Party pass"}
             onOpen={() => navigation.navigate("PassDetail", { passId })}
           />
         ))}

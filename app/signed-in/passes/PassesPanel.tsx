@@ -1,17 +1,22 @@
 import { type ReactNode, useCallback } from "react";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { useAppNavigation } from "@/app/navigation";
 import type { MyMembership } from "@/domain/communities/types";
+import { byProgress } from "@/domain/passes/progress";
 import type { Pass, Verdict } from "@/domain/passes/types";
 import { verdictAt } from "@/domain/passes/verdict";
+import { isWaitingWalkIn } from "@/domain/walk-ins/rules";
 import { CardList } from "@/src/components/CardList";
 import { PassCard } from "@/src/components/passes/PassCard";
 import { QuickPasses } from "@/src/components/passes/QuickPasses";
+import { WalkInRequest } from "@/src/components/passes/WalkInRequest";
 import { SectionTitle } from "@/src/components/SectionTitle";
+import { Stack } from "@/src/components/Stack";
 import { type Stat, StatTiles } from "@/src/components/StatTiles";
 import { useWholeHistory } from "@/src/hooks/history";
 import { useCurrentPasses } from "@/src/hooks/passes";
 import { useNow } from "@/src/hooks/time";
-import { useCramped } from "@/src/theme";
+import { space, useColumns, useCramped } from "@/src/theme";
 
 const GROUPS: (Omit<Stat, "value"> & { verdict: Verdict })[] = [
   { verdict: "valid", label: "Active", icon: "ticket-confirmation-outline", tone: "good" },
@@ -31,11 +36,15 @@ export function PassesPanel({ membership }: { membership: MyMembership }): React
     [navigation],
   );
 
+  const columns = useColumns();
+
+  const current = list.items ?? [];
+  const atGate = current.filter((pass) => isWaitingWalkIn(pass, now));
   const groups = GROUPS.map((group) => ({
     ...group,
-    passes: (list.items ?? [])
-      .filter((pass) => verdictAt(pass, now) === group.verdict)
-      .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt)),
+    passes: current
+      .filter((pass) => verdictAt(pass, now) === group.verdict && !atGate.includes(pass))
+      .sort(byProgress),
   }));
   const stats = groups.map((group) => ({
     ...group,
@@ -61,10 +70,19 @@ export function PassesPanel({ membership }: { membership: MyMembership }): React
         )
       }
       header={
-        <>
-          {showsStats && <StatTiles stats={stats} />}
-          <QuickPasses membership={membership} onParty={() => navigation.navigate("NewParty")} />
-        </>
+        <Stack gap="cards" style={columns > 1 && styles.beside}>
+          {atGate.length > 0 && (
+            <Stack gap="cards" style={columns > 1 && spanning(1)}>
+              {atGate.map((pass) => (
+                <WalkInRequest key={pass.id} pass={pass} />
+              ))}
+            </Stack>
+          )}
+          <Stack gap="sm" style={columns > 1 && spanning(columns - 1)}>
+            {showsStats && <StatTiles stats={stats} />}
+            <QuickPasses membership={membership} onParty={() => navigation.navigate("NewParty")} />
+          </Stack>
+        </Stack>
       }
       empty={{
         icon: "ticket-outline",
@@ -75,3 +93,10 @@ export function PassesPanel({ membership }: { membership: MyMembership }): React
     />
   );
 }
+
+/** As wide as that many of the list's columns, with the gaps between them. */
+function spanning(columns: number): ViewStyle {
+  return { flexGrow: columns, flexBasis: (columns - 1) * space.cards };
+}
+
+const styles = StyleSheet.create({ beside: { flexDirection: "row" } });

@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from "react";
 import { useAppNavigation } from "@/app/navigation";
 import { searchFor } from "@/domain/common/search";
-import { formatInZone, type LocalDay } from "@/domain/common/time";
+import { formatDay } from "@/domain/common/time";
 import type { MyMembership } from "@/domain/communities/types";
 import type { Pass } from "@/domain/passes/types";
 import { CardList } from "@/src/components/CardList";
@@ -31,8 +31,7 @@ export function HistoryScreen(): ReactNode {
 }
 
 function describe({ from, to }: HistoryChoice, membership: MyMembership | undefined): string {
-  const day = (value: LocalDay): string => formatInZone(`${value}T00:00:00Z`, "UTC", "dd MMM yyyy");
-  const days = `${from && ` from ${day(from)}`}${to && ` until ${day(to)}`}`;
+  const days = `${from && ` from ${formatDay(from)}`}${to && ` until ${formatDay(to)}`}`;
   if (!membership) return `Your past passes${days}`;
   const { name, timeZone } = membership.community;
   const text = `${administers(membership) ? "Everyone's" : "Your"} past passes in ${name}${days}`;

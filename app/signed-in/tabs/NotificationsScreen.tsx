@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { useAppNavigation } from "@/app/navigation";
 import { useNotificationActions } from "@/app/signed-in/inbox/actions";
 import { groupArrivals, groupKey } from "@/domain/inbox/groups";
@@ -9,6 +10,7 @@ import { SectionTitle } from "@/src/components/SectionTitle";
 import { useInbox, useMarkAllRead } from "@/src/hooks/inbox";
 import { useActiveMembership, useMembership, useMemberships } from "@/src/hooks/memberships";
 import { useNow } from "@/src/hooks/time";
+import { space } from "@/src/theme";
 
 export function NotificationsScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -52,6 +54,7 @@ export function NotificationsScreen(): ReactNode {
                 disabled={!inbox.firstPage?.unreadCount}
                 loading={markAll.pending}
                 onPress={() => markAll.send({})}
+                style={styles.markAll}
               />
             )
           }
@@ -74,3 +77,8 @@ export function NotificationsScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // So that the title stands where the other tabs have theirs.
+  markAll: { marginVertical: -space.sm },
+});

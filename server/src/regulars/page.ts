@@ -1,9 +1,8 @@
 import type { FastifyInstance } from "fastify";
-import { displayZone } from "@/domain/common/time";
+import { displayZone, formatDay } from "@/domain/common/time";
 import { isOpen, VERDICT_LABELS, verdictAt } from "@/domain/passes/verdict";
 import { standingOf } from "@/domain/regulars/day-pass";
 import { displayDays, displayHours } from "@/domain/regulars/schedule";
-import { formatDay } from "@/domain/regulars/wording";
 import { readCommunity } from "@/server/src/communities/records";
 import { sendPage, type WebPage } from "@/server/src/pages/frame";
 import { messagePage, type PageStatus, UNKNOWN_LINK } from "@/server/src/pages/message";

@@ -1,19 +1,22 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { displayCode } from "@/domain/common/codes";
 import { countOf } from "@/domain/common/text";
 import { passTicket, ticketText } from "@/domain/passes/share";
-import { STATUS_LABELS } from "@/domain/passes/wording";
-import { problemText } from "@/src/api/errors";
+import { failureOf } from "@/src/api/errors";
 import { BannerCard } from "@/src/components/BannerCard";
 import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { ErrorState } from "@/src/components/ErrorState";
 import { Arrivals } from "@/src/components/passes/Arrivals";
+import { passTimes } from "@/src/components/passes/looks";
+import { PassBadges } from "@/src/components/passes/PassBadges";
+import { Row } from "@/src/components/Row";
 import { Skeletons } from "@/src/components/Skeletons";
 import { Text } from "@/src/components/Text";
 import { usePassInPlace } from "@/src/hooks/passes";
 import { useShare } from "@/src/hooks/share";
-import { useSqueezed } from "@/src/theme";
+import { useNow } from "@/src/hooks/time";
 
 interface Props {
   passId: string;
@@ -24,32 +27,29 @@ interface Props {
 /** One of a party's passes. What it shares names its guests, so each knows which code is theirs. */
 export function PartyPass({ passId, title, onOpen }: Props): ReactNode {
   const share = useShare();
-  const squeezed = useSqueezed();
+  const now = useNow();
   const { seen, query } = usePassInPlace(passId);
   if (!seen) {
     if (!query.error) return <Skeletons shape="banner" count={1} maxColumns={1} />;
-    return (
-      <ErrorState compact message={problemText(query.error)} onRetry={() => query.refetch()} />
-    );
+    return <ErrorState compact {...failureOf(query.error)} onRetry={() => query.refetch()} />;
   }
-  const { visitors, status } = seen.pass;
-  const names = visitors.map(({ name }) => name).join(", ");
-  const ticket = passTicket(seen.pass, seen.community);
-  const code = ticket && (
-    <Text variant="code" tone={squeezed ? "ink" : "onFill"}>
-      {displayCode(ticket.code)}
-    </Text>
-  );
+  const { pass, community } = seen;
+  const names = pass.visitors.map(({ name }) => name).join(", ");
+  const ticket = passTicket(pass, community);
   return (
     <BannerCard
-      title={title}
-      line={`${countOf(visitors.length, "guest")} · ${STATUS_LABELS[status]}`}
-      lineIcon="account-group-outline"
-      right={!squeezed && code}
+      title={`${title} · ${countOf(pass.visitors.length, "guest")}`}
+      line={passTimes(pass, now)}
+      lineIcon="calendar-clock-outline"
     >
-      {squeezed && code}
+      <Row wrap spread>
+        <Row wrap style={styles.badges}>
+          <PassBadges pass={pass} />
+        </Row>
+        {ticket && <Text variant="code">{displayCode(ticket.code)}</Text>}
+      </Row>
       <Text>{names}</Text>
-      <Arrivals visitors={visitors} />
+      <Arrivals pass={pass} />
       <ButtonRow>
         <Button
           variant="tonal"
@@ -72,3 +72,5 @@ export function PartyPass({ passId, title, onOpen }: Props): ReactNode {
     </BannerCard>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } });

@@ -1,18 +1,12 @@
 import type { ReactNode } from "react";
-import type { PassStatus, Visitor } from "@/domain/passes/types";
+import type { Pass } from "@/domain/passes/types";
 import { ProgressBar } from "@/src/components/ProgressBar";
 import { Row } from "@/src/components/Row";
 import { Stack } from "@/src/components/Stack";
 import { Text } from "@/src/components/Text";
 
 /** How many of several visitors have come. Nothing, where none has and none can. */
-export function Arrivals({
-  visitors,
-  status = "approved",
-}: {
-  visitors: Visitor[];
-  status?: PassStatus;
-}): ReactNode {
+export function Arrivals({ pass: { visitors, status } }: { pass: Pass }): ReactNode {
   const arrived = visitors.filter(({ checkedInAt }) => checkedInAt).length;
   if (visitors.length < 2 || (arrived === 0 && status !== "approved")) return null;
   const label = `${arrived} of ${visitors.length} arrived`;

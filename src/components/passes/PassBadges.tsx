@@ -1,43 +1,38 @@
 import type { ReactNode } from "react";
-import type { Pass, PassStatus } from "@/domain/passes/types";
+import { type Progress, progressOf } from "@/domain/passes/progress";
+import type { Pass } from "@/domain/passes/types";
 import { STATUS_LABELS, VISIT_TYPE_LABELS } from "@/domain/passes/wording";
 import { Pill } from "@/src/components/Pill";
 import { StatusBadge } from "@/src/components/StatusBadge";
 import type { IconName, Tone } from "@/src/theme";
 
-const LOOKS: Record<PassStatus, { tone: Tone; icon?: IconName }> = {
+const LOOKS: Record<Progress, { tone: Tone; icon?: IconName }> = {
   pending: { tone: "warn" },
   approved: { tone: "good" },
+  inside: { tone: "info", icon: "login" },
+  visited: { tone: "quiet", icon: "check" },
   rejected: { tone: "danger" },
   cancelled: { tone: "quiet", icon: "cancel" },
   expired: { tone: "quiet", icon: "timer-off-outline" },
 };
 
-/** A pass's status, its kind of visit, and whether a lone visitor has come. */
-export function PassBadges({
-  pass,
-  status = pass.status,
-}: {
+function kindOf({ origin, regularId, visitType }: Pass): { label: string; icon?: IconName } {
+  if (origin === "walk_in") return { label: "Walk-in", icon: "walk" };
+  if (regularId !== null) return { label: "Regular", icon: "calendar-sync-outline" };
+  return { label: VISIT_TYPE_LABELS[visitType] };
+}
+
+interface Props {
   pass: Pass;
-  status?: PassStatus;
-}): ReactNode {
-  const only = pass.visitors.length === 1 ? pass.visitors[0] : undefined;
+  status?: Progress;
+}
+
+/** How far a pass has got, and its kind of visit. */
+export function PassBadges({ pass, status = progressOf(pass) }: Props): ReactNode {
   return (
     <>
       <StatusBadge label={STATUS_LABELS[status]} {...LOOKS[status]} />
-      {pass.origin === "walk_in" ? (
-        <Pill label="Walk-in" icon="walk" />
-      ) : (
-        <Pill label={VISIT_TYPE_LABELS[pass.visitType]} />
-      )}
-      {pass.regularId !== null && <Pill label="Regular" icon="calendar-sync-outline" />}
-      {!!only?.checkedInAt && (
-        <Pill
-          tone="good"
-          icon={only.checkedOutAt ? "check" : "login"}
-          label={only.checkedOutAt ? "Visited" : "Inside"}
-        />
-      )}
+      <Pill {...kindOf(pass)} />
     </>
   );
 }

@@ -1,16 +1,13 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Pass } from "@/domain/passes/types";
-import { Button } from "@/src/components/Button";
-import { Card } from "@/src/components/Card";
-import { Divider } from "@/src/components/Divider";
 import { Icon } from "@/src/components/Icon";
-import { Identity } from "@/src/components/Identity";
+import { PersonCard } from "@/src/components/PersonCard";
 import { Row } from "@/src/components/Row";
 import { Stack } from "@/src/components/Stack";
-import { Tap } from "@/src/components/Tap";
 import { Text } from "@/src/components/Text";
-import { type IconName, radius, space } from "@/src/theme";
+import { useNow } from "@/src/hooks/time";
+import type { IconName } from "@/src/theme";
 import { Arrivals } from "./Arrivals";
 import { passIdentity, passTimes } from "./looks";
 import { PassBadges } from "./PassBadges";
@@ -34,40 +31,33 @@ export const PassCard = memo(function PassCard({
 }: Props): ReactNode {
   const identity = passIdentity(pass, leadId);
   return (
-    <Card flush>
-      <Tap onPress={() => onOpen(pass)} style={styles.body}>
-        <Row gap="xs">
-          <Identity
-            size={54}
-            {...identity}
-            line={pass.purpose}
-            badges={<PassBadges pass={pass} />}
-          />
-          <Icon name="chevron-right" tone="faint" />
-        </Row>
-        <Stack gap="xs">
-          <Line icon="calendar-clock-outline" text={passTimes(pass)} />
-          {!!place && <Line icon="map-marker-outline" text={place} />}
-        </Stack>
-        <Arrivals visitors={pass.visitors} status={pass.status} />
-      </Tap>
-      {onRepeat && (
-        <>
-          <Divider />
-          <Button
-            variant="text"
-            size="small"
-            icon="repeat"
-            label="Invite again"
-            aria-label={`Invite again: ${identity.title}`}
-            onPress={() => onRepeat(pass)}
-            style={styles.inset}
-          />
-        </>
-      )}
-    </Card>
+    <PersonCard
+      {...identity}
+      line={pass.purpose}
+      badges={<PassBadges pass={pass} />}
+      onPress={() => onOpen(pass)}
+      action={
+        onRepeat && {
+          icon: "repeat",
+          label: "Invite again",
+          "aria-label": `Invite again: ${identity.name}`,
+          onPress: () => onRepeat(pass),
+        }
+      }
+    >
+      <Stack gap="xs">
+        <Times pass={pass} />
+        {!!place && <Line icon="map-marker-outline" text={place} />}
+      </Stack>
+      <Arrivals pass={pass} />
+    </PersonCard>
   );
 });
+
+/** On its own, so that the clock draws only this line again. */
+function Times({ pass }: { pass: Pass }): ReactNode {
+  return <Line icon="calendar-clock-outline" text={passTimes(pass, useNow())} />;
+}
 
 function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -80,8 +70,4 @@ function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  body: { gap: space.md, padding: space.lg, borderRadius: radius.card, outlineOffset: -2 },
-  inset: { outlineOffset: -2 },
-  line: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ line: { flexShrink: 1 } });

@@ -10,6 +10,7 @@ import { SectionCard } from "@/src/components/SectionCard";
 import { Spinner } from "@/src/components/Spinner";
 import { Text } from "@/src/components/Text";
 import { usePassTimeline } from "@/src/hooks/passes";
+import { useNow } from "@/src/hooks/time";
 import { type IconName, makeStyles, type Tone } from "@/src/theme";
 
 const LOOKS: Partial<Record<AuditAction, { icon: IconName; tone: Tone }>> = {
@@ -33,12 +34,19 @@ const LOOKS: Partial<Record<AuditAction, { icon: IconName; tone: Tone }>> = {
 /** What happened to a pass, when and by whom. */
 export function PassTimeline({ pass }: { pass: Pass }): ReactNode {
   const styles = useStyles();
-  const { items, error, offline, ...list } = usePassTimeline(pass.id);
+  const now = useNow();
+  const { items, error, offline, refused, ...list } = usePassTimeline(pass.id);
   return (
     <SectionCard title="Timeline" icon="history">
       {list.loading && <Spinner label="Loading the timeline" />}
       {!items && !!error && (
-        <ErrorState compact offline={offline} message={error} onRetry={list.onRefresh} />
+        <ErrorState
+          compact
+          error={error}
+          offline={offline}
+          refused={refused}
+          onRetry={list.onRefresh}
+        />
       )}
       {!!items?.length && (
         <View role="list">
@@ -51,7 +59,7 @@ export function PassTimeline({ pass }: { pass: Pass }): ReactNode {
               <View style={[styles.words, index < items.length - 1 && styles.spaced]}>
                 <Text variant="label">{text}</Text>
                 <Text variant="small" tone="soft">
-                  {[displayMoment(at, pass.timeZone), actorName].filter(Boolean).join(" · ")}
+                  {[displayMoment(at, pass.timeZone, now), actorName].filter(Boolean).join(" · ")}
                 </Text>
               </View>
             </View>

@@ -8,7 +8,7 @@ import { ConfirmDialog } from "@/src/components/ConfirmDialog";
 import { Row } from "@/src/components/Row";
 import { showToast } from "@/src/components/toast";
 import { useCreatePass } from "@/src/hooks/passes";
-import { space } from "@/src/theme";
+import { space, useCramped } from "@/src/theme";
 import { ERRAND_ICONS } from "./looks";
 
 interface Props {
@@ -42,7 +42,8 @@ export function QuickPasses({ membership, onParty }: Props): ReactNode {
     }
   }
 
-  const shape = { variant: "tonal", size: "small", style: styles.choice } as const;
+  const style = [styles.choice, !useCramped() && styles.third];
+  const shape = { variant: "tonal", size: "small", style } as const;
   const how = `The guard finds it by your ${unitLabel ? `unit, ${unitLabel}` : "name"}.`;
   const approval = community.requiresPassApproval ? " An admin must approve it first." : "";
   return (
@@ -72,4 +73,7 @@ export function QuickPasses({ membership, onParty }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, paddingHorizontal: space.sm },
+  third: { flexBasis: "30%" },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { formatDay } from "@/domain/common/time";
 import { displayDays } from "@/domain/regulars/schedule";
 import type { Regular } from "@/domain/regulars/types";
-import { formatDay } from "@/domain/regulars/wording";
 import { FactTiles } from "@/src/components/FactTiles";
 import { PersonCard } from "@/src/components/PersonCard";
 import { hoursOf } from "./facts";

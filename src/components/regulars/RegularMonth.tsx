@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { countOf } from "@/domain/common/text";
-import { addLocalDays, localDay, localTime } from "@/domain/common/time";
+import { addLocalDays, formatDay, localDay, localTime } from "@/domain/common/time";
 import type { Regular, RegularVisit } from "@/domain/regulars/types";
-import { formatDay } from "@/domain/regulars/wording";
-import { problemText } from "@/src/api/errors";
+import { failureOf } from "@/src/api/errors";
 import { ErrorState } from "@/src/components/ErrorState";
 import { IconButton } from "@/src/components/IconButton";
 import { LinkRow } from "@/src/components/LinkRow";
@@ -54,7 +53,7 @@ export function RegularMonth({ regular: { id, timeZone }, onOpenPass }: Props): 
       ))}
       {!data &&
         (error ? (
-          <ErrorState compact message={problemText(error)} onRetry={() => refetch()} />
+          <ErrorState compact {...failureOf(error)} onRetry={() => refetch()} />
         ) : (
           <Spinner />
         ))}

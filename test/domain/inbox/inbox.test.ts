@@ -33,7 +33,7 @@ describe("the inbox's cards", () => {
     [59 * MINUTE, "59 min ago"],
     [13 * HOUR, "Today, 10:00"],
     [14 * HOUR, "Yesterday, 10:00"],
-    [2 * DAY, "01 Mar 2027, 10:00"],
+    [2 * DAY, "Mon 01 Mar, 10:00"],
   ])("%i ms on, are dated %s", (age, text) => {
     expect(displayAge(AT, later(AT, age), "Africa/Lagos")).toBe(text);
   });

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Pass } from "@/domain/passes/types";
+import { BannerCard } from "@/src/components/BannerCard";
+import { Row } from "@/src/components/Row";
+import { Text } from "@/src/components/Text";
+import { TimeLeft } from "@/src/components/walk-ins/TimeLeft";
+import { AnswerButtons } from "@/src/components/walk-ins/WalkInAnswer";
+import { useMembership } from "@/src/hooks/memberships";
+import { useCramped } from "@/src/theme";
+import { passTitle } from "./looks";
+
+/** Someone who waits at the gate for the user's answer. */
+export function WalkInRequest({ pass }: { pass: Pass }): ReactNode {
+  const place = useMembership(pass.communityId)?.community.name;
+  const name = passTitle(pass);
+  return (
+    <BannerCard
+      aria-label={name}
+      tone="warn"
+      icon={useCramped() ? undefined : "walk"}
+      title={name}
+      line={place ? `At the gate of ${place}` : "At the gate"}
+    >
+      <Row wrap spread>
+        <Text variant="label" style={styles.purpose}>
+          {[pass.purpose, pass.visitors[0]?.vehiclePlate].filter(Boolean).join(" · ")}
+        </Text>
+        <TimeLeft until={pass.endAt} />
+      </Row>
+      <AnswerButtons passId={pass.id} />
+    </BannerCard>
+  );
+}
+
+const styles = StyleSheet.create({ purpose: { flexShrink: 1 } });
