@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { displayMoment, formatInZone } from "@/domain/common/time";
+import { displayMoment, formatDay, type LocalDay, relativeDay } from "@/domain/common/time";
 import { useDatePicker } from "@/src/context/date-picker";
 import type { DatePickerProps } from "@/src/device/date-picker";
 import { IconButton } from "./IconButton";
@@ -17,7 +17,7 @@ const MODES = {
   date: {
     icon: "calendar-blank-outline",
     placeholder: "Pick a date",
-    display: (value: string): string => formatInZone(`${value}T00:00:00Z`, "UTC", "dd MMM yyyy"),
+    display: formatDay,
   },
   time: {
     icon: "clock-outline",
@@ -31,6 +31,8 @@ export interface DateBoxProps
   placeholder?: string;
   /** Adds a button that sets the value to "". */
   clearable?: boolean;
+  /** Puts the day above the time, as "Today" or "Tomorrow", so that two boxes fit side by side. */
+  today?: LocalDay;
 }
 
 /** A day, a time of day or both, as a wall clock shows them. `MomentBox` adds the zone. */
@@ -40,11 +42,14 @@ export function DateBox({
   onChange,
   placeholder = MODES[mode].placeholder,
   clearable,
+  today,
   ...words
 }: DateBoxProps): ReactNode {
   const { DatePicker } = useDatePicker();
   const { noteId, aria } = useFieldAria(words);
   const text = value && MODES[mode].display(value);
+  const [day, time] = value.split("T");
+  const shown = today && day && time ? { over: relativeDay(day, today), text: time } : { text };
   return (
     <Labelled noteId={noteId} {...words}>
       <Row gap={0}>
@@ -57,7 +62,7 @@ export function DateBox({
             {...aria}
           >
             <ValueBox
-              text={text}
+              {...shown}
               placeholder={placeholder}
               icon={MODES[mode].icon}
               invalid={!!words.error}

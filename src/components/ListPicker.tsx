@@ -5,6 +5,7 @@ import { searchWords } from "@/domain/common/text";
 import { radius, space } from "@/src/theme";
 import { EmptyState } from "./EmptyState";
 import { Labelled, type FieldWords } from "./Labelled";
+import { OptionList } from "./OptionList";
 import { OptionRow, type Option } from "./OptionRow";
 import { SCROLL_MANNERS } from "./Scroller";
 import { SearchBox } from "./SearchBox";
@@ -12,9 +13,11 @@ import { Sheet } from "./Sheet";
 import { Tap } from "./Tap";
 import { ValueBox } from "./ValueBox";
 
+const SEARCHED_FROM = 8;
+
 interface Choices<Value extends string> {
   options: readonly Option<Value>[];
-  value: Value | undefined;
+  value: Value;
   onChange: (value: Value) => void;
 }
 
@@ -23,7 +26,7 @@ export interface ListPickerProps<Value extends string> extends Choices<Value>, F
   large?: boolean;
 }
 
-/** A box that opens a searchable sheet of options. */
+/** A box that opens a sheet of options. */
 export function ListPicker<Value extends string>({
   options,
   value,
@@ -34,12 +37,6 @@ export function ListPicker<Value extends string>({
 }: ListPickerProps<Value>): ReactNode {
   const [open, setOpen] = useState(false);
   const text = options.find((option) => option.value === value)?.label;
-
-  function choose(chosen: Value): void {
-    setOpen(false);
-    onChange(chosen);
-  }
-
   return (
     <Labelled {...words}>
       <Tap
@@ -56,10 +53,43 @@ export function ListPicker<Value extends string>({
           large={large}
         />
       </Tap>
-      <Sheet tall visible={open} onClose={() => setOpen(false)} title={words.label}>
-        <Matches options={options} value={value} onChange={choose} />
-      </Sheet>
+      <ListSheet
+        visible={open}
+        onClose={() => setOpen(false)}
+        title={words.label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </Labelled>
+  );
+}
+
+interface ListSheetProps<Value extends string> extends Choices<Value> {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+}
+
+/** Options in a sheet, which closes on a choice. A long list has a search box. */
+export function ListSheet<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: ListSheetProps<Value>): ReactNode {
+  const long = options.length >= SEARCHED_FROM;
+
+  function choose(chosen: Value): void {
+    sheet.onClose();
+    onChange(chosen);
+  }
+
+  const choices = { options, value, onChange: choose };
+  return (
+    <Sheet tall={long} {...sheet}>
+      {long ? <Matches {...choices} /> : <OptionList label={sheet.title} {...choices} />}
+    </Sheet>
   );
 }
 

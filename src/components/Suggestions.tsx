@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useWide } from "@/src/theme";
+import { space, useWide } from "@/src/theme";
 import { Chip } from "./Chip";
 import { haptics } from "./haptics";
 import { Row } from "./Row";
@@ -46,6 +46,7 @@ export function Suggestions({ items, onPick, chosen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, margin: -3 },
-  chips: { padding: 3 },
+  // It runs to the edges of its card or screen, with room above and below for a focus ring.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter, marginVertical: -3 },
+  chips: { paddingHorizontal: space.gutter, paddingVertical: 3 },
 });

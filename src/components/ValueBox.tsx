@@ -6,6 +6,8 @@ import { Text } from "./Text";
 
 interface Props {
   text: string | undefined;
+  /** A small line above the text. */
+  over?: string;
   placeholder: string;
   icon: IconName;
   invalid: boolean;
@@ -13,13 +15,20 @@ interface Props {
 }
 
 /** Looks like an input, for a value that is picked and not typed. */
-export function ValueBox({ text, placeholder, icon, invalid, large }: Props): ReactNode {
+export function ValueBox({ text, over, placeholder, icon, invalid, large }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.box, large && styles.large, invalid && styles.invalid]}>
-      <Text variant="input" tone={text ? "ink" : "faint"} style={styles.text}>
-        {text || placeholder}
-      </Text>
+      <View style={styles.text}>
+        {!!over && (
+          <Text variant="small" tone="soft">
+            {over}
+          </Text>
+        )}
+        <Text variant={over ? "cardTitle" : "input"} tone={text ? "ink" : "faint"}>
+          {text || placeholder}
+        </Text>
+      </View>
       <Icon name={icon} size={22} tone="info" />
     </View>
   );

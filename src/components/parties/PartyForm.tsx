@@ -7,13 +7,13 @@ import { type PartyDraft, partyWindow, splitGuests } from "@/domain/parties/part
 import { CardGrid } from "@/src/components/CardGrid";
 import { FormFooter } from "@/src/components/form/FormFooter";
 import { Notice } from "@/src/components/Notice";
-import { VisitFields } from "@/src/components/passes/VisitFields";
-import { WindowFields } from "@/src/components/passes/WindowFields";
+import { VisitSection } from "@/src/components/passes/VisitSection";
+import { WindowSection } from "@/src/components/passes/WindowSection";
 import { Screen } from "@/src/components/Screen";
-import { SectionCard } from "@/src/components/SectionCard";
 import { SectionTitle } from "@/src/components/SectionTitle";
 import { Stack } from "@/src/components/Stack";
 import { useAppForm } from "@/src/hooks/form";
+import { useWide } from "@/src/theme";
 import { guestProblems, partyFormSchema } from "@/src/validations/parties";
 import { GuestReview } from "./GuestReview";
 import { PasteGuests } from "./PasteGuests";
@@ -26,7 +26,7 @@ interface Props {
 
 /** Two steps: paste the list, then check it and say when. */
 export function PartyForm({ community, onSave, onCancel }: Props): ReactNode {
-  const { id: communityId, country, timeZone } = community;
+  const { id: communityId, country } = community;
   const [window] = useState(() => partyWindow(new Date()));
   const form = useAppForm({
     schema: partyFormSchema,
@@ -37,6 +37,7 @@ export function PartyForm({ community, onSave, onCancel }: Props): ReactNode {
   const [read, setRead] = useState({ text: "", skipped: [] as string[] });
   const [guests, setGuests] = useState<ListedGuest[]>([]);
   const problems = useMemo(() => guestProblems(guests, country), [guests, country]);
+  const wide = useWide();
 
   function take(list: GuestList): void {
     const text = form.getValues("list");
@@ -46,6 +47,13 @@ export function PartyForm({ community, onSave, onCancel }: Props): ReactNode {
     setPasting(false);
   }
 
+  const when = (
+    <WindowSection
+      community={community}
+      approval="An admin must approve each pass"
+      fromNow={false}
+    />
+  );
   const footer = (
     <FormFooter
       submitLabel={`Create ${countOf(splitGuests(guests).length, "pass", "passes")}`}
@@ -65,12 +73,14 @@ export function PartyForm({ community, onSave, onCancel }: Props): ReactNode {
         <PasteGuests onRead={take} onCancel={onCancel} />
       ) : (
         <Screen footer={footer}>
-          <SectionTitle large title={countOf(guests.length, "guest")} subtitle={community.name} />
+          <SectionTitle
+            large
+            title={countOf(guests.length, "guest")}
+            subtitle="Say when, and check the list"
+          />
           <CardGrid maxColumns={2}>
             <Stack gap="cards">
-              <SectionCard title="When" icon="calendar-clock-outline">
-                <WindowFields zone={timeZone} fromNow={false} />
-              </SectionCard>
+              {!wide && when}
               {read.skipped.length > 0 && (
                 <Notice title="Not read as guests" message={read.skipped.join("\n")} />
               )}
@@ -82,12 +92,8 @@ export function PartyForm({ community, onSave, onCancel }: Props): ReactNode {
               />
             </Stack>
             <Stack gap="cards">
-              <SectionCard title="Occasion" icon="tag-outline">
-                <VisitFields />
-              </SectionCard>
-              {community.requiresPassApproval && (
-                <Notice message="An admin must approve each pass before it works at the gate." />
-              )}
+              {wide && when}
+              <VisitSection />
             </Stack>
           </CardGrid>
         </Screen>

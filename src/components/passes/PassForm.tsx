@@ -4,26 +4,18 @@ import type { Community } from "@/domain/communities/types";
 import type { PassDraft } from "@/domain/passes/schemas";
 import { CardGrid } from "@/src/components/CardGrid";
 import { FormFooter } from "@/src/components/form/FormFooter";
-import { ListPicker } from "@/src/components/ListPicker";
-import { Notice } from "@/src/components/Notice";
 import { Screen } from "@/src/components/Screen";
-import { SectionCard } from "@/src/components/SectionCard";
 import { Stack } from "@/src/components/Stack";
 import { type AppForm, useAppForm } from "@/src/hooks/form";
 import { passFormSchema, type PassValues } from "@/src/validations/passes";
-import { VisitFields } from "./VisitFields";
+import { ChangeCommunity } from "./ChangeCommunity";
 import { VisitorsSection } from "./VisitorsSection";
-import { WindowFields } from "./WindowFields";
+import { VisitSection } from "./VisitSection";
+import { WindowSection } from "./WindowSection";
 
 const WORDS = {
-  new: {
-    submit: "Create pass",
-    approval: "An admin must approve this pass before it works at the gate.",
-  },
-  edit: {
-    submit: "Save changes",
-    approval: "After an edit, an admin must approve this pass again.",
-  },
+  new: { submit: "Create pass", approval: "An admin must approve this pass" },
+  edit: { submit: "Save changes", approval: "An admin must approve each edit" },
 };
 
 interface Props {
@@ -41,12 +33,12 @@ export function PassForm({
   mode,
   draft,
   community: first,
-  choices,
+  choices = [],
   onSave,
   onCancel,
 }: Props): ReactNode {
   const [communityId, setCommunityId] = useState(first.id);
-  const community = choices?.find(({ id }) => id === communityId) ?? first;
+  const community = choices.find(({ id }) => id === communityId) ?? first;
   const [schema] = useState(() => passFormSchema(mode === "edit" ? draft.startAt : undefined));
   const form = useAppForm({
     schema,
@@ -65,38 +57,36 @@ export function PassForm({
     form.setValue("communityId", id);
   }
 
+  const who = (
+    <Stack key="who">
+      <VisitorsSection form={form} />
+    </Stack>
+  );
+  // The purpose comes last, so that the way to it leads past the place and the times.
+  const visit = (
+    <Stack key="visit" gap="cards">
+      <FormProvider {...form}>
+        <WindowSection
+          community={community}
+          approval={WORDS[mode].approval}
+          fromNow={mode === "new"}
+          right={
+            choices.length > 1 && (
+              <ChangeCommunity choices={choices} value={communityId} onChange={chooseCommunity} />
+            )
+          }
+        />
+        <VisitSection />
+      </FormProvider>
+    </Stack>
+  );
+  // Several visitors, already filled in, would push the times out of sight.
+  const sections = draft.visitors.length > 1 ? [visit, who] : [who, visit];
   return (
     <Screen
       footer={<Footer form={form} label={WORDS[mode].submit} onSave={onSave} onCancel={onCancel} />}
     >
-      <CardGrid maxColumns={2}>
-        <Stack>
-          <VisitorsSection form={form} />
-        </Stack>
-        <Stack gap="cards">
-          <FormProvider {...form}>
-            <SectionCard title="Visit" icon="tag-outline">
-              <VisitFields />
-            </SectionCard>
-            <SectionCard title={choices ? "Where and when" : "When"} icon="calendar-clock-outline">
-              {choices && (
-                <ListPicker
-                  label="Community"
-                  options={choices.map(({ id, name, address }) => ({
-                    value: id,
-                    label: name,
-                    hint: address,
-                  }))}
-                  value={communityId}
-                  onChange={chooseCommunity}
-                />
-              )}
-              <WindowFields zone={community.timeZone} fromNow={mode === "new"} />
-            </SectionCard>
-          </FormProvider>
-          {community.requiresPassApproval && <Notice message={WORDS[mode].approval} />}
-        </Stack>
-      </CardGrid>
+      <CardGrid maxColumns={2}>{sections}</CardGrid>
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ export function PhoneAndPlate<Values extends FieldValues>({
           autoComplete="off"
           label="Phone"
           aria-label={`Phone${of}`}
-          optional
+          placeholder="Optional"
         />
       </View>
       <View style={[styles.field, { flexBasis: 120 * fontScale }]}>
@@ -39,9 +39,9 @@ export function PhoneAndPlate<Values extends FieldValues>({
           control={control}
           name={plate}
           kind="code"
-          label="Plate"
-          aria-label={`Plate${of}`}
-          optional
+          label="Vehicle plate"
+          aria-label={`Vehicle plate${of}`}
+          placeholder="Optional"
         />
       </View>
     </View>

@@ -6,12 +6,15 @@ import { REPEATED_NAME } from "@/domain/passes/schemas";
 import { Button } from "@/src/components/Button";
 import { useBinding } from "@/src/components/form/bind";
 import { IconButton } from "@/src/components/IconButton";
+import { Row } from "@/src/components/Row";
 import { Stack } from "@/src/components/Stack";
 import { Suggestions } from "@/src/components/Suggestions";
 import { TextBox } from "@/src/components/TextBox";
 import { makeStyles } from "@/src/theme";
 import type { PassValues } from "@/src/validations/passes";
 import { PhoneAndPlate } from "./PhoneAndPlate";
+
+const LINK = { variant: "text", size: "small" } as const;
 
 interface Props {
   form: UseFormReturn<PassValues>;
@@ -22,11 +25,13 @@ interface Props {
   suggest?: (typed: string) => PastVisitor[];
   onFocus: (index: number) => void;
   onRemove?: (index: number) => void;
+  /** Given only to the last entry, while there is room for another. */
+  onAdd?: () => void;
 }
 
 /** One visitor's fields. Phone and plate stay folded away until they are wanted. */
 export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode {
-  const { form, index, repeated, suggest, onFocus, onRemove } = props;
+  const { form, index, repeated, suggest, onFocus, onRemove, onAdd } = props;
   const { control } = form;
   const styles = useStyles();
   const path = `visitors.${index}` as const;
@@ -51,7 +56,7 @@ export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode 
   }
 
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={index > 0 && styles.ruled}>
       <TextBox
         ref={name.attach}
         kind="name"
@@ -81,28 +86,44 @@ export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode 
         items={people.map((person) => person.name)}
         onPick={(_, at) => people[at] && take(people[at])}
       />
-      {unfolded ? (
+      {unfolded && (
         <PhoneAndPlate
           control={control}
           phone={`${path}.phone`}
           plate={`${path}.vehiclePlate`}
           who={who}
         />
-      ) : (
-        <Button
-          variant="text"
-          size="small"
-          icon="plus"
-          label="Phone or plate"
-          aria-label={`Phone or plate for ${who}`}
-          onPress={() => setUnfolded(true)}
-          style={styles.unfold}
-        />
+      )}
+      {(!unfolded || onAdd) && (
+        <Row wrap gap={0} style={styles.more}>
+          {!unfolded && (
+            <Button
+              {...LINK}
+              icon="plus"
+              label="Phone or plate"
+              aria-label={`Phone or plate for ${who}`}
+              onPress={() => setUnfolded(true)}
+              style={[styles.link, styles.unfold]}
+            />
+          )}
+          {onAdd && (
+            <Button
+              {...LINK}
+              icon="account-plus-outline"
+              label="Add visitor"
+              onPress={onAdd}
+              style={styles.link}
+            />
+          )}
+        </Row>
       )}
     </Stack>
   );
 });
 
-const useStyles = makeStyles(({ space }) => ({
-  unfold: { alignSelf: "flex-start", marginLeft: -space.md, marginVertical: -space.xs },
+const useStyles = makeStyles(({ colors, space }) => ({
+  ruled: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.edge },
+  more: { marginHorizontal: -space.sm, marginTop: -space.xs, marginBottom: -space.sm },
+  link: { paddingHorizontal: space.sm, gap: space.xs },
+  unfold: { marginRight: "auto" },
 }));

@@ -2,7 +2,6 @@ import { type ReactNode, useMemo, useState } from "react";
 import { useFieldArray, type UseFormReturn, useWatch } from "react-hook-form";
 import { BLANK_VISITOR, visitorSuggester } from "@/domain/passes/presets";
 import { MOST_VISITORS, repeatedNames } from "@/domain/passes/schemas";
-import { Button } from "@/src/components/Button";
 import { SectionCard } from "@/src/components/SectionCard";
 import { Text } from "@/src/components/Text";
 import { usePastVisitors } from "@/src/hooks/passes";
@@ -29,6 +28,8 @@ export function VisitorsSection({ form }: { form: UseFormReturn<PassValues> }): 
     compute: (visitors) => repeatedNames(namesOf(visitors)),
   });
 
+  const add = (): void => append(BLANK_VISITOR, { shouldFocus: false });
+
   return (
     <SectionCard
       title="Visitors"
@@ -44,16 +45,9 @@ export function VisitorsSection({ form }: { form: UseFormReturn<PassValues> }): 
           suggest={index === active ? suggest : undefined}
           onFocus={setActive}
           onRemove={fields.length > 1 ? remove : undefined}
+          onAdd={index === fields.length - 1 && fields.length < MOST_VISITORS ? add : undefined}
         />
       ))}
-      <Button
-        variant="tonal"
-        size="small"
-        icon="account-plus-outline"
-        label="Add visitor"
-        disabled={fields.length >= MOST_VISITORS}
-        onPress={() => append(BLANK_VISITOR, { shouldFocus: false })}
-      />
     </SectionCard>
   );
 }

@@ -5,11 +5,11 @@ import type { RegularDraft } from "@/domain/regulars/schemas";
 import { CardGrid } from "@/src/components/CardGrid";
 import { FormFooter } from "@/src/components/form/FormFooter";
 import { Notice } from "@/src/components/Notice";
-import { VisitFields } from "@/src/components/passes/VisitFields";
+import { VisitSection } from "@/src/components/passes/VisitSection";
 import { Screen } from "@/src/components/Screen";
-import { SectionCard } from "@/src/components/SectionCard";
 import { Stack } from "@/src/components/Stack";
 import { useAppForm } from "@/src/hooks/form";
+import { useWide } from "@/src/theme";
 import { regularFormSchema } from "@/src/validations/regulars";
 import { PersonSection } from "./PersonSection";
 import { ScheduleSection } from "./ScheduleSection";
@@ -27,6 +27,8 @@ export function RegularForm({ draft, community, submitLabel, onSave, onCancel }:
   const schema = useMemo(() => regularFormSchema(timeZone), [timeZone]);
   const form = useAppForm({ schema, defaultValues: draft, context: { country } });
   const { isValid, isSubmitting } = form.formState;
+  // In one column the purpose comes last, so that the way to it leads past the days and hours.
+  const wide = useWide();
   return (
     <Screen
       footer={
@@ -43,12 +45,11 @@ export function RegularForm({ draft, community, submitLabel, onSave, onCancel }:
         <CardGrid maxColumns={2}>
           <Stack gap="cards">
             <PersonSection />
-            <SectionCard title="Visits" icon="tag-outline">
-              <VisitFields />
-            </SectionCard>
+            {wide && <VisitSection />}
           </Stack>
           <Stack gap="cards">
-            <ScheduleSection timeZone={timeZone} />
+            <ScheduleSection community={community} />
+            {!wide && <VisitSection />}
             {requiresPassApproval && (
               <Notice message="An admin approves a regular once, and again after each edit." />
             )}

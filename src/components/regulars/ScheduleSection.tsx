@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { displayZone } from "@/domain/common/time";
+import type { Community } from "@/domain/communities/types";
 import { crossesMidnight, WEEKDAYS } from "@/domain/regulars/schedule";
 import type { RegularDraft } from "@/domain/regulars/schemas";
 import { ButtonRow } from "@/src/components/ButtonRow";
@@ -12,15 +13,15 @@ import { SectionCard } from "@/src/components/SectionCard";
 
 const DAY_OPTIONS = WEEKDAYS.map((name, index) => ({ value: index + 1, label: name.slice(0, 3) }));
 
-export function ScheduleSection({ timeZone }: { timeZone: string }): ReactNode {
+export function ScheduleSection({ community }: { community: Community }): ReactNode {
   const { control } = useFormContext<RegularDraft>();
   const days = useBinding({ control, name: "days", deps: ["until"] }, [] as number[]);
   const [from, to] = useWatch({ control, name: ["from", "to"] });
   return (
     <SectionCard
-      title="When"
-      subtitle={`Hours are in ${displayZone(timeZone)}`}
-      icon="calendar-sync-outline"
+      title={community.name}
+      subtitle={`Hours are in ${displayZone(community.timeZone)}`}
+      icon="map-marker-outline"
     >
       <Labelled label="Days" error={days.error}>
         <PickMany label="Days" options={DAY_OPTIONS} value={days.value} onChange={days.pick} />

@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from "@jest/globals";
-import { screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import QRCode from "react-native-qrcode-svg";
 import { displayCode } from "@/domain/common/codes";
 import { PHONE_PROBLEM } from "@/domain/common/phone";
@@ -7,6 +7,7 @@ import { MINUTE, SECOND } from "@/domain/common/time";
 import { pickMoment } from "@/test/screens/support/native";
 import { fakeEstate } from "@/test/screens/support/on-fake";
 import { meanwhile, press, settle, type } from "@/test/screens/support/steps";
+import { makeEstate } from "@/test/support/estate";
 
 async function textOfQr(): Promise<string> {
   const picture = await screen.findByLabelText("QR code of this pass");
@@ -43,6 +44,45 @@ describe("New pass", () => {
         endAt: "2027-03-02T17:30:00.000Z",
       },
     ]);
+  });
+
+  it("offers a member of two communities the other, with no search", async () => {
+    const { open, fake, resident } = await fakeEstate();
+    const harbour = await makeEstate(fake, { name: "Harbour View" });
+    await harbour.addMember(resident, "resident", "7");
+    const { id } = await harbour.makePass({}, resident);
+    await open(resident, `passes/new?fromPassId=${id}`);
+    await press("Change community");
+    expect(screen.queryByLabelText("Search")).toBeNull();
+    await press(/^Jacaranda Court/, "radio");
+    await press("Create pass");
+    const { items } = await resident.api.listPasses();
+    expect(new Set(items.map(({ communityId }) => communityId)).size).toBe(2);
+  });
+
+  it("stops offering another visitor at 20", async () => {
+    const { open, resident, makePass } = await fakeEstate();
+    const { id } = await makePass({
+      visitors: Array.from({ length: 19 }, (_, at) => ({ name: `Guest ${at}` })),
+    });
+    await open(resident, `passes/new?fromPassId=${id}`);
+    await press("Add visitor");
+    expect(screen.getByText("20 of 20")).toBeTruthy();
+    expect(screen.queryByText("Add visitor")).toBeNull();
+  });
+
+  it("draws no other field again on a keystroke", async () => {
+    await filledNewPass();
+    await press("Add visitor");
+    await type("Name of visitor 2", "Lui");
+    const others = ["Name of visitor 1", "Purpose"];
+    const before = others.map((label) => screen.getByLabelText(label).props);
+    await act(async () => fireEvent.changeText(screen.getByLabelText("Name of visitor 2"), "Luis"));
+    await settle();
+    expect(screen.getByDisplayValue("Luis")).toBeTruthy();
+    expect(others.filter((label, at) => screen.getByLabelText(label).props !== before[at])).toEqual(
+      [],
+    );
   });
 
   it("keeps what was typed while offline, and never sends it by itself", async () => {
@@ -89,6 +129,21 @@ describe("New pass", () => {
     expect(await screen.findByText(/not allowed/)).toBeTruthy();
     expect(await saved()).toEqual([]);
   });
+});
+
+it("a party keeps the end that was picked, after a look back at its list", async () => {
+  const { open, resident } = await fakeEstate();
+  await open(resident, "parties/new");
+  await type("Guest list", "Ada Obi\nMei Lin");
+  await press("Read list");
+  await pickMoment("End", "2027-03-01", "23:00");
+  await press("Back to list");
+  await press("Read list");
+  await pickMoment("Start", "2027-03-01", "19:00");
+  await press("Create 1 pass");
+  expect((await resident.api.listPasses()).items).toMatchObject([
+    { startAt: "2027-03-01T18:00:00.000Z", endAt: "2027-03-01T22:00:00.000Z" },
+  ]);
 });
 
 it("Share hands the code, the times and the link to the system's sheet", async () => {
@@ -142,6 +197,18 @@ describe("where passes need approval", () => {
       { status: "approved" },
       { status: "rejected", rejectReason: "No parking" },
     ]);
+  });
+
+  it("a party's pass counts arrivals only once it is approved", async () => {
+    const { open, admin, resident, makePass } = await fakeEstate({ requiresPassApproval: true });
+    const { id, version } = await makePass({
+      visitors: [{ name: "Ada Obi" }, { name: "Mei Lin" }],
+    });
+    await open(resident, `parties/${id}`);
+    expect(await screen.findByText("Pending")).toBeTruthy();
+    expect(screen.queryByText(/arrived/)).toBeNull();
+    await meanwhile(() => admin.api.approvePass({ passId: id, version }));
+    expect(await screen.findByText("0 of 2 arrived")).toBeTruthy();
   });
 
   it("the host sees a rejection and its reason as it happens", async () => {

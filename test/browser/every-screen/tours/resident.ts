@@ -25,7 +25,7 @@ export const residentTabs: Tour = {
     { name: "history by community", steps: [press("Filters")], shows: "All communities" },
     { name: "history by date", steps: [press("Dates", "tab")], shows: "First day" },
     { name: "new pass", screen: "NewPass", at: "/passes/new", shows: "Add visitor" },
-    { name: "its communities", steps: [press(/^Community/)], shows: "2 Lighthouse Quay" },
+    { name: "its communities", steps: [press("Change community")], shows: "2 Lighthouse Quay" },
     {
       name: "its errors",
       steps: [
