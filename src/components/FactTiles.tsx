@@ -11,21 +11,36 @@ export interface Fact {
   icon?: IconName;
 }
 
-/** Small labelled tiles, two to a row. */
-export function FactTiles({ facts, large }: { facts: Fact[]; large?: boolean }): ReactNode {
+export interface FactTile extends Fact {
+  /** A small line above the value, as a day above its time. */
+  over?: string;
+}
+
+const LONGEST_IN_HALF = 28;
+
+/** Small labelled tiles, two to a row. A long value, or large text, takes a whole row. */
+export function FactTiles({ facts, large }: { facts: FactTile[]; large?: boolean }): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.tiles}>
-      {facts.map(({ label, value, icon }) => (
-        <View key={label} style={[styles.tile, fontScale > 1.4 && styles.alone]}>
+      {facts.map(({ label, value, over, icon }) => (
+        <View
+          key={label}
+          style={[styles.tile, (fontScale > 1.4 || value.length > LONGEST_IN_HALF) && styles.alone]}
+        >
           <Row gap="xs">
             {icon && <Icon name={icon} size={16} tone="info" />}
             <Text variant="caption" tone="soft" style={styles.label}>
               {label}
             </Text>
           </Row>
-          <Text variant={large ? "heading" : "label"}>{value}</Text>
+          {!!over && (
+            <Text variant="small" style={styles.over}>
+              {over}
+            </Text>
+          )}
+          <Text variant={large || over ? "heading" : "label"}>{value}</Text>
         </View>
       ))}
     </View>
@@ -46,4 +61,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   alone: { flexBasis: "100%" },
   label: { flexShrink: 1 },
+  over: { marginBottom: -space.xs },
 }));

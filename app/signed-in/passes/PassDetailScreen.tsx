@@ -1,17 +1,18 @@
 import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation";
 import { passActions } from "@/domain/passes/changes";
+import { passTicket } from "@/domain/passes/share";
 import { isOpen, statusAt } from "@/domain/passes/verdict";
 import { seesWholePass } from "@/domain/passes/view";
-import { visitorsTitle } from "@/domain/passes/wording";
 import { isWaitingWalkIn } from "@/domain/walk-ins/rules";
 import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { CardGrid } from "@/src/components/CardGrid";
 import { Hero } from "@/src/components/Hero";
 import { Notice } from "@/src/components/Notice";
+import { passFacts } from "@/src/components/passes/facts";
+import { passTitle } from "@/src/components/passes/looks";
 import { PassBadges } from "@/src/components/passes/PassBadges";
-import { PassBanner } from "@/src/components/passes/PassBanner";
 import {
   ApprovePass,
   CancelPass,
@@ -20,6 +21,8 @@ import {
 } from "@/src/components/passes/PassButtons";
 import { PassTimeline } from "@/src/components/passes/PassTimeline";
 import { PassVisitors } from "@/src/components/passes/PassVisitors";
+import { ShareTicket } from "@/src/components/passes/ShareTicket";
+import { TicketCard } from "@/src/components/passes/TicketCard";
 import { Screen } from "@/src/components/Screen";
 import { NotLoaded } from "@/src/components/shell/NotLoaded";
 import { Stack } from "@/src/components/Stack";
@@ -41,6 +44,9 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
   const may = new Set(readOnly ? [] : passActions(pass, viewer, now));
   // Whoever is deciding on a pass needs its visitors in view, not its QR.
   const usable = !readOnly && !waiting && (isHost ? isOpen(status) : status === "approved");
+  const ticket = usable ? passTicket(pass, community) : null;
+  const share = ticket && <ShareTicket ticket={ticket} />;
+  const cameToShare = isHost && !may.has("approve");
 
   function footer(): ReactNode {
     if (may.has("approve")) {
@@ -51,6 +57,7 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
         </ButtonRow>
       );
     }
+    if (share && cameToShare) return share;
     const repeat = (): void => navigation.navigate("NewPass", { fromPassId: passId });
     return (
       isHost && !isOpen(status) && <Button label="Invite again" icon="repeat" onPress={repeat} />
@@ -61,7 +68,7 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
     <Screen
       hero={
         <Hero
-          title={visitorsTitle(pass.visitors)}
+          title={passTitle(pass)}
           line={pass.purpose}
           badges={<PassBadges pass={pass} status={status} />}
         />
@@ -74,7 +81,7 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
         <Notice
           tone="warn"
           icon="clock-outline"
-          message="It works at the gate once an admin approves it."
+          message="The code works once an admin approves it."
         />
       )}
       {!!rejectReason && (
@@ -86,7 +93,15 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
       )}
       <CardGrid maxColumns={2}>
         <Stack gap="cards">
-          <PassBanner pass={pass} place={community} usable={usable} />
+          <TicketCard
+            place={community}
+            code={ticket?.code}
+            facts={passFacts(pass, { host: !isHost, code: !ticket })}
+          />
+          {!cameToShare && share}
+        </Stack>
+        <Stack gap="cards">
+          <PassVisitors pass={pass} />
           {may.has("cancel")
             ? !waiting && (
                 <ButtonRow>
@@ -110,9 +125,6 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
               onPress={() => navigation.navigate("RegularDetail", { regularId })}
             />
           )}
-        </Stack>
-        <Stack gap="cards">
-          <PassVisitors pass={pass} />
           <PassTimeline pass={pass} />
         </Stack>
       </CardGrid>

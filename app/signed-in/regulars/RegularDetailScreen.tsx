@@ -5,16 +5,14 @@ import { displayPhone } from "@/domain/common/phone";
 import { isOpen } from "@/domain/passes/verdict";
 import { regularActions } from "@/domain/regulars/changes";
 import { regularTicket } from "@/domain/regulars/wording";
-import { BannerCard } from "@/src/components/BannerCard";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { Card } from "@/src/components/Card";
 import { CardGrid } from "@/src/components/CardGrid";
-import { FactTiles } from "@/src/components/FactTiles";
 import { Hero } from "@/src/components/Hero";
 import { LinkRow } from "@/src/components/LinkRow";
 import { Notice } from "@/src/components/Notice";
 import { ShareTicket } from "@/src/components/passes/ShareTicket";
-import { TicketCode } from "@/src/components/passes/TicketCode";
+import { TicketCard } from "@/src/components/passes/TicketCard";
 import { regularFacts } from "@/src/components/regulars/facts";
 import { RegularBadges } from "@/src/components/regulars/RegularBadges";
 import {
@@ -43,6 +41,8 @@ export function RegularDetailScreen({
   const { status, paused, visitor, rejectReason } = regular;
   const may = new Set(regularActions(regular, viewer));
   const usable = isOpen(status) && !paused && !may.has("approve");
+  const isHost = regular.hostUserId === viewer.userId;
+  const share = usable && <ShareTicket ticket={regularTicket(regular, community)} />;
   const details = [
     regular.purpose,
     visitor.vehiclePlate,
@@ -58,11 +58,13 @@ export function RegularDetailScreen({
         />
       }
       footer={
-        may.has("approve") && (
+        may.has("approve") ? (
           <ButtonRow>
             <RefuseRegular regular={regular} />
             <ApproveRegular regular={regular} />
           </ButtonRow>
+        ) : (
+          isHost && share
         )
       }
       onRefresh={() => query.refetch()}
@@ -71,17 +73,20 @@ export function RegularDetailScreen({
         <Notice
           tone="warn"
           icon="clock-outline"
-          message="The code works once an admin approves this regular."
+          message="The code works once an admin approves it."
         />
       )}
       {!!rejectReason && <Notice tone="danger" title="The admin's reason" message={rejectReason} />}
       <CardGrid maxColumns={2}>
         <Stack gap="cards">
-          <BannerCard title={community.name} line={community.address} lineIcon="map-marker-outline">
-            {usable && <TicketCode code={regular.code} />}
-            {usable && <ShareTicket ticket={regularTicket(regular, community)} />}
-            <FactTiles facts={regularFacts(regular)} />
-          </BannerCard>
+          <TicketCard
+            place={community}
+            code={usable ? regular.code : undefined}
+            facts={regularFacts(regular)}
+          />
+          {!isHost && share}
+        </Stack>
+        <Stack gap="cards">
           {may.has("edit") ? (
             <Card>
               {usable && (
@@ -105,8 +110,6 @@ export function RegularDetailScreen({
           ) : (
             may.has("revoke") && <RefuseRegular regular={regular} />
           )}
-        </Stack>
-        <Stack>
           <RegularMonth
             regular={regular}
             onOpenPass={(passId) => navigation.push("PassDetail", { passId, readOnly: true })}

@@ -32,13 +32,13 @@ export function ShareTicket({ ticket }: { ticket: Ticket }): ReactNode {
   return (
     <>
       <ButtonRow>
-        <Button label="Share" icon="share-variant" onPress={sendText} />
         <Button
           variant="tonal"
           label="As picture"
           icon="image-outline"
           onPress={() => setPreviewing(true)}
         />
+        <Button label="Share" icon="share-variant" onPress={sendText} />
       </ButtonRow>
       <Sheet
         visible={previewing}

@@ -79,6 +79,26 @@ test("one guest takes a typed name and 4 taps from Home to sharing the code as t
   }
 });
 
+test("the form opens with its place and times in view, also for many visitors invited again", async ({
+  estate,
+  open,
+}) => {
+  const { id } = await estate.makePass({
+    visitors: [..."ABCDEF"].map((letter) => ({ name: `Al ${letter}` })),
+  });
+  for (const path of ["/passes/new", `/passes/new?fromPassId=${id}`]) {
+    const page = await open(estate.resident, path);
+    await expect(page.getByRole("heading", { name: "Jacaranda Court" })).toBeInViewport();
+    await expect(page.getByLabel("End", { exact: true })).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test("on a small phone, Share needs no scrolling", async ({ estate, open }) => {
+  const { id } = await estate.makePass();
+  const page = await open(estate.resident, `/passes/${id}`, { width: 320, height: 568 });
+  await expect(button(page, "Share")).toBeInViewport({ ratio: 1 });
+});
+
 test("a delivery takes at most 3 taps and no typing, and the gate finds it by unit", async ({
   estate,
   open,
@@ -152,7 +172,9 @@ test("a host in London picks 18:00 for a community in Lagos, and it is 18:00 the
   await fillOneGuest(page);
   await page.getByLabel("Start").fill("2027-03-02T18:00");
   await button(page, "Create pass").click();
-  await expect(shown(page, "02 Mar 2027 Tue 18:00 (Lagos time)")).toBeVisible();
+  await expect(shown(page, "From (Lagos time)").locator("../..")).toContainText(
+    /Tue 02 Mar 2027\s*18:00/,
+  );
   expect(await passesOf(estate.resident)).toMatchObject([{ startAt: "2027-03-02T17:00:00.000Z" }]);
 });
 
