@@ -11,6 +11,8 @@ import { readCommunity } from "./records";
 // Fits both A4 and Letter, and has no backgrounds, which printers leave out by default.
 const STYLE = trustedHtml(`<style>
 @page { margin: 14mm }
+:root { color-scheme: only light }
+@media screen { :root { padding: 5mm; background: ${colours.page} } }
 body { max-width: 180mm; margin: 0 auto; color: ${colours.ink}; text-align: center;
   font: 15pt/1.35 system-ui, sans-serif; overflow-wrap: anywhere }
 header { display: flex; gap: 3mm; align-items: center; justify-content: center;

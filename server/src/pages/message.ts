@@ -1,4 +1,4 @@
-import { html } from "@/server/src/platform/html";
+import { html, type Html } from "@/server/src/platform/html";
 import type { WebPage } from "./frame";
 import { type PageTone, toneIcon } from "./parts";
 
@@ -10,13 +10,14 @@ export interface PageStatus {
 }
 
 /** A page that says one thing, and nothing of who or where. */
-export function messagePage({ tone, label, note }: PageStatus): WebPage {
+export function messagePage({ tone, label, note }: PageStatus, action?: Html): WebPage {
   return {
     title: label,
     body: html`<article class="card body center">
       <p class="disc ${tone}">${toneIcon(tone)}</p>
       <h1>${label}</h1>
       <p class="note">${note}</p>
+      ${action}
     </article>`,
   };
 }

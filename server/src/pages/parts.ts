@@ -20,6 +20,10 @@ export function statusBadge(tone: PageTone, label: string): Html {
   return html`<p class="badge ${tone}">${toneIcon(tone)}${label}</p>`;
 }
 
+export function linkButton(label: string, href: string): Html {
+  return html`<p class="actions"><a class="button" href="${href}">${label}</a></p>`;
+}
+
 export function factList(facts: Fact[]): Html {
   const rows = facts.map(
     ([label, value]) =>

@@ -63,7 +63,7 @@ export const STYLE = `
     background: var(--fill, var(--action)); color: var(--onFill);
     font: inherit; font-weight: 700; text-decoration: none;
   }
-  .button.outlined { border-color: var(--fieldEdge); background: none; color: var(--actionInk) }
+  .button.refuse { border-color: currentColor; background: none; color: var(--dangerInk) }
   .button:active { opacity: .8 }
   :focus-visible { outline: 3px solid var(--actionInk); outline-offset: 2px }
   @media print {

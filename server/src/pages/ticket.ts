@@ -4,7 +4,7 @@ import { LIGHT_PALETTE } from "@/domain/common/palette";
 import { html, trustedHtml } from "@/server/src/platform/html";
 import type { WebPage } from "./frame";
 import type { PageStatus } from "./message";
-import { bannerCard, type Fact, factList, statusBadge } from "./parts";
+import { bannerCard, type Fact, factList, linkButton, statusBadge } from "./parts";
 
 export interface TicketPage {
   place: { name: string; address: string };
@@ -23,9 +23,7 @@ export async function ticketPage(ticket: TicketPage): Promise<WebPage> {
     errorCorrectionLevel: "H",
     color: { dark: LIGHT_PALETTE.qrInk, light: LIGHT_PALETTE.qrPaper },
   });
-  const calendar =
-    calendarLink &&
-    html`<p class="actions"><a class="button" href="${calendarLink}">Add to calendar</a></p>`;
+  const calendar = calendarLink && linkButton("Add to calendar", calendarLink);
   return {
     title: `Gate pass for ${place.name}`,
     body: bannerCard(

@@ -43,7 +43,7 @@ async function pageFor(ctx: Context, pass: PassRecord): Promise<WebPage> {
   ];
   const content = html`${factList(facts.filter(([, value]) => value))}
     <form method="post" class="actions">
-      <button class="button outlined" name="answer" value="decline">Decline</button>
+      <button class="button refuse" name="answer" value="decline">Decline</button>
       <button class="button good" name="answer" value="confirm">Confirm</button>
     </form>`;
   return {
