@@ -4,9 +4,10 @@ import { searchFor } from "@/domain/common/search";
 import { countOf } from "@/domain/common/text";
 import { localTime, SECOND } from "@/domain/common/time";
 import type { OpenStay } from "@/domain/gate/types";
-import { NoConnection, problemText } from "@/src/api/errors";
+import { failureOf } from "@/src/api/errors";
 import { Button } from "@/src/components/Button";
 import { CardList } from "@/src/components/CardList";
+import { RollCallCard } from "@/src/components/gate/RollCallCard";
 import { StayCard } from "@/src/components/gate/StayCard";
 import { ProgressBar } from "@/src/components/ProgressBar";
 import { SearchBox } from "@/src/components/SearchBox";
@@ -73,8 +74,7 @@ export function InsideScreen({ route }: ScreenProps<"Inside">): ReactNode {
     <CardList
       items={shown}
       loading={isPending}
-      error={error ? problemText(error) : undefined}
-      offline={error instanceof NoConnection}
+      {...failureOf(error)}
       onRefresh={refetch}
       maxColumns={2}
       header={stays?.[0] && header(stays, stays[0].timeZone)}
@@ -88,22 +88,17 @@ export function InsideScreen({ route }: ScreenProps<"Inside">): ReactNode {
             }
       }
       keyOf={(stay) => stay.id}
-      renderItem={(stay) => (
-        <StayCard
-          key={stay.id}
-          stay={stay}
-          userId={userId}
-          now={now}
-          tick={
-            ticks
-              ? {
-                  value: ticks[stay.id] ?? false,
-                  onChange: (value) => setTicks({ ...ticks, [stay.id]: value }),
-                }
-              : undefined
-          }
-        />
-      )}
+      renderItem={(stay) =>
+        ticks ? (
+          <RollCallCard
+            stay={stay}
+            found={ticks[stay.id] ?? false}
+            onChange={(found) => setTicks({ ...ticks, [stay.id]: found })}
+          />
+        ) : (
+          <StayCard key={stay.id} stay={stay} userId={userId} now={now} />
+        )
+      }
     />
   );
 }

@@ -142,6 +142,6 @@ test("a busy morning at the gate, tap by tap", async ({
 
   await page.context().setOffline(true);
   await button("Roll call").click();
-  await page.getByRole("checkbox", { name: "Mo Ali is accounted for" }).click();
+  await page.getByRole("checkbox", { name: "Mo Ali" }).click();
   await expect(page.getByText(/^1 accounted for/)).toBeVisible();
 });
