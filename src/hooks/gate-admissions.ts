@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { UNDO_WINDOW } from "@/domain/gate/entry";
 import type { Pass, Visitor } from "@/domain/passes/types";
 import { visitorsTitle } from "@/domain/passes/wording";
@@ -19,15 +19,17 @@ export function useAdmissions(): {
   drop: (admission: Admission) => void;
 } {
   const [admissions, setAdmissions] = useState<Admission[]>([]);
-  const drop = (admission: Admission): void =>
-    setAdmissions((all) => all.filter((other) => other !== admission));
+  const drop = useCallback(
+    (admission: Admission) => setAdmissions((all) => all.filter((other) => other !== admission)),
+    [],
+  );
 
   const [oldest] = admissions;
   useEffect(() => {
     if (!oldest) return;
     const timer = setTimeout(() => drop(oldest), oldest.undoUntil - Date.now());
     return () => clearTimeout(timer);
-  }, [oldest]);
+  }, [oldest, drop]);
 
   function add(pass: Pass, visitors: Visitor[]): void {
     const input = { passId: pass.id, visitorIds: visitors.map(({ id }) => id) };

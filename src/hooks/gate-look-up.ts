@@ -1,10 +1,13 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { localTime } from "@/domain/common/time";
 import type { GateAnswer } from "@/domain/gate/types";
 import { problemText } from "@/src/api/errors";
 import { useServices } from "@/src/context";
 
 export type Wanted =
-  { via: "scan" | "typed"; code: string } | { via: "search" | "walk_in"; passId: string };
+  | { via: "scan" | "typed"; code: string }
+  /** `sought` holds the ids of the visitors whom a search matched. */
+  | { via: "search" | "walk_in"; passId: string; sought?: string[] };
 
 /** One question to the server. It is under way while it has neither an answer nor a problem. */
 export interface LookUp {
@@ -20,7 +23,10 @@ export interface LookUp {
 const LONGEST_SENT = 200;
 
 /** The console's one look-up. Starting another takes the last verdict off the screen at once. */
-export function useLookUp(communityId: string): {
+export function useLookUp(
+  communityId: string,
+  zone: string,
+): {
   lookUp: LookUp | null;
   start: (wanted: Wanted) => void;
   /** With an id, it closes only that look-up and leaves a newer one alone. */
@@ -29,6 +35,12 @@ export function useLookUp(communityId: string): {
   const { api } = useServices();
   const [lookUp, setLookUp] = useState<LookUp | null>(null);
   const count = useRef(0);
+
+  // The first time in a zone is slow to format, so one is formatted while the server is asked.
+  const begun = lookUp !== null;
+  useEffect(() => {
+    if (begun) localTime(Date.now(), zone);
+  }, [begun, zone]);
 
   const start = useCallback(
     (wanted: Wanted) => {

@@ -30,7 +30,7 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
   const wide = useWide();
   const box = useRef<TextInput>(null);
   const [typed, setTyped] = useState("");
-  const { lookUp, start, close } = useLookUp(communityId);
+  const { lookUp, start, close } = useLookUp(communityId, membership.community.timeZone);
   const { admissions, add, drop } = useAdmissions();
 
   const find = useCallback(
@@ -43,30 +43,57 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
   );
   const read = useCallback((code: string) => find({ code, via: "scan" }), [find]);
 
-  function type(text: string): void {
-    close();
-    setTyped(text);
-  }
+  const type = useCallback(
+    (text: string) => {
+      close();
+      setTyped(text);
+    },
+    [close],
+  );
 
   function beginTyping(text: string): void {
     type(text);
     box.current?.focus();
   }
 
-  function requestWalkIn(): void {
+  const requestWalkIn = useCallback(() => {
     setTyped("");
     navigation.navigate("NewWalkIn", { communityId });
-  }
+  }, [communityId, navigation]);
 
-  // Kept from one look-up to the next, so that drawing a verdict doesn't wait for it.
-  const stats = useMemo(
-    () => (
-      <GateStats
-        communityId={communityId}
-        onOpenInside={() => navigation.navigate("Inside", { communityId })}
-      />
-    ),
-    [communityId, navigation],
+  // Kept from one look-up to the next, so that drawing a verdict doesn't wait for them.
+  const surroundings = useMemo(
+    () => ({
+      stats: (
+        <GateStats
+          communityId={communityId}
+          onOpenInside={() => navigation.navigate("Inside", { communityId })}
+        />
+      ),
+      walkIns: (
+        <WaitingWalkIns
+          communityId={communityId}
+          onOpen={(pass) => find({ passId: pass.id, via: "walk_in" })}
+        />
+      ),
+      shortcuts: (
+        <Row wrap>
+          <Button
+            label="Ban list"
+            variant="outlined"
+            onPress={() => navigation.navigate("Bans", { communityId })}
+            style={styles.lesser}
+          />
+          <Button
+            label="Walk-in request"
+            icon="walk"
+            onPress={requestWalkIn}
+            style={styles.greater}
+          />
+        </Row>
+      ),
+    }),
+    [communityId, navigation, find, requestWalkIn],
   );
 
   // A typed code that is unknown stays in the box: it has a slip in it, or it is a name or a plate.
@@ -86,48 +113,31 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
   ) : (
     verdict
   );
+  const warning = offline && !task && (
+    <Notice
+      tone="warn"
+      icon="wifi-off"
+      message="Passes can't be verified until the connection is back."
+    />
+  );
+  const recent = admissions.length > 0 && (
+    <RecentAdmissions admissions={admissions} past={!!task} onUndone={drop} />
+  );
 
   return (
     <>
       {inView && <StayAwake />}
       {inView && <KeyScanner onRead={read} onTyping={beginTyping} />}
       <ConsoleLayout
-        stats={stats}
+        {...surroundings}
         scanner={<Scanner inView={inView} crowded={!wide && !!task} onRead={read} />}
-        walkIns={
-          <WaitingWalkIns
-            communityId={communityId}
-            onOpen={(pass) => find({ passId: pass.id, via: "walk_in" })}
-          />
-        }
-        shortcuts={
-          <Row wrap>
-            <Button
-              label="Ban list"
-              variant="outlined"
-              onPress={() => navigation.navigate("Bans", { communityId })}
-            />
-            <Button
-              label="Walk-in request"
-              icon="walk"
-              onPress={requestWalkIn}
-              style={styles.grow}
-            />
-          </Row>
-        }
         notices={
-          <>
-            {offline && !task && (
-              <Notice
-                tone="warn"
-                icon="wifi-off"
-                message="Passes can't be verified until the connection is back."
-              />
-            )}
-            {admissions.length > 0 && (
-              <RecentAdmissions admissions={admissions} past={!!task} onUndone={drop} />
-            )}
-          </>
+          (warning || recent) && (
+            <>
+              {warning}
+              {recent}
+            </>
+          )
         }
         task={task}
         box={<CodeOrSearchBox ref={box} value={text} onChange={type} onLookUp={find} />}
@@ -136,4 +146,4 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ lesser: { flexGrow: 1 }, greater: { flexGrow: 6 } });

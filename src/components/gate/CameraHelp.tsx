@@ -4,7 +4,7 @@ import { Card } from "@/src/components/Card";
 import { EmptyState } from "@/src/components/EmptyState";
 
 const OTHER_WAYS = "Type the code, or use a USB or Bluetooth scanner.";
-const WHERE = Platform.OS === "web" ? "from the browser's address bar" : "for Gatelight";
+const WHERE = Platform.OS === "web" ? "in the address bar" : "for Gatelight";
 
 interface Props {
   access: "denied" | "blocked" | "missing";
@@ -19,9 +19,7 @@ export function CameraHelp({ access, onAskAgain }: Props): ReactNode {
         compact
         icon="camera-off-outline"
         title={missing ? "No camera is available" : "Camera access is off"}
-        message={
-          missing ? OTHER_WAYS : `${OTHER_WAYS} To scan QR codes, allow the camera ${WHERE}.`
-        }
+        message={missing ? OTHER_WAYS : `${OTHER_WAYS} Or allow the camera ${WHERE}.`}
         action={
           access === "blocked"
             ? { label: "Open settings", onPress: () => void Linking.openSettings() }

@@ -1,7 +1,7 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { memo, type ReactNode, type Ref, useState } from "react";
+import type { TextInput } from "react-native";
 import { createBurstWatch, looksLikeCode } from "@/domain/gate/reading";
 import { SearchBox } from "@/src/components/SearchBox";
-import type { TextInput } from "react-native";
 import type { Wanted } from "@/src/hooks/gate-look-up";
 
 interface Props {
@@ -12,7 +12,8 @@ interface Props {
 }
 
 /** Searches as the guard types. Enter checks a code, whether a person or a scanner typed it. */
-export function CodeOrSearchBox({ value, onChange, onLookUp, ref }: Props): ReactNode {
+export const CodeOrSearchBox = memo(function CodeOrSearchBox(props: Props): ReactNode {
+  const { value, onChange, onLookUp, ref } = props;
   const [burst] = useState(createBurstWatch);
   return (
     <SearchBox
@@ -30,4 +31,4 @@ export function CodeOrSearchBox({ value, onChange, onLookUp, ref }: Props): Reac
       }}
     />
   );
-}
+});

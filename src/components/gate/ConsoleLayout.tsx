@@ -9,6 +9,9 @@ import { Scroller } from "@/src/components/Scroller";
 import { makeStyles, space, useSidePadding, useWide } from "@/src/theme";
 import { useShort } from "./short";
 
+/** A strip of camera that a long verdict leaves free. An Undo can appear there and move no row. */
+const HEADROOM = 72;
+
 interface Props {
   stats: ReactNode;
   scanner: ReactNode;
@@ -20,59 +23,67 @@ interface Props {
   box: ReactNode;
 }
 
-/** On a phone, it is built up from the foot, so that the same button is always in the same place. */
+/**
+ * What the guard watches, and under or beside it what they work with. On a phone it is built up
+ * from the foot, so that the same button is always in the same place.
+ */
 export function ConsoleLayout(parts: Props): ReactNode {
   const { stats, scanner, walkIns, shortcuts, notices, task, box } = parts;
   const styles = useStyles();
   const wide = useWide();
   const short = useShort();
+  const typing = useKeyboardOpen();
+  const { fontScale } = useWindowDimensions();
   // With large text, the shortcuts would fill the foot and push the box behind the tabs.
-  const docked = useWindowDimensions().fontScale <= 1.4 && !wide;
+  const docked = fontScale <= 1.4;
   const inset = useBottomInset();
   const padding = {
     paddingHorizontal: useSidePadding("wide") - space.gutter,
-    paddingBottom: (useKeyboardOpen() ? 0 : inset) + space.sm,
+    paddingBottom: (typing ? 0 : inset) + space.sm,
   };
   const crowded = !wide && !!task;
-  const counts = <View style={crowded && styles.away}>{stats}</View>;
+  const full = crowded && (short || typing);
+  const counts = (
+    <View style={[short ? styles.beneath : styles.above, crowded && styles.away]}>{stats}</View>
+  );
 
   return (
     <KeyboardSafe style={styles.page}>
       <View style={[styles.fill, wide && styles.columns, padding]}>
-        <Scroller
-          style={styles.fill}
-          contentContainerStyle={[styles.watch, crowded && styles.squeezed]}
+        <View
+          style={[
+            styles.watch,
+            crowded && !full && { minHeight: HEADROOM * Math.max(1, fontScale) },
+          ]}
         >
-          {!short && counts}
-          <View style={[styles.scanner, !crowded && { minHeight: wide ? 220 : 132 }]}>
+          <Scroller
+            style={styles.fill}
+            contentContainerStyle={[styles.content, crowded && styles.fill]}
+          >
+            {!short && counts}
             {scanner}
-          </View>
-          {!docked && !crowded && shortcuts}
-          {!crowded && walkIns}
-          {short && counts}
-        </Scroller>
-        {wide ? (
-          <View style={[styles.desk, styles.fill]}>
-            {box}
-            {notices}
-            {task || (
-              <Card style={styles.ready}>
-                <EmptyState
-                  compact={short}
-                  icon="boom-gate-outline"
-                  title="Ready for the next visitor"
-                  message="Scan a pass, type its code or search."
-                />
-              </Card>
-            )}
-          </View>
-        ) : (
-          <View style={styles.dock}>
-            {!(crowded && short) && notices}
-            {task || (docked && shortcuts)}
-            {box}
-          </View>
-        )}
+            <View style={crowded && styles.away}>{walkIns}</View>
+            {!docked && !crowded && <View style={styles.beneath}>{shortcuts}</View>}
+            {short && counts}
+          </Scroller>
+          {!!notices && <View style={[styles.notices, full && styles.away]}>{notices}</View>}
+        </View>
+        <View style={wide ? styles.desk : styles.dock}>
+          {wide && box}
+          {wide && !task && (
+            <Card style={styles.ready}>
+              <EmptyState
+                compact={short}
+                icon="boom-gate-outline"
+                title="Ready for the next visitor"
+                message="Scan a pass, type its code or search."
+              />
+            </Card>
+          )}
+          {task}
+          {docked && <View style={!!task && styles.away}>{shortcuts}</View>}
+          {!wide && box}
+        </View>
       </View>
     </KeyboardSafe>
   );
@@ -82,11 +93,14 @@ const useStyles = makeStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
   fill: { flex: 1 },
   columns: { flexDirection: "row" },
-  watch: { flexGrow: 1, gap: space.md, paddingTop: space.md, paddingHorizontal: space.gutter },
-  squeezed: { flex: 1, paddingTop: space.sm },
+  watch: { flex: 1, overflow: "hidden" },
+  content: { flexGrow: 1, paddingTop: space.sm, paddingHorizontal: space.gutter },
+  above: { marginTop: space.xs, marginBottom: space.sm },
+  beneath: { marginTop: space.md },
+  // Hidden and not removed, so that nothing is built or read again between two cars.
   away: { display: "none" },
-  scanner: { flexGrow: 1 },
+  notices: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
   dock: { flexShrink: 1, gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
-  desk: { gap: space.md, paddingTop: space.md, paddingRight: space.gutter },
+  desk: { flex: 1, gap: space.md, paddingTop: space.md, paddingRight: space.gutter },
   ready: { flex: 1, overflow: "hidden", justifyContent: "center" },
 }));

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from "react";
 import { searchFor } from "@/domain/common/search";
 import { verdictOn } from "@/domain/gate/card";
-import type { Pass, Visitor } from "@/domain/passes/types";
+import { dotted } from "@/domain/gate/wording";
+import type { Pass } from "@/domain/passes/types";
 import { visitorsTitle } from "@/domain/passes/wording";
 import { PersonCard } from "@/src/components/PersonCard";
 import { Pill } from "@/src/components/Pill";
@@ -18,9 +19,10 @@ interface Props {
 /** A search result, led by the visitor whom the guard asked for. */
 export const FoundPass = memo(function FoundPass({ pass, query, onLookUp }: Props): ReactNode {
   const matches = searchFor(query);
-  const rank = ({ name, vehiclePlate }: Visitor): number =>
-    matches({ texts: [name, pass.unitLabel, pass.hostName], plates: [vehiclePlate] }) ? 0 : 1;
-  const visitors = [...pass.visitors].sort((one, other) => rank(one) - rank(other));
+  const sought = pass.visitors.filter(({ name, vehiclePlate }) =>
+    matches({ texts: [name, pass.unitLabel, pass.hostName], plates: [vehiclePlate] }),
+  );
+  const visitors = [...new Set([...sought, ...pass.visitors])];
   const plate = visitors.find(({ vehiclePlate }) => vehiclePlate)?.vehiclePlate;
   const verdict = verdictOn(pass);
   const { title, line, tone, icon } = standingOf({ verdict, pass }, new Date());
@@ -28,7 +30,7 @@ export const FoundPass = memo(function FoundPass({ pass, query, onLookUp }: Prop
     <PersonCard
       name={visitors[0]?.name ?? ""}
       title={visitorsTitle(visitors)}
-      line={[pass.unitLabel, pass.hostName, pass.purpose].filter(Boolean).join(" · ")}
+      line={dotted(pass.unitLabel, pass.hostName, pass.purpose)}
       badges={
         <>
           <StatusBadge label={verdict === "not_yet_valid" ? line : title} tone={tone} icon={icon} />
@@ -38,7 +40,9 @@ export const FoundPass = memo(function FoundPass({ pass, query, onLookUp }: Prop
           {!!plate && <Pill label={plate} icon="car-outline" />}
         </>
       }
-      onPress={() => onLookUp({ passId: pass.id, via: "search" })}
+      onPress={() =>
+        onLookUp({ passId: pass.id, via: "search", sought: sought.map(({ id }) => id) })
+      }
     />
   );
 });

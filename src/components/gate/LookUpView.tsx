@@ -2,16 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
-import { Card } from "@/src/components/Card";
-import { Notice } from "@/src/components/Notice";
-import { Scroller } from "@/src/components/Scroller";
-import { Spinner } from "@/src/components/Spinner";
 import { Stack } from "@/src/components/Stack";
 import { Text } from "@/src/components/Text";
 import type { CardEvents } from "@/src/hooks/gate-card";
 import type { LookUp, Wanted } from "@/src/hooks/gate-look-up";
+import { space } from "@/src/theme";
 import { standingOf } from "./standing";
-import { VerdictBanner } from "./VerdictBanner";
+import { Checking, VerdictBanner } from "./VerdictBanner";
 import { VerdictCard } from "./VerdictCard";
 
 interface Props extends CardEvents {
@@ -29,9 +26,11 @@ export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
   if (problem) {
     return (
       <Stack gap="sm" style={styles.verdict}>
-        <Scroller style={styles.problem}>
-          <Notice tone="danger" title="This pass was not checked" message={problem} />
-        </Scroller>
+        <VerdictBanner
+          standing={{ title: "Not checked", line: problem, tone: "quiet", icon: "alert-circle" }}
+        >
+          <Text style={styles.advice}>This says nothing about the pass, good or bad.</Text>
+        </VerdictBanner>
         <ButtonRow>
           {close}
           <Button label="Try again" size="large" onPress={() => onLookUp(lookUp.wanted)} />
@@ -39,14 +38,7 @@ export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
       </Stack>
     );
   }
-  if (!answer) {
-    return (
-      <Card style={styles.checking}>
-        <Spinner />
-        <Text variant="heading">Checking…</Text>
-      </Card>
-    );
-  }
+  if (!answer) return <Checking />;
   const { pass } = answer;
   return (
     <Stack role="group" aria-label="Verdict" gap="sm" style={styles.verdict}>
@@ -55,7 +47,9 @@ export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
       ) : (
         <>
           <VerdictBanner standing={standingOf(answer, new Date())}>
-            <Text>Check the code, or search by the visitor's name, unit or plate.</Text>
+            <Text style={styles.advice}>
+              Check the code, or search by the visitor's name, unit or plate.
+            </Text>
           </VerdictBanner>
           {close}
         </>
@@ -65,7 +59,6 @@ export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  checking: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
-  problem: { flexGrow: 0 },
+  advice: { paddingVertical: space.sm },
   verdict: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { SECOND } from "@/domain/common/time";
 import { useAnnouncement } from "@/src/components/announce";
@@ -11,7 +11,7 @@ import { countdownText } from "@/src/components/walk-ins/TimeLeft";
 import { useUndoCheckIn } from "@/src/hooks/gate";
 import type { Admission } from "@/src/hooks/gate-admissions";
 import { useNow } from "@/src/hooks/time";
-import { makeStyles } from "@/src/theme";
+import { makeStyles, useCramped, useSqueezed } from "@/src/theme";
 import { useSteady } from "./steady";
 
 interface Props {
@@ -23,8 +23,10 @@ interface Props {
 }
 
 /** Confirms the latest check-in, and keeps each one's Undo at hand for its two minutes. */
-export function RecentAdmissions({ admissions, past, onUndone }: Props): ReactNode {
+export const RecentAdmissions = memo(function RecentAdmissions(props: Props): ReactNode {
+  const { admissions, past, onUndone } = props;
   const styles = useStyles();
+  const squeezed = useSqueezed();
   const [unfolded, setUnfolded] = useState(false);
   const [undone, setUndone] = useState<string>();
   // An undo moves another check-in's button to where the thumb is.
@@ -32,7 +34,8 @@ export function RecentAdmissions({ admissions, past, onUndone }: Props): ReactNo
   const undo = useUndoCheckIn();
   const latest = admissions.at(-1);
   useAnnouncement(latest && `${latest.title} checked in`);
-  const earlier = admissions.length - 1;
+  // Above a verdict there is room for the latest alone.
+  const earlier = past ? 0 : admissions.length - 1;
 
   async function takeBack(admission: Admission): Promise<void> {
     if (!(await undo.send(admission.input))) return;
@@ -40,11 +43,28 @@ export function RecentAdmissions({ admissions, past, onUndone }: Props): ReactNo
     onUndone(admission);
   }
 
+  function undoButton(admission: Admission): ReactNode {
+    const name = `Undo for ${admission.title}`;
+    const loading = undo.pendingInput === admission.input;
+    const press = { disabled: !steady || loading, onPress: () => takeBack(admission) };
+    if (squeezed) return <IconButton icon="undo" label={name} tinted {...press} />;
+    return (
+      <Button
+        label="Undo"
+        aria-label={name}
+        variant="outlined"
+        size="small"
+        loading={loading}
+        {...press}
+      />
+    );
+  }
+
   return (
     <Scroller style={styles.list} contentContainerStyle={styles.rows}>
-      {admissions.slice(unfolded ? 0 : -1).map((admission) => (
+      {admissions.slice(unfolded && !past ? 0 : -1).map((admission) => (
         <View key={admission.key} style={[styles.row, past && styles.past]}>
-          {!past && <Icon name="check-circle" size={24} tone="good" />}
+          {!past && <Icon name="boom-gate-up-outline" size={24} tone="good" />}
           <View style={styles.words}>
             <Text role="status" variant="label" tone={past ? "soft" : "ink"} numberOfLines={1}>
               {admission.title}
@@ -59,26 +79,20 @@ export function RecentAdmissions({ admissions, past, onUndone }: Props): ReactNo
               onPress={() => setUnfolded(!unfolded)}
             />
           )}
-          <Button
-            label="Undo"
-            aria-label={`Undo for ${admission.title}`}
-            variant="outlined"
-            size="small"
-            loading={undo.pendingInput === admission.input}
-            disabled={!steady}
-            onPress={() => takeBack(admission)}
-          />
+          {undoButton(admission)}
         </View>
       ))}
     </Scroller>
   );
-}
+});
 
 function UndoTime({ until }: { until: number }): ReactNode {
   const seconds = Math.max(0, Math.round((until - useNow(SECOND).getTime()) / SECOND));
+  const cramped = useCramped();
   return (
-    <Text variant="caption" tone="soft" numberOfLines={1}>
-      Checked in · {countdownText(seconds)} to undo
+    <Text variant="caption" tone="soft">
+      {!cramped && "Checked in · "}
+      {countdownText(seconds)} to undo
     </Text>
   );
 }

@@ -14,7 +14,12 @@ export const Scanner = memo(function Scanner({ inView, crowded, onRead }: Props)
   const { access, askAgain, reportFailure } = useCameraAccess(inView);
   if (access === "asking" || access === "ready") {
     return (
-      <Viewfinder active={inView && access === "ready"} onRead={onRead} onFailure={reportFailure} />
+      <Viewfinder
+        active={inView && access === "ready"}
+        crowded={crowded}
+        onRead={onRead}
+        onFailure={reportFailure}
+      />
     );
   }
   return crowded ? null : <CameraHelp access={access} onAskAgain={askAgain} />;

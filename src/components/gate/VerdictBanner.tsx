@@ -1,12 +1,17 @@
 import { type ReactNode, useEffect } from "react";
-import { Platform, StyleSheet, Vibration } from "react-native";
+import { Platform, useWindowDimensions, Vibration, View } from "react-native";
 import { useAnnouncement } from "@/src/components/announce";
-import { BannerCard } from "@/src/components/BannerCard";
 import { haptics } from "@/src/components/haptics";
+import { Icon } from "@/src/components/Icon";
 import { Scroller } from "@/src/components/Scroller";
-import { radius } from "@/src/theme";
+import { Spinner } from "@/src/components/Spinner";
+import { Text } from "@/src/components/Text";
+import { makeStyles, useTheme } from "@/src/theme";
+import { useShort } from "./short";
 import type { Standing } from "./standing";
 
+/** In a lower window, as on a phone held sideways, a head that stayed would hide all else. */
+const HEAD_STAYS_FROM = 520;
 const BUZZ = { good: [40], bad: [160, 80, 160] };
 
 function feel(good: boolean): void {
@@ -15,24 +20,79 @@ function feel(good: boolean): void {
   if (navigator.userActivation?.hasBeenActive) Vibration.vibrate(good ? BUZZ.good : BUZZ.bad);
 }
 
-/** A verdict, seen, felt and spoken. It scrolls within the height that the console has for it. */
-export function VerdictBanner({
-  standing,
-  children,
-}: {
+interface Props {
   standing: Standing;
-  children?: ReactNode;
-}): ReactNode {
-  const good = standing.tone === "good";
+  children: ReactNode;
+}
+
+/** A verdict, seen, felt and spoken. Its head stays in sight while the rest scrolls beneath. */
+export function VerdictBanner({ standing, children }: Props): ReactNode {
+  const { title, line, tone, icon } = standing;
+  const styles = useStyles();
+  const { fill } = useTheme().tones[tone];
+  const short = useShort();
+  const headStays = useWindowDimensions().height >= HEAD_STAYS_FROM;
+  const good = tone === "good";
   useEffect(() => feel(good), [good]);
-  useAnnouncement(`${standing.title}. ${standing.line}`);
+  useAnnouncement(`${title}. ${line}`);
+
+  const head = (
+    <View style={[styles.head, short && styles.low, { backgroundColor: fill }]}>
+      <Icon name={icon} size={short ? 36 : 44} tone="onFill" />
+      <View role="alert" style={styles.words}>
+        <Text variant="hero" tone="onFill" heading={2} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        <Text variant="label" tone="onFill" maxFontSizeMultiplier={1.5}>
+          {line}
+        </Text>
+      </View>
+    </View>
+  );
   return (
-    <Scroller style={styles.scroller}>
-      <BannerCard large {...standing}>
-        {children}
-      </BannerCard>
-    </Scroller>
+    <View style={styles.card}>
+      {headStays && head}
+      <Scroller style={styles.scroller}>
+        {!headStays && head}
+        <View style={styles.body}>{children}</View>
+      </Scroller>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ scroller: { flexGrow: 0, borderRadius: radius.banner } });
+/** Holds the verdict's place while the server is asked. */
+export function Checking(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, styles.head, styles.checking]}>
+      <Spinner />
+      <Text variant="heading" tone="info">
+        Checking…
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  card: { flexShrink: 1, overflow: "hidden", borderRadius: radius.banner },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+  },
+  low: { paddingVertical: space.sm },
+  checking: { justifyContent: "center", backgroundColor: colors.actionTint },
+  words: { flex: 1 },
+  scroller: {
+    flexGrow: 0,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.edge,
+    borderBottomLeftRadius: radius.banner,
+    borderBottomRightRadius: radius.banner,
+    backgroundColor: colors.card,
+  },
+  body: { gap: 6, paddingHorizontal: space.lg, paddingVertical: 6 },
+}));

@@ -1,6 +1,6 @@
 import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from "expo-camera";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createSightings } from "@/domain/gate/reading";
 import { Icon } from "@/src/components/Icon";
 import { Tap } from "@/src/components/Tap";
@@ -12,16 +12,20 @@ const TORCH = 52;
 const QUARTER_TURNS = ["0deg", "90deg", "180deg", "270deg"];
 /** Heights from which there is room for the torch, for the frame, and for the hint as well. */
 const ROOM = { torch: TORCH + 12, frame: 110, hint: 200 };
+/** Its least share of the window's height, however many walk-ins wait beneath it. */
+const LEAST_SHARE = 0.25;
 
 interface Props {
   active: boolean;
+  crowded: boolean;
   onRead: (text: string) => void;
   onFailure: () => void;
 }
 
 /** The camera's picture. It takes whatever height is left, and reads at any. */
-export function Viewfinder({ active, onRead, onFailure }: Props): ReactNode {
+export function Viewfinder({ active, crowded, onRead, onFailure }: Props): ReactNode {
   const styles = useStyles();
+  const minHeight = useWindowDimensions().height * LEAST_SHARE;
   const [torch, setTorch] = useState(false);
   const [height, setHeight] = useState(ROOM.hint);
 
@@ -46,7 +50,7 @@ export function Viewfinder({ active, onRead, onFailure }: Props): ReactNode {
   const side = Math.min(200, height * 0.56);
   return (
     <View
-      style={[styles.window, height < ROOM.torch && styles.sliver]}
+      style={[styles.window, !crowded && { minHeight }, height < ROOM.torch && styles.sliver]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       {(active || opening) && (

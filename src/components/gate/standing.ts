@@ -4,13 +4,13 @@ import { gateTime } from "@/domain/gate/wording";
 import type { Pass } from "@/domain/passes/types";
 import { VERDICT_LABELS } from "@/domain/passes/verdict";
 import { visitorsTitle } from "@/domain/passes/wording";
-import type { IconName } from "@/src/theme";
+import type { IconName, Tone } from "@/src/theme";
 
 /** What a guard must take in at a glance. It is good only when the gate can simply be opened. */
 export interface Standing {
   title: string;
   line: string;
-  tone: "good" | "warn" | "danger";
+  tone: Exclude<Tone, "info">;
   icon: IconName;
 }
 

@@ -1,12 +1,20 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { Pass } from "@/domain/passes/types";
 import { walkInState } from "@/domain/walk-ins/rules";
 import type { WalkIn } from "@/domain/walk-ins/types";
 import { Notice } from "@/src/components/Notice";
-import { SectionTitle } from "@/src/components/SectionTitle";
+import { Pill } from "@/src/components/Pill";
+import { Row } from "@/src/components/Row";
 import { Stack } from "@/src/components/Stack";
+import { Text } from "@/src/components/Text";
 import { useGateWalkIns } from "@/src/hooks/walk-ins";
-import { WalkInCard } from "./WalkInCard";
+import { space } from "@/src/theme";
+import { WALK_IN_LOOKS, WalkInRow } from "./WalkInRow";
+
+/** As many rows as a phone is sure to show beneath the camera. */
+const IN_SIGHT = 2;
+const TALLIED = ["confirmed", "waiting", "declined", "unanswered"] as const;
 
 interface Props {
   communityId: string;
@@ -16,10 +24,27 @@ interface Props {
 
 const isOver = (walkIn: WalkIn): boolean => !["waiting", "confirmed"].includes(walkInState(walkIn));
 
-/** In order of arrival, so that a confirmation moves no card from under the guard's thumb. */
+/** In order of arrival, so that a confirmation moves no row from under the guard's thumb. */
 function queueOrder(one: WalkIn, other: WalkIn): number {
   return (
     Number(isOver(one)) - Number(isOver(other)) || one.createdAt.localeCompare(other.createdAt)
+  );
+}
+
+/** How many stand in each state, since a long queue runs on below the screen. */
+function Tally({ queue }: { queue: WalkIn[] }): ReactNode {
+  const states = queue.map(walkInState);
+  return (
+    <Row wrap gap="xs">
+      <Text variant="label" style={styles.title}>
+        Walk-ins
+      </Text>
+      {TALLIED.map((state) => {
+        const { length } = states.filter((other) => other === state);
+        const label = `${length} ${state}`;
+        return length > 0 && <Pill key={state} label={label} {...WALK_IN_LOOKS[state]} />;
+      })}
+    </Row>
   );
 }
 
@@ -28,16 +53,24 @@ export function WaitingWalkIns({ communityId, onOpen }: Props): ReactNode {
   const { items = [], error, offline, onRefresh } = useGateWalkIns(communityId);
   // The console has its own warning for being offline.
   const problem = !offline && error;
-  if (items.length === 0 && !problem) return null;
+  // A request that the gate itself closed is no news to it.
+  const queue = items.filter((walkIn) => walkInState(walkIn) !== "closed").sort(queueOrder);
+  if (queue.length === 0 && !problem) return null;
+  const alone = queue.filter((walkIn) => !isOver(walkIn)).length === 1;
   return (
-    <Stack gap="cards">
-      <SectionTitle title="Walk-ins" />
+    <Stack role="group" aria-label="Walk-ins" style={styles.queue}>
       {!!problem && (
         <Notice tone="warn" message={problem} action={{ label: "Try again", onPress: onRefresh }} />
       )}
-      {[...items].sort(queueOrder).map((walkIn) => (
-        <WalkInCard key={walkIn.id} walkIn={walkIn} onOpen={() => onOpen(walkIn)} />
+      {queue.length > IN_SIGHT && <Tally queue={queue} />}
+      {queue.map((walkIn) => (
+        <WalkInRow key={walkIn.id} walkIn={walkIn} alone={alone} onOpen={() => onOpen(walkIn)} />
       ))}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  queue: { gap: 6, paddingTop: space.sm },
+  title: { flexGrow: 1 },
+});

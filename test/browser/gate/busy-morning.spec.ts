@@ -78,7 +78,7 @@ test("a busy morning at the gate, tap by tap", async ({
     await gate.scanByKeys(unwanted.code);
     await expect(gate.card).toContainText(/Kay Stone.*Banned plate.*Forced the barrier/);
     await expect(button("Check in Kay Stone")).toHaveCount(0);
-    await admit("Check in 1 of 2", "Mo Ali");
+    await admit("Check in 1 of 2 Mo Ali", "Mo Ali");
   });
 
   await car("a walk-in, confirmed from the e-mail", async () => {

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { expect } from "@/test/support/browser";
 
 /** The parts of a guard's open console. */
-export function consoleOf(page: Page) {
+function consoleOf(page: Page) {
   const card = page.getByRole("group", { name: "Verdict" });
   const box = page.getByRole("searchbox", { name: "Code, name, unit or plate" });
   const button = (name: string | RegExp) => page.getByRole("button", { name, exact: true });

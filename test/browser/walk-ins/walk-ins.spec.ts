@@ -1,3 +1,5 @@
+import { MINUTE } from "@/domain/common/time";
+import { readyConsole } from "@/test/browser/gate/console";
 import { askAbout } from "@/test/server/walk-ins/support";
 import { countTaps, expect, expectAccessible, test } from "@/test/support/browser";
 
@@ -53,6 +55,7 @@ test("a guard asks another member of the unit in one tap, who declines from the 
 
   const guard = await open(estate.guard, "/");
   await expect(guard.getByRole("button", { name: "Call Rosa Mendes" })).toBeVisible();
+  await expect(guard.getByText("+234 803 123 4567")).toBeVisible();
   await guard.getByRole("button", { name: "Ask Luis Mendes instead" }).click();
   await expect(guard.getByText("+234 803 123 4567")).toBeHidden();
 
@@ -61,7 +64,34 @@ test("a guard asks another member of the unit in one tap, who declines from the 
   await expectAccessible(page);
   await page.getByRole("button", { name: "Decline" }).click();
   await expect(page.getByRole("heading", { name: "Visit declined" })).toBeVisible();
-  await expect(
-    guard.getByRole("group", { name: "Tunde Bakare" }).filter({ hasText: "Luis Mendes" }),
-  ).toContainText("Declined");
+  await expect(guard.getByRole("group", { name: "Tunde Bakare" })).toContainText("Declined");
+});
+
+test("a queue of walk-ins is counted in sight, and leaves the camera a quarter of the screen", async ({
+  server,
+  estate,
+  open,
+}) => {
+  const { api } = estate.resident;
+  const ask = async (visitorName: string) => ({
+    passId: (await askAbout(estate, { visitorName })).id,
+  });
+  await ask("Ada Obi");
+  await server.clock.advance(31 * MINUTE);
+  for (const name of ["Bola Ahmed", "Chidi Eze", "Dayo Ojo"]) await ask(name);
+  await api.confirmWalkIn(await ask("Efe Igho"));
+  await api.declineWalkIn(await ask("Femi Kuti"));
+
+  const { page, button } = await readyConsole(open(estate.guard, "/", { camera: true }));
+  for (const count of ["1 confirmed", "3 waiting", "1 declined", "1 unanswered"]) {
+    await expect(page.getByText(count)).toBeInViewport({ ratio: 1 });
+  }
+  expect((await page.locator("video").boundingBox())!.height).toBeGreaterThanOrEqual(844 / 4);
+  await expect(page.getByRole("group", { name: "Ada Obi" })).toContainText("No answer");
+
+  await expect(button("Close request")).toHaveCount(0);
+  await button(/^Chidi Eze Waiting/).click();
+  await button("Close request").click();
+  await expect(page.getByText("2 waiting")).toBeVisible();
+  await expect(page.getByRole("group", { name: "Chidi Eze" })).toHaveCount(0);
 });

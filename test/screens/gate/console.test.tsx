@@ -9,6 +9,7 @@ import type { Person } from "@/test/support/estate";
 import { makeCleaner } from "@/test/support/regulars";
 
 const BOX = "Code, name, unit or plate";
+const CREW = ["Ada Obi", "Bola Ahmed", "Chidi Eze", "Dayo Ojo", "Efe Igho", "Femi Kuti"];
 
 const onCard = async (text: string | RegExp) =>
   within(await screen.findByLabelText("Verdict")).findByText(text);
@@ -28,8 +29,26 @@ describe("the gate", () => {
     expect(app.callsTo("verifyCode")).toBe(1);
 
     await press("Check in Ana Cruz");
-    expect(await onCard("Admitted by Gideon Bello at 10:00")).toBeTruthy();
+    expect(await onCard("In at 10:00, by Gideon Bello")).toBeTruthy();
     expect(await arrivalsToldTo(resident)).toEqual(["Ana Cruz has arrived"]);
+  });
+
+  it.each([
+    { inside: 4, caption: "Efe Igho and Femi Kuti" },
+    { inside: 1, caption: "All but Ada Obi" },
+    { inside: 3, caption: "All marked “Can enter”" },
+  ])("says whom its one tap admits: $caption", async ({ inside, caption }) => {
+    const { open, guard, makePass, communityId } = await fakeEstate();
+    const pass = await makePass({ visitors: CREW.map((name) => ({ name })) });
+    const visitorIds = pass.visitors.slice(0, inside).map(({ id }) => id);
+    await guard.api.checkInTogether({ passId: pass.id, visitorIds });
+    await open(guard);
+    await scan(pass.code);
+    expect(await onCard(`Check in ${6 - inside} of 6`)).toBeTruthy();
+    expect(screen.getAllByText("Can enter")).toHaveLength(6 - inside);
+
+    await press(new RegExp(caption));
+    expect((await guard.api.listInside({ communityId })).items).toHaveLength(6);
   });
 
   it("explains a denied camera, takes a typed code, and scans once it is allowed", async () => {
@@ -96,7 +115,7 @@ describe("the gate", () => {
     await app.setOffline(true);
     expect(await screen.findByText(/Passes can't be verified/)).toBeTruthy();
     await scan(code);
-    expect(await screen.findByText("This pass was not checked")).toBeTruthy();
+    expect(await screen.findByText("Not checked")).toBeTruthy();
     expect(screen.queryByLabelText("Verdict")).toBeNull();
   });
 });
