@@ -8,8 +8,8 @@ import { chainHash } from "./chain";
 import { diagnose } from "./diagnose";
 import { BEFORE_FIRST_EVENT, currentHead, readHead, writeHead } from "./heads";
 
-/** A small part of what fits in a request's 15 seconds. */
-export const EVENTS_PER_STEP = 10_000;
+/** Few enough for a step to answer in a tenth of a second. */
+export const EVENTS_PER_STEP = 4000;
 /** The first read starts below every number, so that a row put before the first is seen. */
 const BELOW_EVERY_SEQ = -(2 ** 32);
 
