@@ -21,6 +21,9 @@ const WAY_IN = [
   ...Object.values(INTERIM_PATHS),
 ];
 
+/** A cached part comes sooner than this, and a spinner would only flash and delay it. */
+const SPINNER_AFTER_MS = 400;
+
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
   return (
     <Providers runtime={runtime}>
@@ -55,11 +58,16 @@ function CurrentStage(): ReactNode {
 /** A browser fetches this part only after sign-in. `lazy` couldn't try again if that failed. */
 function SignedInPart({ link }: { link: WaitingLink }): ReactNode {
   const [part, setPart] = useState<typeof import("./signed-in/SignedIn") | "failed">();
+  const [slow, setSlow] = useState(false);
   useEffect(() => {
-    if (!part) import("./signed-in/SignedIn").then(setPart, () => setPart("failed"));
+    if (part) return;
+    import("./signed-in/SignedIn").then(setPart, () => setPart("failed"));
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [part]);
 
   if (typeof part === "object") return <part.SignedIn link={link} />;
+  if (!part && !slow) return null;
   return (
     <Starting>
       {part && <ErrorState error={new NoConnection().message} onRetry={() => setPart(undefined)} />}

@@ -3,7 +3,7 @@ import { getRandomValues } from "expo-crypto";
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 import { getCalendars, getLocales } from "expo-localization";
 import type { Tokens } from "@/domain/accounts/types";
-import type { Device, KeyValueStorage, TokenStore } from "./types";
+import type { Device, KeyValueStorage, Locale, TokenStore } from "./types";
 
 const TOKENS_KEY = "gatelight.tokens";
 const DEVICE_KEY = "gatelight.device";
@@ -49,11 +49,15 @@ export function deviceSecretIn(storage: KeyValueStorage): Device["deviceSecret"]
 }
 
 /** The services that Expo makes work alike on a phone and in a browser. */
-export function portableServices(): Pick<Device, "copyText" | "randomId" | "region" | "timeZone"> {
+export function portableServices(): Pick<Device, "copyText" | "randomId" | "locale"> {
+  let locale: Locale | undefined;
   return {
     copyText,
     randomId,
-    region: getLocales()[0].regionCode,
-    timeZone: getCalendars()[0].timeZone ?? "UTC",
+    locale: () =>
+      (locale ??= {
+        region: getLocales()[0].regionCode,
+        timeZone: getCalendars()[0].timeZone ?? "UTC",
+      }),
   };
 }

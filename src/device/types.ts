@@ -39,6 +39,12 @@ export interface PickedFile {
   bytes: () => Promise<Uint8Array>;
 }
 
+export interface Locale {
+  /** A country code such as NG, where the device names one. */
+  region: string | null;
+  timeZone: string;
+}
+
 /** What a phone and a browser each do in their own way. */
 export interface Device {
   tokens: TokenStore;
@@ -53,9 +59,8 @@ export interface Device {
   printHtml: (html: string) => Promise<void>;
   /** Must finish before a camera view mounts. */
   prepareScanner: () => Promise<void>;
-  /** A country code such as NG, where the device names one. */
-  region: string | null;
-  timeZone: string;
+  /** Read when it is first needed, since it would slow the app's opening. */
+  locale: () => Locale;
   randomId: () => string;
   /** Made once and kept through sign-outs, so that the server knows a device that signed in before. */
   deviceSecret: () => Promise<string>;

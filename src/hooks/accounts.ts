@@ -93,7 +93,7 @@ export interface ProfileForm extends Omit<Submitting, "problem"> {
 }
 
 export function useProfileForm(start: Profile, onSaved?: () => void): ProfileForm {
-  const { region } = useServices();
+  const { region } = useServices().locale();
   const { attempt } = useUserWrite("updateMe");
   const { fullName, phone, contactEmail, address } = start;
   const form = useAppForm({

@@ -10,7 +10,7 @@ import { useCreateCommunity } from "@/src/hooks/communities";
 import { useAppForm } from "@/src/hooks/form";
 
 export function CreateCommunityScreen({ navigation }: ScreenProps<"CreateCommunity">): ReactNode {
-  const { timeZone } = useServices();
+  const { timeZone } = useServices().locale();
   const create = useCreateCommunity();
   const { control, submit } = useAppForm({
     schema: settingsSchema,

@@ -11,7 +11,7 @@ import { useMembership } from "@/src/hooks/memberships";
 
 export function BansScreen({ navigation, route }: ScreenProps<"Bans">): ReactNode {
   const { communityId } = route.params;
-  const { timeZone } = useServices();
+  const { timeZone } = useServices().locale();
   const membership = useMembership(communityId);
   const isAdmin = membership?.role === "admin";
   const bans = useBans(communityId);

@@ -12,7 +12,7 @@ import { useMe } from "@/src/hooks/session";
 
 export function KeepAccountScreen(): ReactNode {
   const { deletionRequestedAt } = useMe();
-  const { session, timeZone } = useServices();
+  const { session, locale } = useServices();
   const keep = useUserWrite("keepAccount", "Your account stays");
   return (
     <SignInFrame
@@ -25,7 +25,7 @@ export function KeepAccountScreen(): ReactNode {
         <Notice
           tone="warn"
           icon="timer-sand"
-          message={`Your data will be erased after ${displayMoment(purgeTime(deletionRequestedAt), timeZone)}.`}
+          message={`Your data will be erased after ${displayMoment(purgeTime(deletionRequestedAt), locale().timeZone)}.`}
         />
       )}
       <Text tone="soft">

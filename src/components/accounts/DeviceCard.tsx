@@ -8,7 +8,7 @@ import { useServices } from "@/src/context";
 import { useWrite } from "@/src/hooks/write";
 
 export function DeviceCard({ signIn }: { signIn: DeviceSignIn }): ReactNode {
-  const { timeZone } = useServices();
+  const { timeZone } = useServices().locale();
   const end = useWrite("endSignIn", { done: "Device signed out" });
   const { id, device, current, createdAt, lastActiveAt } = signIn;
   return (

@@ -35,7 +35,7 @@ function NumberFields({
   askPassword,
   onNumber,
 }: Props & { countries: Country[] }): ReactNode {
-  const { region } = useServices();
+  const { region } = useServices().locale();
   const known = parsePhoneNumberFromString(phone);
   const wanted = known?.country ?? region;
   const country = countries.find(({ code }) => code === wanted || countries.length === 1);

@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function NotificationCard({ group, place, now, ...handlers }: Props): ReactNode {
-  const { timeZone } = useServices();
+  const { timeZone } = useServices().locale();
   const [latest] = group;
   const age = displayAge(latest.createdAt, now, timeZone);
   const several = group.length > 1;
