@@ -70,9 +70,10 @@ export function formatInZone(moment: Moment, zone: string, pattern: string): str
   return format(new TZDate(new Date(moment).getTime(), knownName(zone)), pattern);
 }
 
-/** What the wall clock of `zone` shows, laid out as ISO 8601. It costs far less than a pattern. */
-function wallClock(moment: Moment, zone: string): string {
-  return toInstant(later(moment, tzOffset(knownName(zone), new Date(moment)) * MINUTE));
+/** "2027-01-07 18:00:00", which spreadsheets of every locale read. It costs less than a pattern. */
+export function wallClock(moment: Moment, zone: string): string {
+  const offset = tzOffset(knownName(zone), new Date(moment)) * MINUTE;
+  return toInstant(later(moment, offset)).slice(0, 19).replace("T", " ");
 }
 
 export function localDay(moment: Moment, zone: string): LocalDay {

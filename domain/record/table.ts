@@ -1,6 +1,5 @@
-import { tzOffset } from "@date-fns/tz";
 import { countOf } from "@/domain/common/text";
-import { formatInZone, HOUR, type Instant, MINUTE } from "@/domain/common/time";
+import { formatInZone, HOUR, wallClock } from "@/domain/common/time";
 import { namesOf, platesOf } from "./concerned";
 import type { RecordView } from "./filter";
 import { ACTIONS } from "./kinds";
@@ -26,13 +25,6 @@ function concernedCells(line: Concerned): string[] {
   return [namesOf(line).join(", "), platesOf(line).join(", "), unitLabel, hostName, purpose].map(
     (text) => asTextCell(text ?? ""),
   );
-}
-
-/** The form that spreadsheets of every locale read as a date and time. */
-function wallClock(at: Instant, zone: string): string {
-  const moment = new Date(at);
-  const shifted = new Date(moment.getTime() + tzOffset(zone, moment) * MINUTE);
-  return shifted.toISOString().slice(0, 19).replace("T", " ");
 }
 
 // The UTC columns tell apart the two hours that share a name when the clocks go back.
