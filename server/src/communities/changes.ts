@@ -1,7 +1,7 @@
 import { type MembershipNews, membershipNotice } from "@/domain/communities/notices";
 import type { Membership } from "@/domain/communities/types";
 import type { AuditAction } from "@/domain/record/actions";
-import { notify } from "@/server/src/inbox/notify";
+import { notifyEach } from "@/server/src/inbox/notify";
 import { withdrawStaffNotices } from "@/server/src/inbox/withdraw";
 import type { Transaction } from "@/server/src/platform/transaction";
 import { audit, type NewEvent } from "@/server/src/record/audit";
@@ -30,17 +30,19 @@ export function recordMembership(tx: Transaction, membership: Membership, cause:
   followChange(tx, membership, cause);
 }
 
-/** Records a decision that has been stored, and tells the member unless it was their own. */
+/** Records a decision that has been stored, and tells each member whose own it was not. */
 export function reportDecision(
   tx: Transaction,
-  membership: Membership,
+  memberships: Membership[],
   communityName: string,
   cause: Decision,
 ): void {
-  followChange(tx, membership, cause);
-  if (cause.actorId !== membership.userId) {
-    notify(tx, [membership.userId], membershipNotice(cause.action, membership, communityName));
-  }
+  for (const membership of memberships) followChange(tx, membership, cause);
+  const told = memberships.filter(({ userId }) => userId !== cause.actorId);
+  notifyEach(
+    tx,
+    told.map((member) => [[member.userId], membershipNotice(cause.action, member, communityName)]),
+  );
 }
 
 /** Stores a decision about a member, and reports it. */
@@ -51,6 +53,6 @@ export function announceMembership(
   cause: Decision,
 ): Membership {
   saveMembership(tx, membership);
-  reportDecision(tx, membership, communityName, cause);
+  reportDecision(tx, [membership], communityName, cause);
   return membership;
 }

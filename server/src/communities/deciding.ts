@@ -35,7 +35,7 @@ async function decide(
 ): Promise<Membership[]> {
   const decided = await saveDecisions(tx, community.id, membershipIds, status);
   const cause = { action: `membership_${status}`, actorId: tx.caller.userId } as const;
-  for (const membership of decided) reportDecision(tx, membership, community.name, cause);
+  reportDecision(tx, decided, community.name, cause);
   await (status === "approved" ? settleInvitations : releaseInvitations)(tx, decided);
   return decided;
 }
