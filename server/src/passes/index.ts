@@ -1,6 +1,8 @@
+import { draftedPass } from "@/domain/passes/create";
 import type { passRoutes } from "@/domain/passes/routes";
 import { showPass } from "@/domain/passes/view";
 import { requireHost } from "@/server/src/communities/access";
+import { newId } from "@/server/src/platform/random";
 import type { Subject } from "@/server/src/platform/subject";
 import { approvePass, cancelPass, editPass, rejectPass, revokePass } from "./change";
 import { issuePass } from "./create";
@@ -14,7 +16,7 @@ export const passSubject: Subject<typeof passRoutes> = {
   handlers: {
     async createPass(tx, draft) {
       const host = await requireHost(tx, draft.communityId, tx.caller.userId);
-      return showPass(await issuePass(tx, host, draft), host, tx.now);
+      return showPass(await issuePass(tx, draftedPass(host, draft, newId)), host, tx.now);
     },
     async getPass(ctx, { passId }) {
       const { pass, viewer } = await readPassAsCaller(ctx, passId);
