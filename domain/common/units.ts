@@ -2,9 +2,8 @@ import { searchWords } from "./text";
 
 /** Two labels with one key name the same unit: "B-12" is "b12", but "1-12" is not "11-2". */
 export function unitKey(label: string): string {
-  return searchWords(label)
-    .flatMap((word) => word.match(/\d+|\D+/g) ?? [])
-    .join(" ");
+  const words = searchWords(label).join(" ");
+  return words.match(/\d+|[^\d ]+/g)?.join(" ") ?? "";
 }
 
 /** People with no unit share none. */

@@ -33,27 +33,36 @@ export interface PlannedRow<Known = StoredInvitation> extends Entry {
 /** An office's phone on every row must not make each row meet all the others. */
 const MOST_SHARING = 12;
 
-export const asKnown = ({ fullName, unitLabel, email, phone }: Invitee): KnownPerson => ({
-  fullName,
-  unitLabel,
-  contacts: [email, phone].filter((contact) => contact !== null),
-});
+export function contactsOf({ email, phone }: Invitee): string[] {
+  return [email, phone].filter((contact) => contact !== null);
+}
+
+/** A person with the keys by which they are found, which are slow enough to work out only once. */
+interface Keyed extends KnownPerson {
+  key: string;
+  unit: string[];
+}
+
+function keyed({ fullName, unitLabel }: Omit<KnownPerson, "contacts">, contacts: string[]): Keyed {
+  const unit = unitLabel ? [unitKey(unitLabel)] : [];
+  return { fullName, unitLabel, contacts, unit, key: personKey({ fullName, unitLabel }) };
+}
 
 /** Finds people by their name and unit, or by a like name beside one of `cluesOf`. */
-function register<Value>(cluesOf: (person: KnownPerson) => string[]) {
+function register<Value>(cluesOf: (person: Keyed) => string[]) {
   const exact = new Map<string, Value>();
   const near = new Map<string, { fullName: string; value: Value }[]>();
   return {
-    add(person: KnownPerson, value: Value): void {
-      exact.set(personKey(person), value);
+    add(person: Keyed, value: Value): void {
+      exact.set(person.key, value);
       for (const clue of cluesOf(person)) {
         const sharing = near.get(clue) ?? [];
         if (sharing.length < MOST_SHARING)
           near.set(clue, [...sharing, { fullName: person.fullName, value }]);
       }
     },
-    find: (person: KnownPerson): Value | undefined =>
-      exact.get(personKey(person)) ??
+    find: (person: Keyed): Value | undefined =>
+      exact.get(person.key) ??
       cluesOf(person)
         .flatMap((clue) => near.get(clue) ?? [])
         .find(({ fullName }) => namesAlike(fullName, person.fullName))?.value,
@@ -83,9 +92,7 @@ export function* planImport<Known extends StoredInvitation>(
   entries: Entry[],
   standing: Standing<Known>,
 ): Steps<PlannedRow<Known>[]> {
-  const members = register<true>(({ contacts, unitLabel }) =>
-    unitLabel ? [...contacts, unitKey(unitLabel)] : contacts,
-  );
+  const members = register<true>(({ contacts, unit }) => [...contacts, ...unit]);
   const invited = register<Known>(({ contacts }) => contacts);
   const listed = register<RowPlace>(({ contacts }) => contacts);
   const byAddress = new Map<string, Known>();
@@ -94,12 +101,12 @@ export function* planImport<Known extends StoredInvitation>(
   const claimed = new Map<Known, RowPlace>();
 
   for (const member of standing.members) {
-    members.add(member, true);
+    members.add(keyed(member, member.contacts), true);
     for (const contact of member.contacts) holders.set(contact, "a member with another name");
     yield;
   }
   for (const invitation of standing.invitations) {
-    invited.add(asKnown(invitation), invitation);
+    invited.add(keyed(invitation, contactsOf(invitation)), invitation);
     byAddress.set(invitation.sentTo, invitation);
     yield;
   }
@@ -112,7 +119,7 @@ export function* planImport<Known extends StoredInvitation>(
 
   function recognise(entry: Entry): PlannedRow<Known> {
     if (!entry.usable) return skip(entry);
-    const person = asKnown(entry.invitee);
+    const person = keyed(entry.invitee, contactsOf(entry.invitee));
     const earlier = invited.find(person);
     const twin = listed.find(person) ?? (earlier && claimed.get(earlier));
     if (twin) return skip(entry, `This is the same person as in ${describeRow(twin)}`);
@@ -131,7 +138,7 @@ export function* planImport<Known extends StoredInvitation>(
   }
 
   function address(row: PlannedRow<Known>): PlannedRow<Known> {
-    const { contacts } = asKnown(row.invitee);
+    const contacts = contactsOf(row.invitee);
     const sentTo = row.sentTo ?? contacts.find((contact) => obstacle(contact) === null);
     if (!sentTo) return skip(row, ...contacts.flatMap((contact) => obstacle(contact) ?? []));
     holders.set(sentTo, describeRow(row.place));

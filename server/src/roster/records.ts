@@ -4,6 +4,7 @@ import { INVITATION_LIFE } from "@/domain/roster/invitations";
 import { personKey } from "@/domain/roster/names";
 import type { Invitee, StoredInvitation } from "@/domain/roster/types";
 import { contactHash } from "@/server/src/accounts/contacts";
+import { byteaInJson, statement } from "@/server/src/platform/database";
 import { newSecret } from "@/server/src/platform/random";
 import { indexTokens, PEOPLE } from "@/server/src/platform/search-tokens";
 import type { Transaction } from "@/server/src/platform/transaction";
@@ -44,6 +45,17 @@ const SENDING_COLUMNS = [
   "membership_id",
   "accepted_at",
 ] as const;
+
+const saving = (name: string, columns: readonly string[]) =>
+  statement(
+    name,
+    `insert into invitations select * from json_populate_recordset(null::invitations, $1)
+     on conflict (id) do update set ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+  );
+const SAVE = {
+  corrected: saving("correct-invitations", REWRITTEN_COLUMNS),
+  issued: saving("issue-invitations", [...REWRITTEN_COLUMNS, ...SENDING_COLUMNS]),
+};
 
 const ROWS_PER_INSERT = 100;
 
@@ -88,26 +100,24 @@ export function issued(
   };
 }
 
-function toRow({ vault, now }: Transaction, invitation: InvitationRecord): InvitationsTable {
+/** An invitation as JSON for `SAVE`. The columns that it leaves out become null. */
+function toRow({ vault, now }: Transaction, invitation: InvitationRecord) {
   const { id, communityId, status, delivery, issuedAt, expiresAt, ...sealed } = invitation;
   return {
     id,
     community_id: communityId,
     status,
     delivery,
-    held_until: null,
-    secret_hash: secretHash(vault, sealed.secret),
-    person_hash: personHash(vault, invitation),
-    email_hash: sealed.email ? contactHash(vault, sealed.email) : null,
-    phone_hash: sealed.phone ? contactHash(vault, sealed.phone) : null,
-    sealed: vault.seal(sealed satisfies SealedInvitation),
+    secret_hash: byteaInJson(secretHash(vault, sealed.secret)),
+    person_hash: byteaInJson(personHash(vault, invitation)),
+    email_hash: sealed.email && byteaInJson(contactHash(vault, sealed.email)),
+    phone_hash: sealed.phone && byteaInJson(contactHash(vault, sealed.phone)),
+    sealed: byteaInJson(vault.seal(sealed satisfies SealedInvitation)),
     search_tokens: indexTokens(vault, PEOPLE, { texts: [sealed.fullName, sealed.unitLabel] }),
-    membership_id: null,
-    accepted_at: null,
-    issued_at: new Date(issuedAt),
-    expires_at: new Date(expiresAt),
+    issued_at: issuedAt,
+    expires_at: expiresAt,
     created_at: now,
-  };
+  } satisfies Partial<Record<keyof InvitationsTable, unknown>>;
 }
 
 /** Stores invitations that nobody has accepted. A correction leaves their sending to its job. */
@@ -116,20 +126,11 @@ export async function saveInvitations(
   invitations: InvitationRecord[],
   change: "issued" | "corrected",
 ): Promise<void> {
-  const columns = [...REWRITTEN_COLUMNS, ...(change === "issued" ? SENDING_COLUMNS : [])];
   for (let start = 0; start < invitations.length; start += ROWS_PER_INSERT) {
     const batch = invitations.slice(start, start + ROWS_PER_INSERT);
-    await tx.db
-      .insertInto("invitations")
-      .values(await pacedMap(batch, (invitation) => toRow(tx, invitation)))
-      .onConflict((conflict) =>
-        conflict
-          .column("id")
-          .doUpdateSet(({ ref }) =>
-            Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)])),
-          ),
-      )
-      .execute();
+    const rows = await pacedMap(batch, (invitation) => toRow(tx, invitation));
+    // PostgreSQL stores this batch while the next is sealed.
+    tx.send(SAVE[change], [JSON.stringify(rows)]);
   }
 }
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { asKnown, type KnownPerson, type Standing } from "@/domain/roster/plan";
+import { contactsOf, type KnownPerson, type Standing } from "@/domain/roster/plan";
 import type { Invitee } from "@/domain/roster/types";
 import { contactHash, openContactDetails } from "@/server/src/accounts/contacts";
 import { openPerson, PERSON_COLUMNS, selectPeople } from "@/server/src/communities/person";
@@ -11,21 +11,11 @@ import { type InvitationRecord, OPENED_COLUMNS, openInvitation, personHash } fro
 
 /** What a member or an invitation must share with a row of the roster to bear on it. */
 interface Clues {
-  contacts: Set<string>;
+  /** The users whose profile gives one of the roster's contacts. */
+  userIds: string[];
   contactHashes: Buffer[];
   personHashes: Buffer[];
   unitTokens: number[];
-}
-
-async function cluesTo({ vault, member }: MemberContext, invitees: Invitee[]): Promise<Clues> {
-  const { communityId } = member;
-  const contacts = new Set(invitees.flatMap((invitee) => asKnown(invitee).contacts));
-  return {
-    contacts,
-    contactHashes: await pacedMap([...contacts], (contact) => contactHash(vault, contact)),
-    personHashes: await pacedMap(invitees, (one) => personHash(vault, { ...one, communityId })),
-    unitTokens: await pacedMap(invitees, ({ unitLabel }) => wholeUnitToken(vault, unitLabel)),
-  };
 }
 
 const currentMembers = (ctx: MemberContext) => selectPeople(ctx, "approved", "pending");
@@ -40,14 +30,26 @@ async function listingAnyOf(ctx: MemberContext, contacts: Set<string>): Promise<
   return userIds.filter((id) => id !== null);
 }
 
+async function cluesTo(ctx: MemberContext, invitees: Invitee[]): Promise<Clues> {
+  const { vault } = ctx;
+  const { communityId } = ctx.member;
+  const contacts = new Set(invitees.flatMap(contactsOf));
+  const [userIds, contactHashes, personHashes, unitTokens] = await Promise.all([
+    listingAnyOf(ctx, contacts),
+    pacedMap([...contacts], (contact) => contactHash(vault, contact)),
+    pacedMap(invitees, (invitee) => personHash(vault, { communityId, ...invitee })),
+    pacedMap(invitees, ({ unitLabel }) => wholeUnitToken(vault, unitLabel)),
+  ]);
+  return { userIds, contactHashes, personHashes, unitTokens };
+}
+
 async function readMembers(ctx: MemberContext, clues: Clues): Promise<KnownPerson[]> {
   const { vault } = ctx;
-  const listing = await listingAnyOf(ctx, clues.contacts);
   const rows = await currentMembers(ctx)
     .select([...PERSON_COLUMNS, "u.sealed"])
     .select(sql<Buffer[]>`array(select sealed from identities where user_id = u.id)`.as("signIns"))
     .where(
-      sql<boolean>`(m.user_id = any(${listing})
+      sql<boolean>`(m.user_id = any(${clues.userIds})
         or m.user_id in (select user_id from identities where contact_hash = any(${clues.contactHashes}))
         or m.search_tokens = '{}'
         or exists (select from unnest(m.search_tokens) token where token = any(${clues.unitTokens})))`,
@@ -82,9 +84,13 @@ export async function readStanding(
   invitees: Invitee[],
 ): Promise<Standing<InvitationRecord>> {
   const clues = await cluesTo(ctx, invitees);
+  const [members, invitations] = await Promise.all([
+    readMembers(ctx, clues),
+    readInvitations(ctx, clues),
+  ]);
   return {
-    invitations: await readInvitations(ctx, clues),
-    members: await readMembers(ctx, clues),
+    members,
+    invitations,
     whyNotTextable: (phone) => whyNotTextable(ctx.settings, phone),
     now: ctx.now,
   };
