@@ -1,11 +1,10 @@
-import { sql } from "kysely";
 import { describeDevice } from "@/domain/accounts/sign-ins";
 import type { DeviceSignIn } from "@/domain/accounts/types";
 import { notFound } from "@/domain/api/refusal";
 import type { Done, Page } from "@/domain/api/route";
 import type { Input } from "@/domain/api/routes";
 import { toInstant } from "@/domain/common/time";
-import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import { pageOf, rowsAfter } from "@/server/src/platform/paging";
 import type { CallerContext, CallerTransaction } from "@/server/src/platform/subject";
 import { transact } from "@/server/src/platform/transaction";
 import { endSignIns } from "./sign-ins";
@@ -14,19 +13,12 @@ export async function listSignIns(
   { db, vault, now, caller }: CallerContext,
   { cursor }: Input<"listSignIns">,
 ): Promise<Page<DeviceSignIn>> {
-  const after = readCursor(cursor);
-  const rows = await db
+  const signIns = db
     .selectFrom("sign_ins")
     .select(["id", "sealed", "created_at", "refreshed_at"])
     .where("user_id", "=", caller.userId)
-    .where("expires_at", ">", now)
-    .$if(after !== null, (query) =>
-      query.where(sql<boolean>`(created_at, id) < (${after?.at}, ${after?.id})`),
-    )
-    .orderBy("created_at", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .where("expires_at", ">", now);
+  const rows = await rowsAfter(cursor, signIns, ["created_at", "id"], "desc");
   return pageOf(
     rows,
     ({ created_at, id }) => ({ at: created_at, id }),

@@ -1,7 +1,6 @@
 import type { Page } from "@/domain/api/route";
 import type { DirectoryEntry } from "@/domain/communities/types";
 import { personMatcher } from "@/domain/communities/view";
-import { type Position, readCursor } from "@/server/src/platform/paging";
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { Vault } from "@/server/src/platform/vault";
 
@@ -12,10 +11,10 @@ import type { Vault } from "@/server/src/platform/vault";
 export async function matchingPeople<Person extends Omit<DirectoryEntry, "userId">>(
   vault: Vault,
   { query = "", cursor }: { query?: string; cursor?: string },
-  readPage: (tokens: number[], from: Position | null) => Promise<Page<Person>>,
+  readPage: (tokens: number[], cursor: string | undefined) => Promise<Page<Person>>,
 ): Promise<Page<Person>> {
   const tokens = queryTokens(vault, PEOPLE, query);
-  const page = await readPage(tokens, readCursor(cursor));
+  const page = await readPage(tokens, cursor);
   if (tokens.length === 0) return page;
   const items = page.items.filter(personMatcher(query));
   // An empty page would read as "no match" while matches may still follow.

@@ -5,7 +5,7 @@ import type { DirectoryEntry, MemberCounts, MemberDetails } from "@/domain/commu
 import { directoryMatches } from "@/domain/communities/view";
 import { openContactDetails } from "@/server/src/accounts/contacts";
 import { openName } from "@/server/src/accounts/names";
-import { PAGE_SIZE, pageOf } from "@/server/src/platform/paging";
+import { pageOf, rowsAfter } from "@/server/src/platform/paging";
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { rosterNames } from "@/server/src/roster/members";
@@ -25,17 +25,12 @@ export function listMembers(
   { status = "approved", role, ...search }: Input<"listMembers">,
 ): Promise<Page<MemberDetails>> {
   const { vault } = ctx;
-  const [order, past] = status === "pending" ? (["asc", ">"] as const) : (["desc", "<"] as const);
-  return matchingPeople(vault, search, async (tokens, from) => {
+  const order = status === "pending" ? "asc" : "desc";
+  return matchingPeople(vault, search, async (tokens, cursor) => {
     let found = selectPeople(ctx, status).selectAll("m").select(["u.sealed_name", "u.sealed"]);
     if (role) found = found.where("m.role", "=", role);
     if (tokens.length > 0) found = found.where(holdsTokens(tokens));
-    if (from) found = found.where(sql`(m.created_at, m.id)`, past, sql`(${from.at}, ${from.id})`);
-    const rows = await found
-      .orderBy("m.created_at", order)
-      .orderBy("m.id", order)
-      .limit(PAGE_SIZE + 1)
-      .execute();
+    const rows = await rowsAfter(cursor, found, ["m.created_at", "m.id"], order);
     const invited = await rosterNames(ctx, status === "pending" ? rows.map(({ id }) => id) : []);
     return pageOf(
       rows,

@@ -10,7 +10,7 @@ import type { Pass } from "@/domain/passes/types";
 import { showPass } from "@/domain/passes/view";
 import { openName } from "@/server/src/accounts/names";
 import { lockPass, readPass } from "@/server/src/passes/records";
-import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import { pageOf, rowsAfter } from "@/server/src/platform/paging";
 import { newId } from "@/server/src/platform/random";
 import { queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext, MemberTransaction } from "@/server/src/platform/subject";
@@ -48,14 +48,7 @@ function showBan(ctx: MemberContext, row: BanRow): Ban {
 }
 
 export async function listBans(ctx: MemberContext, input: Input<"listBans">): Promise<Page<Ban>> {
-  const after = readCursor(input.cursor);
-  let query = bansInForce(ctx);
-  if (after) query = query.where(sql<boolean>`(b.created_at, b.id) < (${after.at}, ${after.id})`);
-  const rows = await query
-    .orderBy("b.created_at", "desc")
-    .orderBy("b.id", "desc")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows = await rowsAfter(input.cursor, bansInForce(ctx), ["b.created_at", "b.id"], "desc");
   return pageOf(
     rows,
     (row) => ({ at: row.created_at, id: row.id }),

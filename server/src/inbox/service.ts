@@ -1,5 +1,6 @@
 import type { Input } from "@/domain/api/routes";
 import type { CommunityUpdate, DeviceToken, Inbox, UnreadCount } from "@/domain/inbox/types";
+import { usersWith } from "@/server/src/communities/access";
 import { pageOf, readCursor } from "@/server/src/platform/paging";
 import { newId } from "@/server/src/platform/random";
 import type {
@@ -83,13 +84,7 @@ export async function postUpdate(
       created_at: tx.now,
     })
     .execute();
-  const members = await tx.db
-    .selectFrom("memberships")
-    .select("user_id")
-    .where("community_id", "=", communityId)
-    .where("status", "=", "approved")
-    .execute();
-  const userIds = members.map((member) => member.user_id);
+  const userIds = await usersWith(tx, communityId, "member");
   notify(tx, userIds, { communityId, type: "community_update", refId: id, title, body });
   audit(tx, {
     communityId,

@@ -1,3 +1,4 @@
+import { type SelectQueryBuilder, sql, type StringReference } from "kysely";
 import { invalid } from "@/domain/api/refusal";
 import type { Page } from "@/domain/api/route";
 import { isId } from "@/domain/common/fields";
@@ -19,6 +20,25 @@ export function readCursor(cursor: string | undefined): Position | null {
 
 export function writeCursor({ at, id }: Position): string {
   return `${at.getTime()}_${id}`;
+}
+
+/** Reads the rows for `pageOf` that follow the cursor, in the order of a time and then an id. */
+export function rowsAfter<Tables, From extends keyof Tables, Row>(
+  cursor: string | undefined,
+  query: SelectQueryBuilder<Tables, From, Row>,
+  [time, id]: [StringReference<Tables, From>, StringReference<Tables, From>],
+  direction: "asc" | "desc",
+) {
+  const from = readCursor(cursor);
+  const page = query
+    .orderBy(time, direction)
+    .orderBy(id, direction)
+    .limit(PAGE_SIZE + 1);
+  if (!from) return page.execute();
+  const position = sql`(${sql.ref(time)}, ${sql.ref(id)})`;
+  return page
+    .where(position, direction === "asc" ? ">" : "<", sql`(${from.at}, ${from.id})`)
+    .execute();
 }
 
 /** Makes a page from up to `PAGE_SIZE + 1` rows; the extra one shows that more follow. */

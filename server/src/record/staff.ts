@@ -1,16 +1,14 @@
-import { sql } from "kysely";
 import type { Page } from "@/domain/api/route";
 import type { Input } from "@/domain/api/routes";
 import type { GateWorker } from "@/domain/record/types";
 import { openName } from "@/server/src/accounts/names";
-import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import { pageOf, rowsAfter } from "@/server/src/platform/paging";
 import type { MemberContext } from "@/server/src/platform/subject";
 
 export async function listGateWorkers(
   ctx: MemberContext,
   { communityId, cursor }: Input<"listGateWorkers">,
 ): Promise<Page<GateWorker>> {
-  const after = readCursor(cursor);
   // Anyone whose role has changed is a guard or an admin, or was one.
   const reassigned = ctx.db
     .selectFrom("audit_events")
@@ -18,19 +16,14 @@ export async function listGateWorkers(
     .where("community_id", "=", communityId)
     .where("action", "=", "membership_changed")
     .where("detail", "like", '%"fields":["role"%');
-  let staff = ctx.db
+  const staff = ctx.db
     .selectFrom("memberships as m")
     .innerJoin("users as u", "u.id", "m.user_id")
     .select(["m.id", "m.created_at", "m.user_id", "m.role", "m.status", "u.sealed_name"])
     .where("m.community_id", "=", communityId)
     .where((where) => where("m.role", "<>", "resident").or("m.id", "in", reassigned))
     .where("m.status", "in", ["approved", "removed"]);
-  if (after) staff = staff.where(sql`(m.created_at, m.id)`, ">", sql`(${after.at}, ${after.id})`);
-  const rows = await staff
-    .orderBy("m.created_at")
-    .orderBy("m.id")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows = await rowsAfter(cursor, staff, ["m.created_at", "m.id"], "asc");
   return pageOf(
     rows,
     (row) => ({ at: row.created_at, id: row.id }),

@@ -5,7 +5,7 @@ import { searchWords } from "@/domain/common/text";
 import { addLocalDays, atLocal, localDay, toInstant } from "@/domain/common/time";
 import { regularMatcher } from "@/domain/regulars/search";
 import type { Regular, RegularVisit } from "@/domain/regulars/types";
-import { PAGE_SIZE, pageOf, readCursor } from "@/server/src/platform/paging";
+import { pageOf, rowsAfter } from "@/server/src/platform/paging";
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { CallerContext, MemberContext } from "@/server/src/platform/subject";
 import { openRegular, readRegularAsCaller, selectRegulars } from "./records";
@@ -18,16 +18,7 @@ async function readPage(
   [time, direction]: ["created_at" | "ends_at", "asc" | "desc"],
   cursor: string | undefined,
 ): Promise<Page<Regular>> {
-  const from = readCursor(cursor);
-  const past = direction === "asc" ? ">" : "<";
-  const rows = await regulars
-    .$if(from !== null, (query) =>
-      query.where(sql`(${sql.ref(`r.${time}`)}, r.id)`, past, sql`(${from?.at}, ${from?.id})`),
-    )
-    .orderBy(`r.${time}`, direction)
-    .orderBy("r.id", direction)
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows = await rowsAfter(cursor, regulars, [`r.${time}`, "r.id"], direction);
   return pageOf(
     rows,
     (row) => ({ at: row[time], id: row.id }),

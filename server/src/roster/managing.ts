@@ -13,7 +13,7 @@ import type { Invitation, InvitationState, RosterProgress } from "@/domain/roste
 import { matchingPeople } from "@/server/src/communities/matching";
 import { lockAsAdmin } from "@/server/src/communities/settings";
 import { spend } from "@/server/src/platform/limits";
-import { PAGE_SIZE, pageOf } from "@/server/src/platform/paging";
+import { pageOf, rowsAfter } from "@/server/src/platform/paging";
 import type { MemberContext, MemberTransaction } from "@/server/src/platform/subject";
 import { audit } from "@/server/src/record/audit";
 import { type InvitationRecord, issued, OPENED_COLUMNS, openInvitation } from "./records";
@@ -41,18 +41,13 @@ export function listInvitations(
   ctx: MemberContext,
   { status = "open", ...search }: Input<"listInvitations">,
 ): Promise<Page<Invitation>> {
-  return matchingPeople(ctx.vault, search, async (tokens, from) => {
+  return matchingPeople(ctx.vault, search, async (tokens, cursor) => {
     let found = invitationsOf(ctx)
       .select([...OPENED_COLUMNS, "created_at"])
       .where("status", "=", status);
     if (tokens.length > 0) found = found.where(sql<boolean>`search_tokens @> ${tokens}::integer[]`);
-    if (from) found = found.where(sql`(created_at, id)`, ">", sql`(${from.at}, ${from.id})`);
     return pageOf(
-      await found
-        .orderBy("created_at")
-        .orderBy("id")
-        .limit(PAGE_SIZE + 1)
-        .execute(),
+      await rowsAfter(cursor, found, ["created_at", "id"], "asc"),
       (row) => ({ at: row.created_at, id: row.id }),
       (row) => {
         const { secret, ...stored } = openInvitation(ctx.vault, row);
