@@ -4,17 +4,11 @@ import { normalised, withPlainDigits } from "./text";
 export const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ";
 export const CODE_LENGTH = 8;
 
-const WHOLE_CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 const SEPARATORS = /[\s\p{Pd}\p{Default_Ignorable_Code_Point}]/gu;
 
 /** A pass, invite or one-time code as typed or pasted, without its case, spaces and hyphens. */
 export function readCode(typed: string): string {
   return withPlainDigits(normalised(typed, "NFKC")).replace(SEPARATORS, "").toUpperCase();
-}
-
-/** Whether the result of `readCode` has the shape of a pass or invite code. */
-export function isCode(code: string): boolean {
-  return WHOLE_CODE.test(code);
 }
 
 /** `randomBelow` must be a cryptographic source. */

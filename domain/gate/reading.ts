@@ -7,7 +7,7 @@ const OUT_OF_VIEW = 3 * SECOND;
 const SCANNER_KEY_GAP = 80;
 const CODE_LIKE = new RegExp(`^[A-Z0-9]{${CODE_LENGTH}}$`);
 
-/** Wider than `isCode`: a code misread with an O or a 1 deserves its "Unknown code" too. */
+/** Wider than the alphabet: a code misread with an O or a 1 deserves its "Unknown code" too. */
 export function looksLikeCode(typed: string): boolean {
   return CODE_LIKE.test(readCode(typed));
 }

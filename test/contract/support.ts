@@ -38,7 +38,7 @@ const DRAWN = new RegExp(
   "g",
 );
 
-export function comparable(answers: unknown): unknown {
+function comparable(answers: unknown): unknown {
   const numbers = new Map<string, string>();
   function numbered(drawn: string): string {
     if (!numbers.has(drawn)) numbers.set(drawn, `<${numbers.size + 1}>`);

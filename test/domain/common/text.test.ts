@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 import { typedPassword } from "@/domain/accounts/passwords";
-import { displayCode, isCode, makeCode, readCode } from "@/domain/common/codes";
+import { displayCode, makeCode, readCode } from "@/domain/common/codes";
 import { tidiedText } from "@/domain/common/fields";
 import { toE164 } from "@/domain/common/phone";
 import { searchFor } from "@/domain/common/search";
@@ -73,7 +73,7 @@ test("whatever a search matches, its keyed tokens find too", () => {
 test("a code reads the same however it is typed", () => {
   let draws = 0;
   const code = makeCode((limit) => (draws += 7) % limit);
-  expect(isCode(code)).toBe(true);
+  expect(code).toMatch(/^[2-9A-HJKMNP-TV-Z]{8}$/);
   for (const typed of [
     displayCode(code).toLowerCase(),
     ` ${[...code].join(" ")}\n`,

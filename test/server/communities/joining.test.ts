@@ -1,5 +1,4 @@
 import { describe, expect, it } from "vitest";
-import { isCode } from "@/domain/common/codes";
 import { HOUR } from "@/domain/common/time";
 import { makeEstate, signUp } from "@/test/support/estate";
 import { serverForFile } from "@/test/support/file-server";
@@ -15,7 +14,7 @@ describe("a new community", () => {
       requiresPassApproval: false,
       allowsReentry: false,
     });
-    expect(isCode(community.inviteCode!)).toBe(true);
+    expect(community.inviteCode).toMatch(/^[2-9A-HJKMNP-TV-Z]{8}$/);
     expect((await admin.api.listMyMemberships()).items).toMatchObject([
       { role: "admin", status: "approved", community },
     ]);

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { isCode } from "@/domain/common/codes";
 import { DAY, HOUR, MINUTE } from "@/domain/common/time";
 import { draftedPass } from "@/domain/passes/create";
 import { requireHost } from "@/server/src/communities/access";
@@ -35,7 +34,7 @@ test("a pass is approved at once, with a code, a link and an audit event", async
   expect(pass.visitors).toMatchObject([
     { name: "Ana Cruz", phone: "+2348031234567", canEnter: true },
   ]);
-  expect(isCode(pass.code!)).toBe(true);
+  expect(pass.code).toMatch(/^[2-9A-HJKMNP-TV-Z]{8}$/);
   expect(pass.link).toMatch(/^https:\/\/gate\.example\.com\/v\/[\w-]{22}$/);
   expect(
     await server.query("select action, actor_id from audit_events where pass_id = $1", [pass.id]),

@@ -7,7 +7,7 @@ import { gatherProblems } from "./problems";
 import { type Site, startSite } from "./site";
 
 export { expectAccessible } from "./accessibility";
-export { look, steadyScreenshot } from "./look";
+export { steadyScreenshot } from "./screenshot";
 export { countTaps } from "./taps";
 export { expect };
 
