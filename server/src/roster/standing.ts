@@ -34,13 +34,12 @@ async function cluesTo(ctx: MemberContext, invitees: Invitee[]): Promise<Clues> 
   const { vault } = ctx;
   const { communityId } = ctx.member;
   const contacts = new Set(invitees.flatMap(contactsOf));
-  const [userIds, contactHashes, personHashes, unitTokens] = await Promise.all([
-    listingAnyOf(ctx, contacts),
-    pacedMap([...contacts], (contact) => contactHash(vault, contact)),
-    pacedMap(invitees, (invitee) => personHash(vault, { communityId, ...invitee })),
-    pacedMap(invitees, ({ unitLabel }) => wholeUnitToken(vault, unitLabel)),
-  ]);
-  return { userIds, contactHashes, personHashes, unitTokens };
+  return {
+    userIds: await listingAnyOf(ctx, contacts),
+    contactHashes: await pacedMap([...contacts], (contact) => contactHash(vault, contact)),
+    personHashes: await pacedMap(invitees, (one) => personHash(vault, { communityId, ...one })),
+    unitTokens: await pacedMap(invitees, ({ unitLabel }) => wholeUnitToken(vault, unitLabel)),
+  };
 }
 
 async function readMembers(ctx: MemberContext, clues: Clues): Promise<KnownPerson[]> {
@@ -84,13 +83,9 @@ export async function readStanding(
   invitees: Invitee[],
 ): Promise<Standing<InvitationRecord>> {
   const clues = await cluesTo(ctx, invitees);
-  const [members, invitations] = await Promise.all([
-    readMembers(ctx, clues),
-    readInvitations(ctx, clues),
-  ]);
   return {
-    members,
-    invitations,
+    members: await readMembers(ctx, clues),
+    invitations: await readInvitations(ctx, clues),
     whyNotTextable: (phone) => whyNotTextable(ctx.settings, phone),
     now: ctx.now,
   };
