@@ -81,7 +81,6 @@ function outcomeOf(
 ): RowOutcome {
   if (earlier?.sentTo !== sentTo) return "invite";
   const state = stateOf(earlier, now);
-  if (state === "accepted") return "joined";
   if (state === "withdrawn") return "withdrawn";
   if (state === "expired") return "invite";
   return changedFields<Invitee>(earlier, invitee).length > 0 ? "update" : "invited";
@@ -107,7 +106,7 @@ export function* planImport<Known extends StoredInvitation>(
   }
   for (const invitation of standing.invitations) {
     invited.add(keyed(invitation, contactsOf(invitation)), invitation);
-    byAddress.set(invitation.sentTo, invitation);
+    if (invitation.status !== "accepted") byAddress.set(invitation.sentTo, invitation);
     yield;
   }
 
@@ -142,7 +141,7 @@ export function* planImport<Known extends StoredInvitation>(
     const sentTo = row.sentTo ?? contacts.find((contact) => obstacle(contact) === null);
     if (!sentTo) return skip(row, ...contacts.flatMap((contact) => obstacle(contact) ?? []));
     holders.set(sentTo, describeRow(row.place));
-    // An invitation to this address that no row is named in is this row's, with its name corrected.
+    // An unused invitation to this address that names no row is this row's, with its name corrected.
     const sameAddress = byAddress.get(sentTo);
     const earlier =
       row.earlier ?? (sameAddress && !claimed.has(sameAddress) ? sameAddress : undefined);

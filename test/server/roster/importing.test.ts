@@ -94,6 +94,16 @@ describe("importing", () => {
     await expect(stranger.api.acceptInvitation({ secret })).rejects.toMatchObject({ status: 404 });
   });
 
+  it("invites a new person at the address of one who joined and left", async () => {
+    const { importRows, secret } = await estateWith("A-1,Nia Adeyemi,flat1@example.com");
+    const { api } = await signUp(server, "Nia Adeyemi");
+    await api.leaveCommunity({ membershipId: (await api.acceptInvitation({ secret })).id });
+    const successor = "A-1,Tom Reed,flat1@example.com";
+    expect(await importRows(successor)).toMatchObject({ invite: 1, joined: 0 });
+    expect(await importRows(successor)).toMatchObject({ invite: 0, invited: 1 });
+    expect(await sent()).toMatchObject([{ to: "flat1@example.com" }]);
+  });
+
   it("holds texts past the daily cap until the next day", async () => {
     const { messages, progress } = await estateWith(
       ...[1, 2, 3].map((home) => `${home},Person ${home},,0803123456${home}`),
