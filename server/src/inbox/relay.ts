@@ -9,6 +9,8 @@ import { readNotifications, readStandings } from "./queries";
 
 /** A socket this far behind is dropped. Its app reconnects, and catches up from the inbox. */
 const MAX_UNSENT_BYTES = 256 * 1024;
+/** Few enough that telling them holds up the gate for only a few milliseconds. */
+const HINTS_PER_BATCH = 400;
 
 export function tell(socket: WebSocket, message: LiveMessage): void {
   if (socket.readyState !== socket.OPEN) return;
@@ -22,10 +24,17 @@ function concerned(audience: Audience, hint: Hint): Listener[] {
   return hint.kind === "changed" ? [...named, ...audience.staffOf(hint.communityId)] : named;
 }
 
-/** A hint of a sign-out can be lost, so each sign-in is checked again before it gets any text. */
-async function relayNews(platform: Platform, audience: Audience, hints: Hint[]): Promise<void> {
+/**
+ * Reads what the hints point to, and gives the function that tells it. A hint of a sign-out can be
+ * lost, so each sign-in is checked again before it gets any text.
+ */
+async function readNews(
+  platform: Platform,
+  audience: Audience,
+  hints: Hint[],
+): Promise<() => void> {
   const listeners = [...new Set(hints.flatMap((hint) => concerned(audience, hint)))];
-  if (listeners.length === 0) return;
+  const signInIds = listeners.map(({ signInId }) => signInId);
   const ids = hints.flatMap((hint) =>
     hint.kind === "notification" && concerned(audience, hint).length > 0 ? hint.id : [],
   );
@@ -33,26 +42,25 @@ async function relayNews(platform: Platform, audience: Audience, hints: Hint[]):
   try {
     const ctx = contextOf(platform);
     const [standings, notifications] = await Promise.all([
-      readStandings(
-        ctx,
-        listeners.map(({ signInId }) => signInId),
-      ),
+      readStandings(ctx, signInIds),
       readNotifications(ctx, ids),
     ]);
-    for (const listener of listeners) {
-      const staffOf = standings.get(listener.signInId);
-      if (!staffOf) listener.socket.close(LIVE_CLOSE.notSignedIn);
-      else if (afterGap || !listener.staffOf) tell(listener.socket, { type: "ready" });
-      audience.setStaffOf(listener, staffOf ?? []);
-    }
-    for (const notification of notifications) {
-      for (const { socket, staffOf } of audience.ofUser(notification.userId)) {
-        if (staffOf) tell(socket, { type: "notification", notification });
+    return () => {
+      for (const listener of listeners) {
+        const staffOf = standings.get(listener.signInId);
+        if (!staffOf) listener.socket.close(LIVE_CLOSE.notSignedIn);
+        else if (afterGap || !listener.staffOf) tell(listener.socket, { type: "ready" });
+        audience.setStaffOf(listener, staffOf ?? []);
       }
-    }
+      for (const notification of notifications) {
+        for (const { socket, staffOf } of audience.ofUser(notification.userId)) {
+          if (staffOf) tell(socket, { type: "notification", notification });
+        }
+      }
+    };
   } catch (error) {
     platform.log.warn({ failure: describeFailure(error) }, "Live news could not be read");
-    for (const { socket } of listeners) socket.close(LIVE_CLOSE.tryLater);
+    return () => listeners.forEach(({ socket }) => socket.close(LIVE_CLOSE.tryLater));
   }
 }
 
@@ -72,27 +80,28 @@ function relayChanges(audience: Audience, hints: Hint[]): void {
   }
 }
 
-/** Turns hints into messages, in order. Those that come during one batch's reads form the next. */
+/** Turns hints into messages, in order, a batch at a time. One is told while the next is read. */
 export function createRelay(platform: Platform, audience: Audience): HintListener {
-  const waiting: Hint[][] = [];
+  const waiting: Hint[] = [];
   let busy = false;
 
   async function work(): Promise<void> {
     busy = true;
     while (waiting.length > 0) {
-      const hints = waiting.splice(0).flat();
-      await relayNews(
-        platform,
-        audience,
-        hints.filter(({ kind }) => kind !== "changed"),
-      );
-      relayChanges(audience, hints);
+      const hints = waiting.splice(0, HINTS_PER_BATCH);
+      const news = hints.filter(({ kind }) => kind !== "changed");
+      const tellNews = await readNews(platform, audience, news);
+      // By then the next batch's queries are on their way.
+      setImmediate(() => {
+        tellNews();
+        relayChanges(audience, hints);
+      });
     }
     busy = false;
   }
 
   return (hints) => {
-    waiting.push(hints);
+    waiting.push(...hints);
     if (!busy) void work();
   };
 }

@@ -4,7 +4,10 @@ import type { WebSocket } from "ws";
 import { DAY, MINUTE } from "@/domain/common/time";
 import { HEARTBEAT_INTERVAL, LIVE_CLOSE } from "@/domain/inbox/live";
 import { GREETING_DEADLINE, MAX_SOCKETS_PER_USER } from "@/server/src/inbox/live";
+import { notifyEach } from "@/server/src/inbox/notify";
 import { tell } from "@/server/src/inbox/relay";
+import { contextOf } from "@/server/src/platform/context";
+import { transact } from "@/server/src/platform/transaction";
 import { type Estate, makeEstate, PASSWORD, signUp } from "@/test/support/estate";
 import { serverForFile } from "@/test/support/file-server";
 import { startServer } from "@/test/support/server";
@@ -61,6 +64,24 @@ describe("delivery", () => {
     await expect.poll(line.updates).toEqual(["Water"]);
     const { items } = await estate.resident.api.listNotifications();
     expect(line.heard("notification").at(-1)?.notification).toEqual(items[0]);
+  });
+
+  it("brings a thousand notices of one transaction, each once and in order", async () => {
+    const { communityId, resident } = await makeEstate(server);
+    const line = await listenAs(server, resident);
+    const titles = Array.from({ length: 1000 }, (_, at) => `Guest ${at} has arrived`);
+    const about = { communityId, type: "check_in", refId: communityId, body: "" } as const;
+    await transact(contextOf(server.platform), async (tx) =>
+      notifyEach(
+        tx,
+        titles.map((title) => [[resident.id], { ...about, title }]),
+      ),
+    );
+    const arrivals = () =>
+      line
+        .heard("notification")
+        .flatMap(({ notification: { type, title } }) => (type === "check_in" ? title : []));
+    await expect.poll(arrivals).toEqual(titles);
   });
 
   it("tells a community's staff of its changes, and nobody else", async () => {
