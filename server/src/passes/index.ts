@@ -9,6 +9,7 @@ import { issuePass } from "./create";
 import { expirePasses } from "./expiry";
 import { listPasses, listPastVisitors, listPendingPasses, searchPasses } from "./lists";
 import { readPassAsCaller } from "./records";
+import { mergeSearchIndexes } from "./search-indexes";
 import { getPassTimeline } from "./timeline";
 import { mountVisitorPage } from "./visitor-page";
 
@@ -33,6 +34,6 @@ export const passSubject: Subject<typeof passRoutes> = {
     rejectPass,
     revokePass,
   },
-  jobs: [expirePasses],
+  jobs: [expirePasses, mergeSearchIndexes],
   mount: mountVisitorPage,
 };

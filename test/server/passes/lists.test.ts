@@ -132,3 +132,14 @@ test("a host is offered each of their own past visitors once, as last invited", 
     { name: "Luis Díaz", phone: null, vehiclePlate: null },
   ]);
 });
+
+test("a job merges new passes into the search index, so that no request has to", async () => {
+  const { makePass } = await makeEstate(server);
+  const mergedPages = async () =>
+    (await server.query("select gin_clean_pending_list('passes_by_search')::int as n"))[0].n;
+  await makePass();
+  expect(await mergedPages()).toBeGreaterThan(0);
+  await makePass();
+  await server.runJob("merge_search_indexes");
+  expect(await mergedPages()).toBe(0);
+});
