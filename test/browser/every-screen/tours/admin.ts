@@ -32,6 +32,13 @@ async function passOfNamesake({ resident, jacaranda, server }: World): Promise<s
   return `/passes/${id}`;
 }
 
+async function withUnlikeName({ mailbox, server }: World): Promise<string> {
+  const { text } = await mailbox.waitForMail("beatriz@example.com", /invitation#/);
+  const other = await signUp(server, "Tom Reed");
+  await other.api.acceptInvitation({ secret: /invitation#(\S+)/.exec(text)![1]! });
+  return "/requests?segment=members";
+}
+
 export const decisions: Tour = {
   name: "an admin's decisions",
   person: ({ admin }) => admin,
@@ -61,6 +68,12 @@ export const decisions: Tour = {
     { name: "update", screen: "PostUpdate", steps: [press(/^Post/)], shows: "To everyone in" },
     { name: "regulars", screen: "Requests/regulars", at: withPendingRegular, shows: "School run" },
     { name: "reject a regular", steps: [press("Reject")], shows: "Reject this regular?" },
+    {
+      name: "an unlike name",
+      at: withUnlikeName,
+      steps: [press("Select all", "checkbox"), press("Approve 3")],
+      shows: "1 person has a name unlike the roster's",
+    },
     { name: "a pending pass", at: passOfNamesake, shows: "Threatened a guard" },
     { name: "a namesake", steps: [press("Not the same person")], shows: "Clear Trevor Blake?" },
     { name: "revoke", at: passPath("valid"), steps: [press("Revoke")], shows: "Revoke this pass?" },
