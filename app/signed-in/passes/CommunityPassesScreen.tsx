@@ -15,7 +15,7 @@ const NONE = {
 const NO_MATCH = {
   icon: "magnify",
   title: "No match",
-  message: "Passes that are over are in History.",
+  message: "Past passes are in History.",
 } as const;
 
 /** Every home's active and upcoming passes, where an admin finds one to check or revoke. */

@@ -10,11 +10,12 @@ import { Pill } from "@/src/components/Pill";
 import { RequestCard } from "@/src/components/RequestCard";
 import { useNothingToApprove } from "@/src/components/requests/nothing-to-approve";
 import { usePendingPasses } from "@/src/hooks/passes";
+import { useNow } from "@/src/hooks/time";
 
-function factsOf(pass: Pass): Fact[] {
+function factsOf(pass: Pass, now: Date): Fact[] {
   const facts: Fact[] = [
     { label: "Host", value: hostAndUnit(pass), icon: "home-outline" },
-    { label: "When", value: passTimes(pass), icon: "calendar-clock-outline" },
+    { label: "When", value: passTimes(pass, now), icon: "calendar-clock-outline" },
   ];
   // The title names no more than two, and nobody should be approved unseen.
   const names = pass.visitors.map(({ name }) => name).join(", ");
@@ -25,6 +26,7 @@ function factsOf(pass: Pass): Fact[] {
 /** The passes that wait for an admin: a whole screen body. */
 export function PassRequestsPanel({ communityId }: { communityId: string }): ReactNode {
   const navigation = useAppNavigation();
+  const now = useNow();
   const empty = useNothingToApprove(communityId, "passes");
   return (
     <CardList
@@ -44,7 +46,7 @@ export function PassRequestsPanel({ communityId }: { communityId: string }): Rea
               {pass.version > 1 && <Pill label="Edited" icon="pencil-outline" />}
             </>
           }
-          rows={factsOf(pass)}
+          rows={factsOf(pass, now)}
           onPress={() => navigation.navigate("PassDetail", { passId: pass.id })}
           actions={
             <>

@@ -18,6 +18,8 @@ const TEMPLATE = {
   text: "\ufeffUnit,Name,E-mail,Phone,Role\r\n",
 };
 
+const SAME_HEIGHT = { flexGrow: 1 };
+
 interface Props {
   reader: RosterReader;
   pasted: string;
@@ -37,6 +39,7 @@ export function RosterSources({ reader, pasted, onPaste }: Props): ReactNode {
       />
       <CardGrid maxColumns={2}>
         <SectionCard
+          style={SAME_HEIGHT}
           icon="file-table-outline"
           title="From a file"
           subtitle="CSV or .xlsx, up to 10,000 rows and 5 MB, with these columns:"
@@ -63,6 +66,7 @@ export function RosterSources({ reader, pasted, onPaste }: Props): ReactNode {
           />
         </SectionCard>
         <SectionCard
+          style={SAME_HEIGHT}
           icon="content-paste"
           title="By pasting"
           subtitle="Copy a sheet's cells with their header row"
