@@ -66,6 +66,6 @@ export async function editPass(tx: CallerTransaction, edit: For<PassEdit>): Prom
   const edited = await updatePass(tx, pass, revision(pass, viewer, edit, terms));
   const { status, version } = edited;
   auditPass(tx, pass, "pass_edited", viewer.userId, { status, version });
-  await askForApproval(tx, edited);
+  await askForApproval(tx, [edited]);
   return showPass(edited, viewer, tx.now);
 }

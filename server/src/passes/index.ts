@@ -5,7 +5,7 @@ import { requireHost } from "@/server/src/communities/access";
 import { newId } from "@/server/src/platform/random";
 import type { Subject } from "@/server/src/platform/subject";
 import { approvePass, cancelPass, editPass, rejectPass, revokePass } from "./change";
-import { issuePass } from "./create";
+import { askForApproval, issuePass } from "./create";
 import { expirePasses } from "./expiry";
 import { listPasses, listPastVisitors, listPendingPasses, searchPasses } from "./lists";
 import { readPassAsCaller } from "./records";
@@ -17,7 +17,9 @@ export const passSubject: Subject<typeof passRoutes> = {
   handlers: {
     async createPass(tx, draft) {
       const host = await requireHost(tx, draft.communityId, tx.caller.userId);
-      return showPass(await issuePass(tx, draftedPass(host, draft, newId)), host, tx.now);
+      const pass = await issuePass(tx, draftedPass(host, draft, newId));
+      await askForApproval(tx, [pass]);
+      return showPass(pass, host, tx.now);
     },
     async getPass(ctx, { passId }) {
       const { pass, viewer } = await readPassAsCaller(ctx, passId);

@@ -26,3 +26,12 @@ test.each([
   });
   expect((await resident.api.listPasses({ communityId, when: "current" })).items).toEqual([]);
 });
+
+test("the admins are asked about each of a party's passes", async () => {
+  const { admin, resident, draft } = await makeEstate(server, { requiresPassApproval: true });
+  const { items: passes } = await resident.api.createParty(draft({ visitors: guests(41) }));
+  const { items: news } = await admin.api.listNotifications();
+  const asked = news.filter(({ type }) => type === "pass_request").map(({ refId }) => refId);
+  expect(asked).toHaveLength(3);
+  expect(asked.sort()).toEqual(passes.map(({ id }) => id).sort());
+});
