@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
-import { makeStyles, TARGET, type IconName } from "@/src/theme";
+import { makeStyles, space, TARGET, useSqueezed, type IconName } from "@/src/theme";
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Tap } from "./Tap";
@@ -46,6 +46,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const squeezed = useSqueezed();
   const off = disabled && !loading;
   const bare = variant === "text" || variant === "dangerText";
   const tone = off ? "faint" : INKS[variant];
@@ -59,7 +60,7 @@ export function Button({
       {loading ? (
         <Spinner tone={tone} />
       ) : (
-        icon && <Icon name={icon} size={size === "large" ? 24 : 20} tone={tone} />
+        icon && !squeezed && <Icon name={icon} size={size === "large" ? 24 : 20} tone={tone} />
       )}
       <Text
         variant={size === "large" ? "heading" : "button"}
@@ -73,7 +74,9 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const OUTLINE = { borderWidth: 1, paddingVertical: space.sm - 1 };
+
+const useStyles = makeStyles(({ colors, radius }) => ({
   button: {
     flexDirection: "row",
     alignItems: "center",
@@ -92,8 +95,8 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   good: { backgroundColor: colors.goodFill },
   danger: { backgroundColor: colors.dangerFill },
   tonal: { backgroundColor: colors.actionTint },
-  outlined: { borderWidth: 1, borderColor: colors.fieldEdge },
-  dangerOutlined: { borderWidth: 1, borderColor: colors.dangerInk },
+  outlined: { ...OUTLINE, borderColor: colors.fieldEdge },
+  dangerOutlined: { ...OUTLINE, borderColor: colors.dangerInk },
   text: { paddingHorizontal: space.md },
   dangerText: { paddingHorizontal: space.md },
   off: { backgroundColor: colors.quietTint, borderColor: colors.quietTint },

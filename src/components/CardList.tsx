@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useLayoutEffect, useRef } from "react";
+import { type ReactNode, useContext, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import type { Failure } from "@/src/api/errors";
+import { ScreenBack } from "@/src/context/screen";
 import { makeStyles, space, useColumns, useSidePadding } from "@/src/theme";
 import { useBottomInset } from "./bottom-inset";
 import type { Action } from "./Button";
@@ -12,6 +13,7 @@ import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
 import { KeyboardSafe } from "./KeyboardSafe";
 import { Notice } from "./Notice";
 import { usePullToRefresh } from "./pull-to-refresh";
+import { Screen } from "./Screen";
 import { focusClearOf, SCROLL_MANNERS } from "./Scroller";
 import { Skeletons, type SkeletonShape } from "./Skeletons";
 import { Spinner } from "./Spinner";
@@ -61,6 +63,7 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
   const side = useSidePadding(maxColumns === 1 ? "regular" : "wide");
   const paddingBottom = useBottomInset() + (action ? FLOATING_ACTION_ROOM : 0);
   const refreshControl = usePullToRefresh(onRefresh);
+  const canLeave = useContext(ScreenBack) !== undefined;
 
   // The list would keep the heights of its rows when their number of columns changes.
   const list = useRef<FlashListRef<Item>>(null);
@@ -77,6 +80,9 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
       return <Skeletons shape={props.skeleton} count={3 * columns} maxColumns={maxColumns} />;
     return empty && <EmptyState {...empty} />;
   }
+
+  // A screen that is refused as a whole has no use for its search or its add button.
+  if (refused && canLeave && items.length === 0) return <Screen>{whenEmpty()}</Screen>;
 
   const stale = !!error && !offline && items.length > 0 && (
     <Notice

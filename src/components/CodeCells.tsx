@@ -77,7 +77,7 @@ export function CodeCells({
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  frame: { maxWidth: 500 },
+  frame: { maxWidth: 350 },
   cells: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { space, useCramped, type IconName, type Tone } from "@/src/theme";
 import { Button, type Action } from "./Button";
 import { IconDisc } from "./IconDisc";
@@ -25,10 +25,11 @@ export function EmptyState({
   compact,
 }: EmptyStateProps): ReactNode {
   const small = useCramped() || compact;
+  const maxWidth = 340 * useWindowDimensions().fontScale;
   return (
     <Stack gap={small ? "md" : "lg"} style={[styles.state, !small && styles.roomy]}>
       <IconDisc icon={icon} tone={tone} size={small ? 54 : 84} />
-      <Stack gap="xs" style={styles.words}>
+      <Stack gap="xs" style={{ width: "100%", maxWidth }}>
         <Text variant={compact ? "cardTitle" : "heading"} center>
           {title}
         </Text>
@@ -46,5 +47,4 @@ export function EmptyState({
 const styles = StyleSheet.create({
   state: { alignItems: "center", padding: space.md },
   roomy: { paddingVertical: 40 },
-  words: { width: "100%", maxWidth: 340 },
 });

@@ -1,5 +1,13 @@
 import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
-import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HEADER_HEIGHT, makeStyles, space } from "@/src/theme";
@@ -17,6 +25,7 @@ interface Props {
   onClose: () => void;
   label: string;
   kind: keyof typeof PLACES;
+  /** This and the height grow with large text. */
   maxWidth?: number;
   height?: number;
   children: ReactNode;
@@ -98,6 +107,7 @@ export function Overlay({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scale = Math.max(1, useWindowDimensions().fontScale);
   const sharesModal = useContext(SharesModal);
   const [covered, setCovered] = useState(false);
   useHidingLower(visible);
@@ -118,7 +128,7 @@ export function Overlay({
           style={[
             styles.surface,
             styles[kind],
-            { maxWidth, height },
+            { maxWidth: maxWidth && maxWidth * scale, height: height && height * scale },
             isSheet ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom },
           ]}
         >

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { View, type ScrollView } from "react-native";
-import { makeStyles, space, useSidePadding, type WIDTHS } from "@/src/theme";
+import { makeStyles, space, useSidePadding, useWide, type WIDTHS } from "@/src/theme";
 import { useBottomInset } from "./bottom-inset";
 import type { Action } from "./Button";
 import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
@@ -12,7 +12,7 @@ interface Props {
   width?: keyof typeof WIDTHS;
   /** Reaches the screen's edges, above the content. */
   hero?: ReactNode;
-  /** Stays at the foot, above the keyboard. */
+  /** Stays in sight: at the foot, above the keyboard, or on a wide screen right under the content. */
   footer?: ReactNode;
   action?: Action;
   onRefresh?: () => unknown;
@@ -34,13 +34,14 @@ export function Screen({
   const side = useSidePadding(width);
   const inset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
+  const follows = useWide() && !!footer;
   const covered = (footer ? 0 : inset) + (action ? FLOATING_ACTION_ROOM : 0);
-  const paddingBottom = space.xl + covered;
+  const paddingBottom = (footer ? space.lg : space.xl) + covered;
   return (
     <KeyboardSafe style={styles.page}>
       <Scroller
         ref={scrollRef}
-        style={focusClearOf(covered)}
+        style={[focusClearOf(covered), follows && styles.snug]}
         refreshControl={refreshControl}
         contentContainerStyle={styles.grow}
       >
@@ -50,7 +51,13 @@ export function Screen({
         </View>
       </Scroller>
       {!!footer && (
-        <View style={[styles.footer, { paddingHorizontal: side, paddingBottom: inset + space.md }]}>
+        <View
+          style={[
+            styles.footer,
+            follows ? { marginHorizontal: side } : { paddingHorizontal: side },
+            { paddingBottom: inset + space.md },
+          ]}
+        >
           {footer}
         </View>
       )}
@@ -62,6 +69,7 @@ export function Screen({
 const useStyles = makeStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
   grow: { flexGrow: 1 },
+  snug: { flexGrow: 0 },
   content: { gap: space.cards, paddingTop: space.lg },
   footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.edge },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles, space, useSidePadding } from "@/src/theme";
+import { makeStyles, space, useSidePadding, WIDTHS } from "@/src/theme";
 import { Circles } from "./Circles";
 import { IconButton } from "./IconButton";
 import { KeyboardSafe } from "./KeyboardSafe";
@@ -29,11 +29,9 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const paddingHorizontal = useSidePadding("narrow");
+  const { width, height } = useWindowDimensions();
   // From the window alone, so that nothing moves when an error appears or the next step is shorter.
-  const paddingTop = Math.max(
-    space.xl,
-    Math.round((useWindowDimensions().height - top - bottom - USUAL_HEIGHT) / 2),
-  );
+  const paddingTop = Math.max(space.xl, Math.round((height - top - bottom - USUAL_HEIGHT) / 2));
   return (
     <KeyboardSafe style={styles.page}>
       <Circles />
@@ -44,7 +42,7 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
           { paddingHorizontal, paddingTop, paddingBottom: bottom + space.xl },
         ]}
       >
-        <View style={styles.centre}>
+        <View style={width < WIDTHS.narrow ? styles.onMint : styles.centre}>
           <Wordmark />
         </View>
         <Rise fade distance={28} style={styles.card}>
@@ -77,6 +75,8 @@ const useStyles = makeStyles(({ colors, radius, lift }) => ({
   page: { backgroundColor: colors.page },
   content: { gap: space.xl },
   centre: { alignItems: "center" },
+  // Centred on a phone, its last letters would lie on the violet circle.
+  onMint: { paddingLeft: space.xl },
   card: {
     gap: space.lg,
     padding: space.xl,

@@ -15,14 +15,26 @@ export function SwitchRow({ value, onChange, ...words }: ToggleProps): ReactNode
   return (
     <SettingRow role="switch" aria-checked={value} onPress={() => onChange(!value)} {...words}>
       <View style={[styles.track, value && styles.on]}>
-        <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
+        <Animated.View
+          style={[styles.thumb, !value && styles.resting, { transform: [{ translateX }] }]}
+        />
       </View>
     </SettingRow>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.inkFaint },
-  on: { backgroundColor: colors.action },
+  track: {
+    justifyContent: "center",
+    width: 50,
+    height: 30,
+    paddingHorizontal: 1,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.fieldEdge,
+    backgroundColor: colors.field,
+  },
+  on: { borderColor: colors.action, backgroundColor: colors.action },
   thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.onFill },
+  resting: { width: 16, height: 16, marginLeft: 4, backgroundColor: colors.fieldEdge },
 }));

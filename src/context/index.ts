@@ -1,2 +1,1 @@
-export type { Services } from "./runtime";
 export { useServices } from "./services";

@@ -3,5 +3,5 @@ export type { IconName } from "./icons";
 export { useColumns, useCramped, useSidePadding, useSqueezed, useWide } from "./layout";
 export { NATIVE_DRIVER, useEased, useReducedMotion } from "./motion";
 export { ThemeProvider } from "./ThemeProvider";
-export type { Theme, ThemeChoice, Tone } from "./themes";
+export type { ThemeChoice, Tone } from "./themes";
 export { font, HEADER_HEIGHT, radius, space, TARGET, typography, WIDTHS } from "./tokens";

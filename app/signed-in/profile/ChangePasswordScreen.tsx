@@ -20,7 +20,11 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
   const shared = { large: true, control: form.control };
   return (
     <Screen width="narrow">
-      <SectionCard title="Choose a new password" subtitle="Your other devices will be signed out.">
+      <SectionCard
+        icon="lock-outline"
+        title="Choose a new password"
+        subtitle="Your other devices will be signed out."
+      >
         <Credentials form={form} submitLabel="Save password">
           <TextField
             {...shared}

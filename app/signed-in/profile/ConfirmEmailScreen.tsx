@@ -45,13 +45,21 @@ export function ConfirmEmailScreen({ navigation }: ScreenProps<"ConfirmEmail">):
   return (
     <Screen width="narrow">
       {sentAt === undefined ? (
-        <SectionCard title="Is this your address?" subtitle="We'll mail it a code to enter here.">
+        <SectionCard
+          icon="email-outline"
+          title="Is this your address?"
+          subtitle="We'll mail it a code to enter here."
+        >
           <Recipient {...address} />
           <PillButton label="Send code" loading={resend.pending} onPress={() => resend.send({})} />
           <Button variant="text" label="I have a code" onPress={() => setSentAt(0)} />
         </SectionCard>
       ) : (
-        <SectionCard title="Enter the code" subtitle="We mailed 6 digits to this address.">
+        <SectionCard
+          icon="email-outline"
+          title="Enter the code"
+          subtitle="We mailed 6 digits to this address."
+        >
           <CodeEntry
             {...address}
             sentAt={sentAt}

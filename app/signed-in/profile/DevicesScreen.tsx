@@ -13,14 +13,16 @@ export function DevicesScreen(): ReactNode {
     <CardList
       {...list}
       skeleton="row"
+      maxColumns={1}
       keyOf={({ id }) => id}
       renderItem={(signIn) => <DeviceCard key={signIn.id} signIn={signIn} />}
       empty={null}
-      header={<Text tone="soft">Sign out any device that you don't know or no longer use.</Text>}
+      header={<Text tone="soft">Sign out any device that you don't know or use.</Text>}
       footer={
         list.items?.some(({ current }) => !current) && (
           <Button
-            variant="dangerOutlined"
+            variant="dangerText"
+            style={{ alignSelf: "center" }}
             icon="logout"
             label="Sign out all other devices"
             loading={endOthers.pending}

@@ -13,6 +13,7 @@ import { LinkRow } from "@/src/components/LinkRow";
 import { Row } from "@/src/components/Row";
 import { Screen } from "@/src/components/Screen";
 import { SectionCard } from "@/src/components/SectionCard";
+import { SettingRow } from "@/src/components/SettingRow";
 import { Stack } from "@/src/components/Stack";
 import { Text } from "@/src/components/Text";
 import { useMe, useSession } from "@/src/hooks/session";
@@ -41,7 +42,7 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode
         />
       }
     >
-      <CardGrid maxColumns={2}>
+      <CardGrid even maxColumns={2}>
         <SectionCard
           title="Contact details"
           right={
@@ -62,7 +63,7 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode
                 <Text variant="small" tone="soft">
                   {label}
                 </Text>
-                <Text variant="label" tone={value ? "ink" : "faint"}>
+                <Text variant={value ? "label" : "body"} tone={value ? "ink" : "faint"}>
                   {value || "Not given"}
                 </Text>
               </Stack>
@@ -82,13 +83,13 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode
             hint="Theme, e-mail and security"
             onPress={() => navigation.navigate("Settings")}
           />
+          <SettingRow icon="logout" label="Sign out" onPress={signOut} />
           <Divider />
           <DeleteMyData
             onHandOver={(communityId) => navigation.navigate("Members", { communityId })}
           />
         </Card>
       </CardGrid>
-      <Button variant="outlined" icon="logout" label="Sign out" onPress={signOut} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ProfileFields } from "@/src/components/accounts/ProfileFields";
 import { FormFooter } from "@/src/components/form/FormFooter";
+import { Hero } from "@/src/components/Hero";
 import { Screen } from "@/src/components/Screen";
 import { useProfileForm } from "@/src/hooks/accounts";
 import { useMe, useSession } from "@/src/hooks/session";
@@ -15,6 +16,7 @@ export function ProfileSetupScreen(): ReactNode {
   });
   return (
     <Screen
+      hero={<Hero title="Welcome" line="Only your name is needed. The rest can wait." />}
       footer={
         <FormFooter
           submitLabel="Continue"

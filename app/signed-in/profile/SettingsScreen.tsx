@@ -3,12 +3,14 @@ import type { ScreenProps } from "@/app/navigation";
 import { displayPhone } from "@/domain/common/phone";
 import { ConfirmEmailBanner } from "@/src/components/accounts/ConfirmEmailBanner";
 import { DeleteMyData } from "@/src/components/accounts/DeleteMyData";
+import { CardGrid } from "@/src/components/CardGrid";
 import { LinkRow } from "@/src/components/LinkRow";
 import type { Option } from "@/src/components/OptionRow";
 import { PickOne } from "@/src/components/PickOne";
 import { MailChoicesCard } from "@/src/components/requests/MailChoicesCard";
 import { Screen } from "@/src/components/Screen";
 import { SectionCard } from "@/src/components/SectionCard";
+import { Stack } from "@/src/components/Stack";
 import { useDataDownload, useSignInOptions } from "@/src/hooks/accounts";
 import { useMe } from "@/src/hooks/session";
 import { useThemeChoice } from "@/src/hooks/theme-choice";
@@ -26,52 +28,58 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
   const offersPhone = useSignInOptions().data?.phoneSignIn;
   const download = useDataDownload();
   return (
-    <Screen width="narrow">
+    <Screen>
       <ConfirmEmailBanner />
-      <SectionCard title="Theme">
-        <PickOne label="Theme" options={THEMES} value={theme} onChange={chooseTheme} />
-      </SectionCard>
-      <MailChoicesCard />
-      <SectionCard title="Sign-in and security">
-        <LinkRow
-          icon="email-outline"
-          label="Sign-in e-mail"
-          hint={signInEmail ?? "Add an address and a password"}
-          onPress={() => navigation.navigate("SignInEmail")}
-        />
-        {(offersPhone || signInPhone !== null) && (
-          <LinkRow
-            icon="cellphone"
-            label="Sign-in phone"
-            hint={signInPhone ? displayPhone(signInPhone) : "Add a number to get codes by text"}
-            onPress={() => navigation.navigate("SignInPhone")}
-          />
-        )}
-        {signInEmail !== null && (
-          <LinkRow
-            icon="lock-outline"
-            label="Change password"
-            onPress={() => navigation.navigate("ChangePassword")}
-          />
-        )}
-        <LinkRow
-          icon="devices"
-          label="Signed-in devices"
-          onPress={() => navigation.navigate("Devices")}
-        />
-      </SectionCard>
-      <SectionCard title="Your data">
-        <LinkRow
-          icon="download-outline"
-          label="Download my data"
-          hint="Profile, passes and inbox, as a JSON file"
-          loading={download.pending}
-          onPress={() => download.send({})}
-        />
-        <DeleteMyData
-          onHandOver={(communityId) => navigation.navigate("Members", { communityId })}
-        />
-      </SectionCard>
+      <CardGrid maxColumns={2}>
+        <Stack gap="cards">
+          <SectionCard title="Theme">
+            <PickOne label="Theme" options={THEMES} value={theme} onChange={chooseTheme} />
+          </SectionCard>
+          <MailChoicesCard />
+        </Stack>
+        <Stack gap="cards">
+          <SectionCard title="Sign-in and security">
+            <LinkRow
+              icon="email-outline"
+              label="Sign-in e-mail"
+              hint={signInEmail ?? "Add an address and a password"}
+              onPress={() => navigation.navigate("SignInEmail")}
+            />
+            {(offersPhone || signInPhone !== null) && (
+              <LinkRow
+                icon="cellphone"
+                label="Sign-in phone"
+                hint={signInPhone ? displayPhone(signInPhone) : "Add a number to get codes by text"}
+                onPress={() => navigation.navigate("SignInPhone")}
+              />
+            )}
+            {signInEmail !== null && (
+              <LinkRow
+                icon="lock-outline"
+                label="Change password"
+                onPress={() => navigation.navigate("ChangePassword")}
+              />
+            )}
+            <LinkRow
+              icon="devices"
+              label="Signed-in devices"
+              onPress={() => navigation.navigate("Devices")}
+            />
+          </SectionCard>
+          <SectionCard title="Your data">
+            <LinkRow
+              icon="download-outline"
+              label="Download my data"
+              hint="Profile, passes and inbox, as JSON"
+              loading={download.pending}
+              onPress={() => download.send({})}
+            />
+            <DeleteMyData
+              onHandOver={(communityId) => navigation.navigate("Members", { communityId })}
+            />
+          </SectionCard>
+        </Stack>
+      </CardGrid>
     </Screen>
   );
 }

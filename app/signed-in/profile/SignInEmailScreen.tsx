@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation";
 import { CodeEntry } from "@/src/components/accounts/CodeEntry";
 import { Credentials } from "@/src/components/accounts/Credentials";
-import { EmailAndPassword } from "@/src/components/accounts/EmailAndPassword";
+import { EmailAndPassword, OWN_PASSWORD_HINT } from "@/src/components/accounts/EmailAndPassword";
 import { Screen } from "@/src/components/Screen";
 import { SectionCard } from "@/src/components/SectionCard";
 import { useCredentialsForm, useUserWrite } from "@/src/hooks/accounts";
@@ -31,7 +31,11 @@ export function SignInEmailScreen({ navigation }: ScreenProps<"SignInEmail">): R
   return (
     <Screen width="narrow">
       {awaited ? (
-        <SectionCard title="Enter the code" subtitle="We mailed 6 digits to this address.">
+        <SectionCard
+          icon="email-outline"
+          title="Enter the code"
+          subtitle="We mailed 6 digits to this address."
+        >
           <CodeEntry
             {...awaited.entry}
             submitLabel="Confirm"
@@ -39,9 +43,9 @@ export function SignInEmailScreen({ navigation }: ScreenProps<"SignInEmail">): R
           />
         </SectionCard>
       ) : (
-        <SectionCard {...words}>
+        <SectionCard icon="email-outline" {...words}>
           <Credentials form={form} submitLabel="Send code">
-            <EmailAndPassword form={form} choosing={!signInEmail} />
+            <EmailAndPassword form={form} choosing={!signInEmail} hint={OWN_PASSWORD_HINT} />
           </Credentials>
         </SectionCard>
       )}

@@ -29,7 +29,11 @@ export function SignInPhoneScreen({ navigation }: ScreenProps<"SignInPhone">): R
   if (awaited) {
     return (
       <Screen width="narrow">
-        <SectionCard title="Enter the code" subtitle="We texted 6 digits to this number.">
+        <SectionCard
+          icon="cellphone"
+          title="Enter the code"
+          subtitle="We texted 6 digits to this number."
+        >
           <CodeEntry
             {...awaited.entry}
             submitLabel="Confirm"
@@ -41,7 +45,7 @@ export function SignInPhoneScreen({ navigation }: ScreenProps<"SignInPhone">): R
   }
   return (
     <Screen width="narrow">
-      <SectionCard {...words}>
+      <SectionCard icon="cellphone" {...words}>
         <PhoneNumberForm
           phone={last?.phone}
           askPassword={hasPassword}

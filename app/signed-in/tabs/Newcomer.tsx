@@ -7,6 +7,7 @@ import { BannerCard } from "@/src/components/BannerCard";
 import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
 import { Screen } from "@/src/components/Screen";
+import { SectionTitle } from "@/src/components/SectionTitle";
 import { useMemberships } from "@/src/hooks/memberships";
 
 /** Home for someone who isn't an approved member here yet. */
@@ -38,7 +39,8 @@ export function NoCommunity(): ReactNode {
 }
 
 export function AwaitingApproval({ membership }: { membership: MyMembership }): ReactNode {
-  const { community, unitLabel } = membership;
+  const navigation = useAppNavigation();
+  const { community, communityId, unitLabel } = membership;
   const request = unitLabel ? `your request for unit ${unitLabel}` : "your request";
   return (
     <NewcomerHome>
@@ -48,8 +50,13 @@ export function AwaitingApproval({ membership }: { membership: MyMembership }): 
           icon="clock-outline"
           title="Waiting for approval"
           message={`The admins have ${request}. You will get a notification when they answer.`}
+          action={{
+            label: "See your request",
+            onPress: () => navigation.navigate("Community", { communityId }),
+          }}
         />
       </BannerCard>
+      <SectionTitle title="Another community" />
     </NewcomerHome>
   );
 }

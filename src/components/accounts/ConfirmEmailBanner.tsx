@@ -4,19 +4,23 @@ import { Icon } from "@/src/components/Icon";
 import { Tap } from "@/src/components/Tap";
 import { Text } from "@/src/components/Text";
 import { useMe } from "@/src/hooks/session";
-import { makeStyles, TARGET } from "@/src/theme";
+import { makeStyles, TARGET, useCramped } from "@/src/theme";
+
+/** On Home it doesn't scroll away, so it must stay low. */
+const LARGEST_TEXT = 1.4;
 
 /** Prompts until the sign-in address is confirmed or corrected. It shows it, so a slip is seen. */
 export function ConfirmEmailBanner(): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   const navigation = useNavigation();
   const { signInEmail, signInEmailConfirmed } = useMe();
   if (!signInEmail || signInEmailConfirmed) return null;
   return (
     <Tap style={styles.banner} onPress={() => navigation.navigate("ConfirmEmail")}>
-      <Icon name="email-alert-outline" tone="info" />
-      <Text numberOfLines={1} style={styles.words}>
-        <Text variant="label" tone="info">
+      {!cramped && <Icon name="email-alert-outline" tone="info" />}
+      <Text numberOfLines={2} maxFontSizeMultiplier={LARGEST_TEXT} style={styles.words}>
+        <Text variant="label" tone="info" maxFontSizeMultiplier={LARGEST_TEXT}>
           Confirm
         </Text>
         {` ${signInEmail}`}
@@ -33,6 +37,7 @@ const useStyles = makeStyles(({ tones, radius, space }) => ({
     gap: space.sm,
     minHeight: TARGET,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.field,
     backgroundColor: tones.info.tint,
   },

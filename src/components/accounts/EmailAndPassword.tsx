@@ -11,13 +11,17 @@ export const NEW_PASSWORD = {
   hint: `At least ${SHORTEST_PASSWORD} characters. A few words work well.`,
 } as const;
 
+export const OWN_PASSWORD_HINT = "The one that you sign in with, to show that it is you.";
+
 interface Props {
   form: CredentialsForm<{ email: string; password: string }>;
   /** The password is being chosen, not recalled. */
   choosing?: boolean;
+  /** Goes under a password that is recalled. */
+  hint?: string;
 }
 
-export function EmailAndPassword({ form, choosing }: Props): ReactNode {
+export function EmailAndPassword({ form, choosing, hint }: Props): ReactNode {
   return (
     <>
       <TextField
@@ -31,7 +35,7 @@ export function EmailAndPassword({ form, choosing }: Props): ReactNode {
         large
         control={form.control}
         name="password"
-        {...(choosing ? NEW_PASSWORD : { kind: "password" })}
+        {...(choosing ? NEW_PASSWORD : { kind: "password", hint })}
         label="Password"
         {...form.last}
       />

@@ -23,7 +23,7 @@ export function PhoneOffer({ onPress }: Pick<Action, "onPress">): ReactNode {
       variant="outlined"
       icon="cellphone"
       label="Use a phone number"
-      style={{ borderRadius: radius.round }}
+      style={{ borderRadius: radius.panel }}
       onPress={onPress}
     />
   );

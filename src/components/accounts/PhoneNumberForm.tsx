@@ -12,6 +12,7 @@ import { useServices } from "@/src/context";
 import { useCredentialsForm, useSignInOptions } from "@/src/hooks/accounts";
 import { guardedPhoneForm, phoneForm } from "@/src/validations/accounts";
 import { Credentials } from "./Credentials";
+import { OWN_PASSWORD_HINT } from "./EmailAndPassword";
 
 interface Props {
   /** An E.164 number to start from. */
@@ -66,6 +67,7 @@ function NumberFields({
           name="password"
           label="Password"
           kind="password"
+          hint={OWN_PASSWORD_HINT}
           {...form.last}
         />
       )}

@@ -15,10 +15,11 @@ export function ProfileFields({ form: { control, submit } }: { form: ProfileForm
   const field = { control, onSubmit: submit };
   const place = { ...field, optional: true, kind: "name" } as const;
   return (
-    <CardGrid maxColumns={2}>
+    <CardGrid even maxColumns={2}>
       <SectionCard
+        icon="account-outline"
         title="Contact"
-        subtitle="Guards see your name. Admins can use the rest to reach you."
+        subtitle="Guards see your name. Admins see all of it."
       >
         <TextField {...field} name="fullName" label="Full name" kind="name" autoComplete="name" />
         <TextField
@@ -33,8 +34,9 @@ export function ProfileFields({ form: { control, submit } }: { form: ProfileForm
         <TextField {...field} optional name="contactEmail" label="Contact e-mail" kind="email" />
       </SectionCard>
       <SectionCard
+        icon="home-outline"
         title="Address"
-        subtitle="Your passes show the unit that your community approved."
+        subtitle="A pass shows the unit that an admin approved."
       >
         <TextField {...place} name="address.unit" label="Unit" autoComplete="address-line2" />
         <TextField {...place} name="address.street" label="Street" autoComplete="address-line1" />

@@ -6,7 +6,7 @@ const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 export async function expectAccessible(page: Page): Promise<void> {
   // Evaluated, since the page's content policy rightly refuses an added script.
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  // Only a spinner or a skeleton moves for ever.
+  // Reduced motion stills the app's own animations. Of the browser's, only a spinner never ends.
   await page.waitForFunction(() =>
     document
       .getAnimations()
