@@ -12,6 +12,14 @@ export interface WaitingLink {
   forget: () => void;
 }
 
+/** In a browser a link loads the page afresh, unless it differs only after "#", as invitations do. */
+function loadAfresh({ oldURL, newURL }: HashChangeEvent): void {
+  if (oldURL.split("#")[0] !== newURL.split("#")[0]) return;
+  // React Navigation has by now put the open screen's address back.
+  window.history.replaceState(null, "", newURL);
+  window.location.reload();
+}
+
 /**
  * The latest link to reach the app, kept until the user is through sign-in. It is stored too,
  * since a browser may reload, on one of the `wayIn` paths, while its user fetches a code.
@@ -37,8 +45,10 @@ export function useWaitingLink(wayIn: readonly string[]): WaitingLink {
     }
     readFirst().then(remember, () => setPath(null));
 
-    // In a browser a link loads the page afresh.
-    if (Platform.OS === "web") return;
+    if (Platform.OS === "web") {
+      window.addEventListener("hashchange", loadAfresh);
+      return () => window.removeEventListener("hashchange", loadAfresh);
+    }
     const subscription = Linking.addEventListener("url", ({ url }) => remember(pathOf(url)));
     return () => subscription.remove();
   }, [wayIn, remember, storage]);
