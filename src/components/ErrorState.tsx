@@ -31,7 +31,7 @@ function wordsFor({ error, offline, refused }: Failure): EmptyStateProps {
     return {
       icon: "help-circle-outline",
       title: error ?? "Not found",
-      message: "The link may be wrong, or meant for another account.",
+      message: "The link may be wrong, or for another account.",
     };
   }
   return {

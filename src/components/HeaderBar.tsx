@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { HEADER_HEIGHT, makeStyles, useWide } from "@/src/theme";
+import { HEADER_HEIGHT, makeStyles } from "@/src/theme";
 import { Avatar, initialsOf } from "./Avatar";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -10,6 +10,9 @@ import { Switcher, type SwitcherProps } from "./Switcher";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 import { TOAST_WIDTH, useToastRoom } from "./toast";
+
+/** The least that Back and a title need beside a toast. */
+const TITLE_WIDTH = 200;
 
 interface Props {
   title?: string;
@@ -25,7 +28,7 @@ export function HeaderBar({ title, switcher, onBack, profile }: Props): ReactNod
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toastRoom = useToastRoom();
-  const givesWay = !useWide() && toastRoom > 0;
+  const givesWay = useWindowDimensions().width < TOAST_WIDTH + TITLE_WIDTH && toastRoom > 0;
   return (
     <View
       style={[

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from "react";
-import { View, type ScrollView } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { makeStyles, space, useSidePadding, useWide, type WIDTHS } from "@/src/theme";
 import { useBottomInset } from "./bottom-inset";
 import type { Action } from "./Button";
@@ -16,7 +16,6 @@ interface Props {
   footer?: ReactNode;
   action?: Action;
   onRefresh?: () => unknown;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -27,7 +26,6 @@ export function Screen({
   footer,
   action,
   onRefresh,
-  scrollRef,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -40,7 +38,6 @@ export function Screen({
   return (
     <KeyboardSafe style={styles.page}>
       <Scroller
-        ref={scrollRef}
         style={[focusClearOf(covered), follows && styles.snug]}
         refreshControl={refreshControl}
         contentContainerStyle={styles.grow}

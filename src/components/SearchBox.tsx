@@ -39,7 +39,13 @@ export function SearchBox({
         <Icon name="magnify" size={22} />
         <View style={styles.field}>
           {wrapped && (
-            <Text aria-hidden variant="input" tone="faint" style={styles.placeholder}>
+            <Text
+              aria-hidden
+              variant="input"
+              tone="faint"
+              maxFontSizeMultiplier={1.5}
+              style={styles.placeholder}
+            >
               {placeholder}
             </Text>
           )}

@@ -10,10 +10,11 @@ import { Row } from "./Row";
 import { Scroller } from "./Scroller";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
+import { useToastRoom } from "./toast";
 import { Wordmark } from "./Wordmark";
 
 /** About the height of the wordmark and the sign-in card with what is beneath it. */
-const USUAL_HEIGHT = 690;
+const USUAL_HEIGHT = 620;
 
 interface Props {
   title: string;
@@ -29,9 +30,13 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const paddingHorizontal = useSidePadding("narrow");
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   // From the window alone, so that nothing moves when an error appears or the next step is shorter.
-  const paddingTop = Math.max(space.xl, Math.round((height - top - bottom - USUAL_HEIGHT) / 2));
+  const paddingTop = Math.max(
+    space.xl,
+    Math.round((height - top - bottom - USUAL_HEIGHT * fontScale) / 2),
+  );
+  const underToast = useToastRoom() - paddingTop;
   return (
     <KeyboardSafe style={styles.page}>
       <Circles />
@@ -42,7 +47,12 @@ export function SignInFrame({ title, subtitle, onBack, footer, children }: Props
           { paddingHorizontal, paddingTop, paddingBottom: bottom + space.xl },
         ]}
       >
-        <View style={width < WIDTHS.narrow ? styles.onMint : styles.centre}>
+        <View
+          style={[
+            width < WIDTHS.narrow ? styles.onMint : styles.centre,
+            underToast > 0 && { opacity: 0, minHeight: underToast },
+          ]}
+        >
           <Wordmark />
         </View>
         <Rise fade distance={28} style={styles.card}>

@@ -4,14 +4,9 @@ import { space } from "@/src/theme";
 import type { Fact } from "./FactTiles";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
-import { Text, type TextTone } from "./Text";
+import { Text } from "./Text";
 
-interface Props extends Fact {
-  tone?: TextTone;
-  mono?: boolean;
-}
-
-export function ValueRow({ label, value, icon, tone, mono }: Props): ReactNode {
+export function ValueRow({ label, value, icon }: Fact): ReactNode {
   // With large text, a value drops under its label before it breaks in the middle of a word.
   const large = useWindowDimensions().fontScale > 1.2;
   return (
@@ -23,8 +18,8 @@ export function ValueRow({ label, value, icon, tone, mono }: Props): ReactNode {
         </Text>
       </Row>
       <Text
-        variant={mono ? "code" : "label"}
-        tone={tone}
+        variant="label"
+
         style={large ? styles.words : styles.beside}
       >
         {value}

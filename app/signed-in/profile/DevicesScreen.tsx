@@ -17,7 +17,9 @@ export function DevicesScreen(): ReactNode {
       keyOf={({ id }) => id}
       renderItem={(signIn) => <DeviceCard key={signIn.id} signIn={signIn} />}
       empty={null}
-      header={<Text tone="soft">Sign out any device that you don't know or use.</Text>}
+      header={
+        list.items && <Text tone="soft">Sign out any device that you don't know or use.</Text>
+      }
       footer={
         list.items?.some(({ current }) => !current) && (
           <Button

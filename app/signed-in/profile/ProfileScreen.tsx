@@ -83,8 +83,8 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode
             hint="Theme, e-mail and security"
             onPress={() => navigation.navigate("Settings")}
           />
-          <SettingRow icon="logout" label="Sign out" onPress={signOut} />
           <Divider />
+          <SettingRow icon="logout" label="Sign out" onPress={signOut} />
           <DeleteMyData
             onHandOver={(communityId) => navigation.navigate("Members", { communityId })}
           />

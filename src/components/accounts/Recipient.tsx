@@ -15,7 +15,7 @@ export function Recipient({ recipient, onEdit }: RecipientProps): ReactNode {
   const isEmail = recipient.includes("@");
   return (
     <Row gap="xs">
-      <Text variant="cardTitle" style={{ flexShrink: 1, minWidth: 0 }}>
+      <Text variant="cardTitle" maxFontSizeMultiplier={1.5} style={{ flexShrink: 1 }}>
         {isEmail ? recipient : displayPhone(recipient)}
       </Text>
       <IconButton
