@@ -4,7 +4,6 @@ import { ScreenBack } from "@/src/context/screen";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 
 interface Props extends Failure {
-  message?: string;
   onRetry?: () => void;
   /** For use inside a card. */
   compact?: boolean;
@@ -43,9 +42,9 @@ function wordsFor({ error, offline, refused }: Failure): EmptyStateProps {
 }
 
 /** Stands in for content that could not be loaded, and offers a retry only where one can help. */
-export function ErrorState({ message, onRetry, compact, ...failure }: Props): ReactNode {
+export function ErrorState({ onRetry, compact, ...failure }: Props): ReactNode {
   const goBack = useContext(ScreenBack);
-  const words = wordsFor({ error: message, ...failure });
+  const words = wordsFor(failure);
   if (!failure.refused) {
     const retry = onRetry && ({ label: "Try again", icon: "refresh", onPress: onRetry } as const);
     return <EmptyState {...words} compact={compact} action={retry} />;
