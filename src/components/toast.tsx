@@ -91,7 +91,9 @@ function Note({ message, title, tone = "good", onPress }: ToastContent): ReactNo
   const styles = useStyles();
   const { tones } = useTheme();
   const cramped = useCramped();
-  const brief = onPress && { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+  const fit = onPress
+    ? { numberOfLines: 1, maxFontSizeMultiplier: 1.3 }
+    : { maxFontSizeMultiplier: 1.5 };
 
   function open(): void {
     Toast.hide();
@@ -103,11 +105,11 @@ function Note({ message, title, tone = "good", onPress }: ToastContent): ReactNo
       {!cramped && <Icon name={NOTICE_ICONS[tone]} tone={tone} />}
       <Stack grow gap={0}>
         {!!title && (
-          <Text variant="label" {...brief}>
+          <Text variant="label" {...fit}>
             {title}
           </Text>
         )}
-        <Text variant={title ? "caption" : "label"} tone={title ? "soft" : "ink"} {...brief}>
+        <Text variant={title ? "caption" : "label"} tone={title ? "soft" : "ink"} {...fit}>
           {message}
         </Text>
       </Stack>

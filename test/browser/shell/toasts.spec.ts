@@ -23,6 +23,12 @@ function controlsUnder(shown: Locator): Promise<string[]> {
   });
 }
 
+const takesTaps = (control: Locator) =>
+  control.evaluate((one) => {
+    const { x, y, width, height } = one.getBoundingClientRect();
+    return one.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+
 for (const width of [320, 1280]) {
   test(`at ${width} wide, news covers and moves nothing on the gate's console`, async ({
     estate,
@@ -36,6 +42,7 @@ for (const width of [320, 1280]) {
     await announce(estate);
     expect(await controlsUnder(toast(page))).toEqual([]);
     expect(await segments.boundingBox()).toEqual(before);
+    expect(await takesTaps(page.getByRole("button", { name: /^Profile/ }))).toBe(true);
     await expectAccessible(page);
   });
 }
