@@ -30,7 +30,7 @@ export function passIdentity(pass: Pass, leadId?: string): Pick<IdentityProps, "
   return { name, icon };
 }
 
-export function passTimes({ startAt, endAt, timeZone }: Pass, now?: Date): string {
+export function passTimes({ startAt, endAt, timeZone }: Pass, now: Date): string {
   return withZoneNote(displayWindow(startAt, endAt, timeZone, now), startAt, timeZone);
 }
 

@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Pass } from "@/domain/passes/types";
+import { visitorsTitle } from "@/domain/passes/wording";
 import { BannerCard } from "@/src/components/BannerCard";
 import { Row } from "@/src/components/Row";
 import { Text } from "@/src/components/Text";
-import { TimeLeft } from "@/src/components/walk-ins/TimeLeft";
-import { AnswerButtons } from "@/src/components/walk-ins/WalkInAnswer";
 import { useMembership } from "@/src/hooks/memberships";
 import { useCramped } from "@/src/theme";
-import { passTitle } from "./looks";
+import { TimeLeft } from "./TimeLeft";
+import { AnswerButtons } from "./WalkInAnswer";
 
 /** Someone who waits at the gate for the user's answer. */
 export function WalkInRequest({ pass }: { pass: Pass }): ReactNode {
   const place = useMembership(pass.communityId)?.community.name;
-  const name = passTitle(pass);
+  const name = visitorsTitle(pass.visitors);
   return (
     <BannerCard
       aria-label={name}
