@@ -13,7 +13,7 @@ import { LinkRow } from "@/src/components/LinkRow";
 import { Notice } from "@/src/components/Notice";
 import { ShareTicket } from "@/src/components/passes/ShareTicket";
 import { TicketCard } from "@/src/components/passes/TicketCard";
-import { regularFacts } from "@/src/components/regulars/facts";
+import { regularTiles } from "@/src/components/regulars/facts";
 import { RegularBadges } from "@/src/components/regulars/RegularBadges";
 import {
   ApproveRegular,
@@ -82,7 +82,7 @@ export function RegularDetailScreen({
           <TicketCard
             place={community}
             code={usable ? regular.code : undefined}
-            facts={regularFacts(regular)}
+            facts={regularTiles(regular, { host: !isHost })}
           />
           {!isHost && share}
         </Stack>

@@ -7,6 +7,7 @@ import { FormFooter } from "@/src/components/form/FormFooter";
 import { TextField } from "@/src/components/form/TextField";
 import { Screen } from "@/src/components/Screen";
 import { SectionCard } from "@/src/components/SectionCard";
+import { useWide } from "@/src/theme";
 import type { PartyValues } from "@/src/validations/parties";
 
 const LONGEST_LIST = 60_000;
@@ -17,6 +18,7 @@ export function PasteGuests(props: {
   onCancel: () => void;
 }): ReactNode {
   const { control, getValues, setError } = useFormContext<PartyValues>();
+  const wide = useWide();
 
   function read(): void {
     const refuse = (message: string): void => setError("list", { message });
@@ -46,7 +48,8 @@ export function PasteGuests(props: {
           hint={`Up to ${MOST_GUESTS} guests. Every ${MOST_VISITORS} share one pass.`}
           placeholder={"1. Ana Cruz\n2. Ben Okoro, +44 7400 123456\n3. Mei Lin"}
           multiline
-          lines={12}
+          // Short on a phone, so that an error beneath it is not behind the keyboard.
+          lines={wide ? 12 : 6}
           autoFocus
         />
       </SectionCard>
