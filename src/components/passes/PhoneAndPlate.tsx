@@ -12,7 +12,7 @@ interface Props<Values extends FieldValues> {
   who?: string;
 }
 
-/** A visitor's two optional details, side by side where a whole phone number still fits. */
+/** A visitor's two optional details, side by side where a whole number and plate still fit. */
 export function PhoneAndPlate<Values extends FieldValues>({
   control,
   phone,
@@ -34,7 +34,7 @@ export function PhoneAndPlate<Values extends FieldValues>({
           placeholder="Optional"
         />
       </View>
-      <View style={[styles.field, { flexBasis: 120 * fontScale }]}>
+      <View style={[styles.field, { flexBasis: 139 * fontScale }]}>
         <TextField
           control={control}
           name={plate}
@@ -49,6 +49,6 @@ export function PhoneAndPlate<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,5 @@
 import { memo, type ReactNode, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import { displayPhone } from "@/domain/common/phone";
 import type { PastVisitor } from "@/domain/passes/presets";
 import { REPEATED_NAME } from "@/domain/passes/schemas";
 import { Button } from "@/src/components/Button";
@@ -43,13 +42,9 @@ export const VisitorEntry = memo(function VisitorEntry(props: Props): ReactNode 
   const people = suggest?.(name.value) ?? [];
 
   function take(person: PastVisitor): void {
-    const details = {
-      phone: person.phone && displayPhone(person.phone),
-      vehiclePlate: person.vehiclePlate,
-    };
     for (const field of ["phone", "vehiclePlate"] as const) {
-      if (!details[field]) continue;
-      form.setValue(`${path}.${field}`, details[field], { shouldValidate: true });
+      if (!person[field]) continue;
+      form.setValue(`${path}.${field}`, person[field], { shouldValidate: true });
       setUnfolded(true);
     }
     name.pick(person.name);

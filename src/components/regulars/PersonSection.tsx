@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo } from "react";
 import { useFormContext } from "react-hook-form";
-import { displayPhone } from "@/domain/common/phone";
 import { type PastVisitor, visitorSuggester } from "@/domain/passes/presets";
 import type { RegularDraft } from "@/domain/regulars/schemas";
 import { useBinding } from "@/src/components/form/bind";
@@ -17,8 +16,7 @@ export function PersonSection(): ReactNode {
   const people = useMemo(() => visitorSuggester(invited ?? []), [invited])(name.value, []);
 
   function take(person: PastVisitor): void {
-    const phone = person.phone && displayPhone(person.phone);
-    setValue("visitor", { ...person, phone }, { shouldDirty: true, shouldValidate: true });
+    setValue("visitor", person, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
