@@ -26,7 +26,7 @@ export function RegularForm({ draft, community, submitLabel, onSave, onCancel }:
   const { timeZone, country, requiresPassApproval } = community;
   const schema = useMemo(() => regularFormSchema(timeZone), [timeZone]);
   const form = useAppForm({ schema, defaultValues: draft, context: { country } });
-  const { isValid, isSubmitting } = form.formState;
+  const { errors, isSubmitting } = form.formState;
   // In one column the purpose comes last, so that the way to it leads past the days and hours.
   const wide = useWide();
   return (
@@ -37,7 +37,8 @@ export function RegularForm({ draft, community, submitLabel, onSave, onCancel }:
           onSubmit={form.submit(onSave)}
           onCancel={onCancel}
           loading={isSubmitting}
-          disabled={!isValid}
+          // Until an error shows, a press leads to what is missing, which may be out of sight.
+          disabled={Object.keys(errors).length > 0}
         />
       }
     >

@@ -12,6 +12,9 @@ test("a Monday-to-Friday cleaner is admitted on two days with one QR, and refuse
   await host.getByRole("tab", { name: "Regulars" }).click();
   await host.getByRole("button", { name: "New regular" }).click();
   await host.getByLabel("Name").fill("Blessing Adeyemi");
+  await host.getByRole("button", { name: "Add regular" }).click();
+  await expect(host.getByLabel("Purpose", { exact: true })).toBeFocused();
+  await expect(host.getByText("Enter the purpose of the visit")).toBeInViewport();
   await host.getByRole("button", { name: "Cleaning" }).click();
   await host.getByLabel("Last day").fill("2028-06-01");
   await expect(host.getByText("Choose a day within a year")).toBeVisible();
