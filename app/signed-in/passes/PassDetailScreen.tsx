@@ -58,10 +58,9 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
       );
     }
     if (share && cameToShare) return share;
+    if (!isHost) return may.has("revoke") && <RevokePass pass={pass} />;
     const repeat = (): void => navigation.navigate("NewPass", { fromPassId: passId });
-    return (
-      isHost && !isOpen(status) && <Button label="Invite again" icon="repeat" onPress={repeat} />
-    );
+    return !isOpen(status) && <Button label="Invite again" icon="repeat" onPress={repeat} />;
   }
 
   return (
@@ -102,21 +101,19 @@ export function PassDetailScreen({ navigation, route }: ScreenProps<"PassDetail"
         </Stack>
         <Stack gap="cards">
           <PassVisitors pass={pass} />
-          {may.has("cancel")
-            ? !waiting && (
-                <ButtonRow>
-                  {may.has("edit") && (
-                    <Button
-                      variant="outlined"
-                      label="Edit"
-                      icon="pencil-outline"
-                      onPress={() => navigation.navigate("EditPass", { passId })}
-                    />
-                  )}
-                  <CancelPass pass={pass} />
-                </ButtonRow>
-              )
-            : may.has("revoke") && <RevokePass pass={pass} />}
+          {may.has("cancel") && !waiting && (
+            <ButtonRow>
+              {may.has("edit") && (
+                <Button
+                  variant="outlined"
+                  label="Edit"
+                  icon="pencil-outline"
+                  onPress={() => navigation.navigate("EditPass", { passId })}
+                />
+              )}
+              <CancelPass pass={pass} />
+            </ButtonRow>
+          )}
           {regularId !== null && seesWholePass(pass, viewer) && (
             <Button
               variant="tonal"

@@ -63,8 +63,10 @@ export function RegularDetailScreen({
             <RefuseRegular regular={regular} />
             <ApproveRegular regular={regular} />
           </ButtonRow>
+        ) : isHost ? (
+          share
         ) : (
-          isHost && share
+          may.has("revoke") && <RefuseRegular regular={regular} />
         )
       }
       onRefresh={() => query.refetch()}
@@ -87,7 +89,7 @@ export function RegularDetailScreen({
           {!isHost && share}
         </Stack>
         <Stack gap="cards">
-          {may.has("edit") ? (
+          {may.has("edit") && (
             <Card>
               {usable && (
                 <LinkRow
@@ -107,8 +109,6 @@ export function RegularDetailScreen({
               {may.has("recode") && <FinalStep regular={regular} step="recodeRegular" />}
               {may.has("end") && <FinalStep regular={regular} step="endRegular" />}
             </Card>
-          ) : (
-            may.has("revoke") && <RefuseRegular regular={regular} />
           )}
           <RegularMonth
             regular={regular}

@@ -8,6 +8,7 @@ import { Checkbox } from "@/src/components/Checkbox";
 import type { Fact } from "@/src/components/FactTiles";
 import { Notice } from "@/src/components/Notice";
 import { RequestCard } from "@/src/components/RequestCard";
+import { useNow } from "@/src/hooks/time";
 import { PlacePills } from "./badges";
 
 interface Props {
@@ -28,13 +29,14 @@ export function MemberRequestCard({
   onApprove,
   onReject,
 }: Props): ReactNode {
+  const now = useNow();
   const { fullName, invitedAs } = request;
   const rows: Fact[] = [
     { label: "Phone", value: displayPhone(request.phone), icon: "phone-outline" },
     { label: "E-mail", value: request.contactEmail, icon: "email-outline" },
     {
       label: invitedAs ? "Accepted invitation" : "Asked",
-      value: displayMoment(request.createdAt, timeZone),
+      value: displayMoment(request.createdAt, timeZone, now),
       icon: "clock-outline",
     },
   ];
