@@ -92,7 +92,7 @@ describe("signed in", () => {
     ["resident", "?segment=regulars", "Musa Danjuma"],
     ["resident", "requests", "Tunde Bakare"],
     ["resident", "history", "Ana María Cruz"],
-    ["guard", "", "Walk-ins"],
+    ["guard", "", "Tunde Bakare"],
     ["guard", "passes/:usedPassId", "Vik Strand"],
     ["admin", "", "Overview"],
     ["admin", "requests?segment=passes", "Ana María Cruz"],
