@@ -3,6 +3,7 @@ import type { TextInput } from "react-native";
 import { createBurstWatch, looksLikeCode } from "@/domain/gate/reading";
 import { SearchBox } from "@/src/components/SearchBox";
 import type { Wanted } from "@/src/hooks/gate-look-up";
+import { useSqueezed } from "@/src/theme";
 
 interface Props {
   value: string;
@@ -15,10 +16,12 @@ interface Props {
 export const CodeOrSearchBox = memo(function CodeOrSearchBox(props: Props): ReactNode {
   const { value, onChange, onLookUp, ref } = props;
   const [burst] = useState(createBurstWatch);
+  const squeezed = useSqueezed();
   return (
     <SearchBox
       ref={ref}
       label="Code, name, unit or plate"
+      placeholder={squeezed ? "Code or name" : undefined}
       value={value}
       onChange={(text) => {
         burst.changed(value, performance.now());

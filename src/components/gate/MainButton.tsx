@@ -32,7 +32,9 @@ export function MainButton(props: Props): ReactNode {
   const off = disabled && !loading;
   const fill = entering ? colors.goodFill : colors.action;
   const tone = off ? "faint" : "onFill";
-  const words = { tone, center: true, maxFontSizeMultiplier: 1.4, style: styles.words } as const;
+  // Longer words grow less, to leave room for the names that they are about.
+  const maxFontSizeMultiplier = onPass.length > 1 ? 1.4 : 2;
+  const words = { tone, center: true, maxFontSizeMultiplier, style: styles.words } as const;
   return (
     <Tap
       disabled={disabled || loading}

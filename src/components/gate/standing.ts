@@ -14,7 +14,7 @@ export interface Standing {
   icon: IconName;
 }
 
-const NOBODY_LEFT = "Nobody is left to admit on this pass";
+const NOBODY_LEFT = "Nobody is left to admit";
 
 function standingOfValid(pass: Pass, now: Date): Standing {
   const { visitors } = pass;

@@ -10,11 +10,12 @@ import { Stack } from "@/src/components/Stack";
 import { Text } from "@/src/components/Text";
 import { useGateWalkIns } from "@/src/hooks/walk-ins";
 import { space } from "@/src/theme";
-import { WALK_IN_LOOKS, WalkInRow } from "./WalkInRow";
+import { glanceAt, WALK_IN_LOOKS } from "./looks";
+import { WalkInRow } from "./WalkInRow";
 
 /** As many rows as a phone is sure to show beneath the camera. */
 const IN_SIGHT = 2;
-const TALLIED = ["confirmed", "waiting", "declined", "unanswered"] as const;
+const TALLIED = ["confirmed", "waiting", "banned", "declined", "unanswered"] as const;
 
 interface Props {
   communityId: string;
@@ -33,7 +34,7 @@ function queueOrder(one: WalkIn, other: WalkIn): number {
 
 /** How many stand in each state, since a long queue runs on below the screen. */
 function Tally({ queue }: { queue: WalkIn[] }): ReactNode {
-  const states = queue.map(walkInState);
+  const states = queue.map(glanceAt);
   return (
     <Row wrap gap="xs">
       <Text variant="label" style={styles.title}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { dotted } from "@/domain/gate/wording";
 import { visitorsTitle } from "@/domain/passes/wording";
 import { WALK_IN_LABELS, walkInState } from "@/domain/walk-ins/rules";
-import type { WalkIn, WalkInState } from "@/domain/walk-ins/types";
+import type { WalkIn } from "@/domain/walk-ins/types";
 import { Button } from "@/src/components/Button";
 import { Card } from "@/src/components/Card";
 import { Icon } from "@/src/components/Icon";
@@ -12,18 +12,10 @@ import { IconButton } from "@/src/components/IconButton";
 import { Tap } from "@/src/components/Tap";
 import { Text } from "@/src/components/Text";
 import { showToast } from "@/src/components/toast";
-import { type IconName, radius, space, type Tone, useSqueezed, useTheme } from "@/src/theme";
+import { radius, space, useCramped, useSqueezed, useTheme } from "@/src/theme";
+import { glanceAt, WALK_IN_LOOKS } from "./looks";
 import { TimeLeftText } from "./TimeLeft";
 import { WalkInDetails } from "./WalkInDetails";
-
-export const WALK_IN_LOOKS: Record<WalkInState, { tone: Tone; icon: IconName }> = {
-  confirmed: { tone: "good", icon: "check-circle" },
-  waiting: { tone: "warn", icon: "clock" },
-  declined: { tone: "danger", icon: "close-circle" },
-  unanswered: { tone: "quiet", icon: "help-circle" },
-  closed: { tone: "quiet", icon: "minus-circle-outline" },
-};
-const BANNED = { tone: "danger", icon: "cancel" } as const;
 
 function dial(phone: string): void {
   openURL(`tel:${phone}`).catch(() => showToast("This device can't make calls", { tone: "warn" }));
@@ -40,15 +32,16 @@ interface Props {
 export function WalkInRow({ walkIn, alone, onOpen }: Props): ReactNode {
   const { visitors, hostName, hostPhone, unitLabel } = walkIn;
   const { colors } = useTheme();
+  const cramped = useCramped();
   const squeezed = useSqueezed();
   const [chosen, choose] = useState<boolean>();
   const name = visitorsTitle(visitors);
   const state = walkInState(walkIn);
   const waiting = state === "waiting";
-  const unfolded = chosen ?? (alone && waiting);
-  const banned = visitors.some(({ ban }) => ban);
-  const { tone, icon } = banned ? BANNED : WALK_IN_LOOKS[state];
-  const openPass = state === "confirmed" && !banned && (
+  const unfolded = chosen ?? (alone && waiting && !cramped);
+  const glance = glanceAt(walkIn);
+  const { tone, icon } = WALK_IN_LOOKS[glance];
+  const openPass = glance === "confirmed" && (
     <Button
       variant="good"
       size="small"
@@ -76,7 +69,7 @@ export function WalkInRow({ walkIn, alone, onOpen }: Props): ReactNode {
             </Text>
             <Text variant="small" tone="soft">
               <Text variant="label" tone={tone}>
-                {dotted(banned ? "Banned" : null, WALK_IN_LABELS[state])}
+                {dotted(glance === "banned" ? "Banned" : null, WALK_IN_LABELS[state])}
               </Text>
               {waiting && " · "}
               {waiting && <TimeLeftText until={walkIn.endAt} />}

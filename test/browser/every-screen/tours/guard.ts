@@ -41,7 +41,7 @@ export const verdicts: Tour = {
   person: ({ guard }) => guard,
   camera: true,
   sights: [
-    { name: "console", screen: "Home/gate", at: "/", shows: "Flower delivery" },
+    { name: "console", screen: "Home/gate", at: "/", shows: "Emeka Obi" },
     { name: "valid", steps: verify("valid"), shows: "Valid" },
     { name: "checked in", steps: [press("Check in")], shows: "to undo" },
     { name: "already inside", steps: verify("valid"), shows: "Already inside" },
@@ -66,7 +66,8 @@ export const verdicts: Tour = {
       steps: [throwParty, fill(BOX, "Quist"), press(/Zuleika Quist/)],
       shows: "Check in all 20",
     },
-    { name: "many walk-ins", steps: [press("Close"), askAboutMore], shows: "2 waiting" },
+    { name: "many walk-ins", steps: [press("Close"), askAboutMore], shows: "1 banned" },
+    { name: "one unfolded", steps: [press(/^Trevor Blake Banned/)], shows: "Threatened a guard" },
   ],
 };
 
