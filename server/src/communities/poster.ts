@@ -8,6 +8,9 @@ import { html, trustedHtml } from "@/server/src/platform/html";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { readCommunity } from "./records";
 
+/** A longer name is set smaller, or it would push the invite code onto a second sheet. */
+const LONG_NAME = 36;
+
 // Fits both A4 and Letter, and has no backgrounds, which printers leave out by default.
 const STYLE = trustedHtml(`<style>
 @page { margin: 14mm }
@@ -19,6 +22,7 @@ header { display: flex; gap: 3mm; align-items: center; justify-content: center;
   color: ${colours.brand}; font-size: 20pt; font-weight: 700 }
 header svg { width: 12mm }
 h1 { margin: 8mm 0 0; font-size: 30pt; line-height: 1.1 }
+h1.long { font-size: 21pt }
 p { margin: 3mm 0 }
 figure { max-width: 88mm; margin: 7mm auto; padding: 2mm; border: 1.5mm solid ${colours.brand};
   border-radius: 8mm }
@@ -43,7 +47,7 @@ export async function getInvite(ctx: MemberContext): Promise<Invite> {
       </head>
       <body>
         <header>${trustedHtml(LOGO)}Gatelight</header>
-        <h1>Join ${name}</h1>
+        <h1 class="${name.length > LONG_NAME ? "long" : ""}">Join ${name}</h1>
         <p>Make a gate pass for your visitors, and hear when they arrive.</p>
         <figure role="img" aria-label="QR code of the link to join">${trustedHtml(qr)}</figure>
         <ol>

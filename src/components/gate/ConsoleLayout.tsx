@@ -7,7 +7,7 @@ import { useKeyboardOpen } from "@/src/components/keyboard";
 import { KeyboardSafe } from "@/src/components/KeyboardSafe";
 import { Scroller } from "@/src/components/Scroller";
 import { makeStyles, space, useSidePadding, useWide } from "@/src/theme";
-import { useShort } from "./short";
+import { useShort, useSideways } from "./short";
 
 /** A strip of camera that a long verdict leaves free. An Undo can appear there and move no row. */
 const HEADROOM = 72;
@@ -32,6 +32,7 @@ export function ConsoleLayout(parts: Props): ReactNode {
   const styles = useStyles();
   const wide = useWide();
   const short = useShort();
+  const sideways = useSideways();
   const typing = useKeyboardOpen();
   const { fontScale } = useWindowDimensions();
   // With large text, the shortcuts would fill the foot and push the box behind the tabs.
@@ -58,7 +59,7 @@ export function ConsoleLayout(parts: Props): ReactNode {
         >
           <Scroller
             style={styles.fill}
-            contentContainerStyle={[styles.content, crowded && styles.fill]}
+            contentContainerStyle={[styles.content, crowded && styles.squeezed]}
           >
             {!short && counts}
             {scanner}
@@ -70,7 +71,7 @@ export function ConsoleLayout(parts: Props): ReactNode {
         </View>
         <View style={wide ? styles.desk : styles.dock}>
           {wide && box}
-          {wide && !task && (
+          {wide && !task && !sideways && (
             <Card style={styles.ready}>
               <EmptyState
                 compact={short}
@@ -94,8 +95,9 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   columns: { flexDirection: "row" },
   watch: { flex: 1, overflow: "hidden" },
-  content: { flexGrow: 1, paddingTop: space.sm, paddingHorizontal: space.gutter },
-  above: { marginTop: space.xs, marginBottom: space.sm },
+  content: { flexGrow: 1, paddingTop: space.md, paddingHorizontal: space.gutter },
+  squeezed: { flex: 1, paddingTop: space.sm },
+  above: { marginBottom: space.sm },
   beneath: { marginTop: space.md },
   // Hidden and not removed, so that nothing is built or read again between two cars.
   away: { display: "none" },

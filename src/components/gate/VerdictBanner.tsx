@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { Platform, useWindowDimensions, Vibration, View } from "react-native";
+import { Platform, Vibration, View } from "react-native";
 import { useAnnouncement } from "@/src/components/announce";
 import { haptics } from "@/src/components/haptics";
 import { Icon } from "@/src/components/Icon";
@@ -7,11 +7,9 @@ import { Scroller } from "@/src/components/Scroller";
 import { Spinner } from "@/src/components/Spinner";
 import { Text } from "@/src/components/Text";
 import { makeStyles, useTheme } from "@/src/theme";
-import { useShort } from "./short";
+import { useShort, useSideways } from "./short";
 import type { Standing } from "./standing";
 
-/** In a lower window, as on a phone held sideways, a head that stayed would hide all else. */
-const HEAD_STAYS_FROM = 520;
 const BUZZ = { good: [40], bad: [160, 80, 160] };
 
 function feel(good: boolean): void {
@@ -31,7 +29,8 @@ export function VerdictBanner({ standing, children }: Props): ReactNode {
   const styles = useStyles();
   const { fill } = useTheme().tones[tone];
   const short = useShort();
-  const headStays = useWindowDimensions().height >= HEAD_STAYS_FROM;
+  // Sideways, a head that stayed would hide all else.
+  const headStays = !useSideways();
   const good = tone === "good";
   useEffect(() => feel(good), [good]);
   useAnnouncement(`${title}. ${line}`);

@@ -7,7 +7,6 @@ import { Notice } from "@/src/components/Notice";
 import { Pill } from "@/src/components/Pill";
 import { Row } from "@/src/components/Row";
 import { Stack } from "@/src/components/Stack";
-import { Text } from "@/src/components/Text";
 import { useGateWalkIns } from "@/src/hooks/walk-ins";
 import { space } from "@/src/theme";
 import { glanceAt, WALK_IN_LOOKS } from "./looks";
@@ -37,9 +36,6 @@ function Tally({ queue }: { queue: WalkIn[] }): ReactNode {
   const states = queue.map(glanceAt);
   return (
     <Row wrap gap="xs">
-      <Text variant="label" style={styles.title}>
-        Walk-ins
-      </Text>
       {TALLIED.map((state) => {
         const { length } = states.filter((other) => other === state);
         const label = `${length} ${state}`;
@@ -71,7 +67,4 @@ export function WaitingWalkIns({ communityId, onOpen }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  queue: { gap: 6, paddingTop: space.sm },
-  title: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ queue: { gap: 6, paddingTop: space.sm } });
