@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { localTime } from "@/domain/common/time";
 import type { GateAnswer } from "@/domain/gate/types";
 import { problemText } from "@/src/api/errors";
+import { createSignal, type Watched } from "@/src/api/signal";
 import { useServices } from "@/src/context";
 
 export type Wanted =
@@ -9,18 +10,27 @@ export type Wanted =
   /** `sought` holds the ids of the visitors whom a search matched. */
   | { via: "search" | "walk_in"; passId: string; sought?: string[] };
 
-/** One question to the server. It is under way while it has neither an answer nor a problem. */
+/** With neither, the look-up is still under way. */
+interface Outcome {
+  answer?: GateAnswer;
+  problem?: string;
+}
+
+/** One question to the server. */
 export interface LookUp {
   id: number;
   wanted: Wanted;
   /** It took the place of a card that the guard had not finished with. */
   interrupts: boolean;
-  answer?: GateAnswer;
-  problem?: string;
+  /** Apart from the console's state, so that a reply draws its verdict and nothing else. */
+  outcome: Watched<Outcome>;
+  /** What the guard typed, once it has proved to be no pass's code. */
+  mistyped?: string;
 }
 
 /** No code is nearly this long, so the rest of a stranger's QR need not leave the device. */
 const LONGEST_SENT = 200;
+const AFTER_OPENING_MS = 500;
 
 /** The console's one look-up. Starting another takes the last verdict off the screen at once. */
 export function useLookUp(
@@ -36,30 +46,30 @@ export function useLookUp(
   const [lookUp, setLookUp] = useState<LookUp | null>(null);
   const count = useRef(0);
 
-  // The first time in a zone is slow to format, so one is formatted while the server is asked.
-  const begun = lookUp !== null;
+  // A device is slow to work out its first local time, and the first car should not wait for that.
   useEffect(() => {
-    if (begun) localTime(Date.now(), zone);
-  }, [begun, zone]);
+    const timer = setTimeout(() => localTime(Date.now(), zone), AFTER_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [zone]);
 
   const start = useCallback(
     (wanted: Wanted) => {
       const id = ++count.current;
-      const finish = (outcome: Partial<LookUp>): void =>
-        setLookUp((shown) => (shown?.id === id ? { ...shown, ...outcome } : shown));
+      const outcome = createSignal<Outcome>({});
+      function finish(answer: GateAnswer): void {
+        outcome.set({ answer });
+        if (answer.verdict !== "unknown_code" || wanted.via !== "typed") return;
+        setLookUp((shown) => (shown?.id === id ? { ...shown, mistyped: wanted.code } : shown));
+      }
       const asking =
         "code" in wanted
           ? api.verifyCode({ communityId, code: wanted.code.slice(0, LONGEST_SENT) })
           : api.verifyPass({ communityId, passId: wanted.passId });
-      asking.then(
-        (answer) => finish({ answer }),
-        (error: unknown) => finish({ problem: problemText(error) }),
-      );
-      setLookUp((shown) => ({
-        id,
-        wanted,
-        interrupts: shown?.answer ? !!shown.answer.pass : !!shown?.interrupts,
-      }));
+      asking.then(finish, (error: unknown) => outcome.set({ problem: problemText(error) }));
+      setLookUp((shown) => {
+        const earlier = shown?.outcome.get().answer;
+        return { id, wanted, outcome, interrupts: earlier ? !!earlier.pass : !!shown?.interrupts };
+      });
     },
     [api, communityId],
   );

@@ -97,8 +97,7 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
   );
 
   // A typed code that is unknown stays in the box: it has a slip in it, or it is a name or a plate.
-  const unknown = lookUp?.answer?.verdict === "unknown_code" ? lookUp.wanted : null;
-  const text = unknown?.via === "typed" ? unknown.code : typed;
+  const text = lookUp?.mistyped ?? typed;
   const verdict = lookUp && (
     <LookUpView key={lookUp.id} lookUp={lookUp} onLookUp={find} onAdmitted={add} onClose={close} />
   );

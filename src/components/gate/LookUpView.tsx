@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useSyncExternalStore } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/src/components/Button";
 import { ButtonRow } from "@/src/components/ButtonRow";
@@ -18,7 +18,7 @@ interface Props extends CardEvents {
 
 /** A look-up under way, its verdict, or why there is none. */
 export function LookUpView({ lookUp, onLookUp, ...events }: Props): ReactNode {
-  const { answer, problem } = lookUp;
+  const { answer, problem } = useSyncExternalStore(lookUp.outcome.subscribe, lookUp.outcome.get);
   const close = (
     <Button label="Close" variant="tonal" size="large" onPress={() => events.onClose(lookUp.id)} />
   );

@@ -71,6 +71,16 @@ describe("the gate", () => {
     expect(isCameraOn()).toBe(true);
   });
 
+  it("leaves a mistyped code in the box, to be put right", async () => {
+    const { open, guard } = await fakeEstate();
+    const text = "2222-222O";
+    await open(guard);
+    await type(BOX, text);
+    await press(/^Verify/);
+    expect(await onCard("Unknown code")).toBeTruthy();
+    expect(screen.getByDisplayValue(text)).toBeTruthy();
+  });
+
   it("names each verdict but Valid with no way to check in", async () => {
     const { open, admin, guard, resident, makePass, clock } = await fakeEstate({
       requiresPassApproval: true,
