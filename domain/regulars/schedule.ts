@@ -49,6 +49,10 @@ export function crossesMidnight({ from, to }: Pick<Hours, "from" | "to">): boole
   return to < from;
 }
 
+function comesOn(schedule: Schedule, day: LocalDay): boolean {
+  return day <= schedule.until && schedule.days.includes(weekdayOf(day));
+}
+
 function windowOn(schedule: Schedule, day: LocalDay): DayWindow {
   const lastDay = crossesMidnight(schedule) ? addLocalDays(day, 1) : day;
   return {
@@ -60,15 +64,14 @@ function windowOn(schedule: Schedule, day: LocalDay): DayWindow {
 
 function windowsFrom(
   schedule: Schedule,
-  first: LocalDay,
+  [first, step]: [LocalDay, 1 | -1],
   keep: (window: DayWindow) => boolean,
   most: number,
 ): DayWindow[] {
   const windows: DayWindow[] = [];
   for (let offset = 0; offset <= DAYS_TO_LOOK_AHEAD + 1 && windows.length < most; offset++) {
-    const day = addLocalDays(first, offset);
-    if (day > schedule.until) break;
-    if (!schedule.days.includes(weekdayOf(day))) continue;
+    const day = addLocalDays(first, offset * step);
+    if (!comesOn(schedule, day)) continue;
     const window = windowOn(schedule, day);
     if (window.end > window.start && keep(window)) windows.push(window);
   }
@@ -78,14 +81,29 @@ function windowsFrom(
 /** Up to `most` windows that have not ended yet, the open or next one first. */
 export function comingWindows(schedule: Schedule, now: Date, most = 1): DayWindow[] {
   const yesterday = addLocalDays(localDay(now, schedule.timeZone), -1);
-  return windowsFrom(schedule, yesterday, ({ end }) => end > now, most);
+  return windowsFrom(schedule, [yesterday, 1], ({ end }) => end > now, most);
+}
+
+/**
+ * Makes a function that gives the coming windows that start before the next midnight. Use one for
+ * many schedules, as it remembers what each pair of hours comes to on the clock.
+ */
+export function todaysWindowFinder(now: Date): (schedule: Schedule) => DayWindow[] {
+  const days = WEEKDAYS.map((_, index) => index + 1);
+  const known = new Map<string, DayWindow[]>();
+  return (schedule) => {
+    const key = `${schedule.from} ${schedule.to} ${schedule.timeZone}`;
+    const daily =
+      known.get(key) ??
+      comingWindows({ ...schedule, days, until: localDay(now, schedule.timeZone) }, now, Infinity);
+    known.set(key, daily);
+    return daily.filter(({ day }) => comesOn(schedule, day));
+  };
 }
 
 export function lastWindow(schedule: Schedule): DayWindow {
-  const first = addLocalDays(schedule.until, -DAYS_TO_LOOK_AHEAD);
-  return (
-    windowsFrom(schedule, first, () => true, Infinity).pop() ?? windowOn(schedule, schedule.until)
-  );
+  const [last] = windowsFrom(schedule, [schedule.until, -1], () => true, 1);
+  return last ?? windowOn(schedule, schedule.until);
 }
 
 /** "Mon–Fri", "Mon, Wed, Fri" or "Every day". */

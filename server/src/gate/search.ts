@@ -9,7 +9,7 @@ import { PAGE_SIZE, pageOf, type Position, readCursor } from "@/server/src/platf
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { passUnitToken } from "@/server/src/record/unit-token";
-import { makeDuePasses } from "@/server/src/regulars/day-passes";
+import { makePassesToFind } from "@/server/src/regulars/unmade";
 
 /** Passes that aren't over and may hold every word: the typed unit's first, then by their start. */
 async function findCandidates(
@@ -45,7 +45,7 @@ export async function searchGate(
 ): Promise<Page<Pass>> {
   if (searchWords(query).length === 0) return { items: [], nextCursor: null };
   const matches = searchFor(query);
-  await makeDuePasses(ctx, ctx.member.communityId);
+  await makePassesToFind(ctx, query);
 
   let page: Page<Pass> = { items: [], nextCursor: cursor ?? null };
   // Tokens find a few rows too many, and a page of only those must not read as "no match".

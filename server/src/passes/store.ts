@@ -17,6 +17,9 @@ export type NewPass = Omit<Changeable, "version" | "rejectReason" | "decidedBy">
 
 type Stored = Changeable & Pick<PassRecord, "communityId" | "unitLabel" | "code">;
 
+/** All that it takes to make a row. */
+export type Sealing = Pick<Transaction, "vault" | "now">;
+
 export function codeHash(vault: Vault, code: string): Buffer {
   return vault.hash("pass code", code);
 }
@@ -35,7 +38,7 @@ export function passTokens(
   return [...words, passUnitToken(vault, communityId, unitLabel)];
 }
 
-function columnsOf({ vault, now }: Transaction, pass: Stored, linkSecret: string) {
+function columnsOf({ vault, now }: Sealing, pass: Stored, linkSecret: string) {
   const { code, unitLabel, purpose, rejectReason, guests } = pass;
   const sealed: SealedPass = { code, linkSecret, unitLabel, purpose, rejectReason, guests };
   return {
@@ -53,33 +56,48 @@ function columnsOf({ vault, now }: Transaction, pass: Stored, linkSecret: string
   };
 }
 
-/** Stores a pass under a code that no other has. The caller writes its audit event. */
+export function newPassRow(sealing: Sealing, pass: NewPass, id: string, code: string) {
+  const linkSecret = newSecret(128);
+  const stored = { decidedBy: null, ...pass, code, version: 1, rejectReason: null };
+  return {
+    ...columnsOf(sealing, stored, linkSecret),
+    id,
+    community_id: pass.communityId,
+    host_user_id: pass.hostUserId,
+    created_by: pass.createdBy,
+    regular_id: pass.regularId ?? null,
+    origin: pass.origin,
+    code_hash: codeHash(sealing.vault, code),
+    link_hash: linkHash(sealing.vault, linkSecret),
+    created_at: sealing.now,
+  };
+}
+
+/** Stores passes, each under a code that no other has. The caller writes their audit events. */
+export async function insertPasses(
+  tx: Transaction,
+  passes: (NewPass & { id: string })[],
+  drawCode = newCode,
+): Promise<void> {
+  if (passes.length === 0) return;
+  const stored = await tx.db
+    .insertInto("passes")
+    .values(passes.map((pass) => newPassRow(tx, pass, pass.id, drawCode())))
+    .onConflict((conflict) => conflict.column("code_hash").doNothing())
+    .returning("id")
+    .execute();
+  const clashed = passes.filter((pass) => !stored.some(({ id }) => id === pass.id));
+  await insertPasses(tx, clashed, drawCode);
+}
+
 export async function insertPass(
   tx: Transaction,
   pass: NewPass,
   drawCode = newCode,
 ): Promise<PassRecord> {
-  const code = drawCode();
-  const linkSecret = newSecret(128);
-  const stored = { decidedBy: null, ...pass, code, version: 1, rejectReason: null };
-  const row = await tx.db
-    .insertInto("passes")
-    .values({
-      ...columnsOf(tx, stored, linkSecret),
-      id: newId(),
-      community_id: pass.communityId,
-      host_user_id: pass.hostUserId,
-      created_by: pass.createdBy,
-      regular_id: pass.regularId,
-      origin: pass.origin,
-      code_hash: codeHash(tx.vault, code),
-      link_hash: linkHash(tx.vault, linkSecret),
-      created_at: tx.now,
-    })
-    .onConflict((conflict) => conflict.column("code_hash").doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  return row ? readPass(tx, row.id) : insertPass(tx, pass, drawCode);
+  const id = newId();
+  await insertPasses(tx, [{ ...pass, id }], drawCode);
+  return readPass(tx, id);
 }
 
 /** Stores changes to a pass that this transaction has locked. The caller writes the audit event. */

@@ -38,7 +38,7 @@ async function followUp(
   } else if (hearer === "admins") {
     notify(tx, await usersWith(tx, communityId, "admin"), regularRequestNotice(regular));
   }
-  await makeDuePassesOf(tx, regular);
+  await makeDuePassesOf(tx, [regular]);
   return regular;
 }
 

@@ -10,15 +10,35 @@ import {
   PASS_TABLES,
   passReader,
   type PassRow,
+  readPass,
 } from "@/server/src/passes/records";
-import { insertPass, updatePass } from "@/server/src/passes/store";
+import { insertPasses, updatePass } from "@/server/src/passes/store";
 import type { Context } from "@/server/src/platform/context";
 import { statement } from "@/server/src/platform/database";
+import { newId } from "@/server/src/platform/random";
 import { transact, type Transaction } from "@/server/src/platform/transaction";
-import { lockRegular, readRegular } from "./records";
+import { lockSomeRegulars } from "./records";
 
 /** How long after a day's pass has ended other hours of that same day can still be open. */
 export const DAY_IN_REACH = 2 * DAY;
+
+/** More than a page of a search, and few enough that nobody waits long for the locks. */
+const REGULARS_PER_BATCH = 60;
+
+interface RegularDay {
+  regular: Pick<Regular, "id">;
+  window: DayWindow;
+}
+
+/** SQL for those of some days that have no pass. Its two parameters take `dayLists`. */
+export const unmadeAmong = (regularIds: string, days: string): string =>
+  `unnest(${regularIds}::uuid[], ${days}::text[]) with ordinality as asked (id, day, place)
+   where (select pass_id from regular_days where regular_id = asked.id and day = asked.day) is null`;
+
+export const dayLists = (days: RegularDay[]): [string[], string[]] => [
+  days.map(({ regular }) => regular.id),
+  days.map(({ window }) => window.day),
+];
 
 const FIND = statement<PassRow>(
   "find-day-pass",
@@ -27,7 +47,20 @@ const FIND = statement<PassRow>(
 );
 const FIND_DUE = statement<{ id: string }>(
   "find-due-regulars",
-  "select id from regulars where due_at <= $1 and ($2::uuid is null or community_id = $2)",
+  "select id from regulars where due_at <= $1 order by community_id, id",
+);
+const FIND_UNMADE = statement<{ place: number }>(
+  "find-unmade-days",
+  `select place::integer from ${unmadeAmong("$1", "$2")}`,
+);
+const CLAIM_DAYS = statement(
+  "claim-regular-days",
+  `insert into regular_days (regular_id, day, pass_id)
+   select * from unnest($1::uuid[], $2::text[], $3::uuid[])`,
+);
+const SET_DUE = statement(
+  "set-regulars-due",
+  "update regulars set due_at = ($2::timestamptz[])[array_position($1, id)] where id = any($1)",
 );
 
 export async function findDayPass(
@@ -39,6 +72,29 @@ export async function findDayPass(
   return row && passReader(ctx)(row);
 }
 
+export async function withoutPasses<Day extends RegularDay>(
+  ctx: Context,
+  days: Day[],
+): Promise<Day[]> {
+  if (days.length === 0) return [];
+  return (await ctx.run(FIND_UNMADE, dayLists(days))).flatMap(({ place }) => days[place - 1] ?? []);
+}
+
+/** Makes the passes of days that have none, for regulars that this transaction has locked. */
+async function makeDayPasses(
+  tx: Transaction,
+  days: { id: string; regular: Regular; window: DayWindow }[],
+): Promise<void> {
+  if (days.length === 0) return;
+  const passes = days.map(({ id, regular, window }) => ({ ...dayPassOf(regular, window), id }));
+  await insertPasses(tx, passes);
+  tx.send(CLAIM_DAYS, [...dayLists(days), days.map(({ id }) => id)]);
+  for (const pass of passes) {
+    const detail = { status: pass.status, visitors: 1, cause: "regular" };
+    auditPass(tx, pass, "pass_created", null, detail);
+  }
+}
+
 /** The pass of that day, made if it is missing. One that was cancelled by itself stays so. */
 export async function ensureDayPass(
   tx: Transaction,
@@ -47,36 +103,38 @@ export async function ensureDayPass(
 ): Promise<PassRecord> {
   const made = await findDayPass(tx, locked, window);
   if (made) return made;
-  const pass = await insertPass(tx, dayPassOf(locked, window));
-  await tx.db
-    .insertInto("regular_days")
-    .values({ regular_id: locked.id, day: window.day, pass_id: pass.id })
-    .execute();
-  auditPass(tx, pass, "pass_created", null, { status: pass.status, visitors: 1, cause: "regular" });
-  return pass;
+  const id = newId();
+  await makeDayPasses(tx, [{ id, regular: locked, window }]);
+  return readPass(tx, id);
 }
 
-export async function makeDuePassesOf(tx: Transaction, locked: Regular): Promise<void> {
-  const { due, nextDueAt } = duePasses(locked, tx.now);
-  for (const window of due) await ensureDayPass(tx, locked, window);
-  await tx.db
-    .updateTable("regulars")
-    .set({ due_at: nextDueAt })
-    .where("id", "=", locked.id)
-    .execute();
+export async function makeDuePassesOf(tx: Transaction, locked: Regular[]): Promise<void> {
+  const plans = locked.map((regular) => ({ regular, ...duePasses(regular, tx.now) }));
+  const days = plans.flatMap(({ regular, due }) =>
+    due.map((window) => ({ id: newId(), regular, window })),
+  );
+  await makeDayPasses(tx, await withoutPasses(tx, days));
+  tx.send(SET_DUE, [locked.map(({ id }) => id), plans.map(({ nextDueAt }) => nextDueAt)]);
 }
 
-/**
- * Makes today's passes, in one community or in all. A job does this after each midnight; the gate
- * does it again before it searches or counts, so it is right even if the job has not run.
- */
-export async function makeDuePasses(ctx: Context, communityId?: string): Promise<void> {
-  for (const { id } of await ctx.run(FIND_DUE, [ctx.now, communityId])) {
-    await transact(ctx, async (tx) => {
-      lockRegular(tx, id);
-      await makeDuePassesOf(tx, await readRegular(tx, id));
+/** Makes these regulars' passes for today, a batch in each transaction. */
+export async function makeDuePassesFor(ctx: Context, regularIds: string[]): Promise<void> {
+  const waiting = [...new Set(regularIds)];
+  for (let first = waiting.shift(); first; first = waiting.shift()) {
+    const others = waiting.splice(0, REGULARS_PER_BATCH - 1);
+    const done = await transact(ctx, async (tx) => {
+      const locked = await lockSomeRegulars(tx, [first, ...others]);
+      await makeDuePassesOf(tx, locked);
+      return new Set(locked.map(({ id }) => id));
     });
+    waiting.push(...others.filter((id) => !done.has(id)));
   }
+}
+
+/** Makes today's passes in every community. The gate does not wait for this: see `unmade.ts`. */
+export async function makeDuePasses(ctx: Context): Promise<void> {
+  const regularIds = (await ctx.run(FIND_DUE, [ctx.now])).map(({ id }) => id);
+  await makeDuePassesFor(ctx, regularIds);
 }
 
 /** Cancels the passes made under the regular's old terms, and frees their days for new ones. */

@@ -1,16 +1,17 @@
-import { sql } from "kysely";
 import type { Page } from "@/domain/api/route";
 import type { Input } from "@/domain/api/routes";
-import { searchWords } from "@/domain/common/text";
 import { addLocalDays, atLocal, localDay, toInstant } from "@/domain/common/time";
 import { regularMatcher } from "@/domain/regulars/search";
 import type { Regular, RegularVisit } from "@/domain/regulars/types";
 import { pageOf, rowsAfter } from "@/server/src/platform/paging";
-import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { CallerContext, MemberContext } from "@/server/src/platform/subject";
-import { openRegular, readRegularAsCaller, selectRegulars } from "./records";
-
-type Selection = ReturnType<typeof selectRegulars>;
+import {
+  mayMatch,
+  openRegular,
+  readRegularAsCaller,
+  type Selection,
+  selectRegulars,
+} from "./records";
 
 async function readPage(
   ctx: CallerContext,
@@ -54,13 +55,7 @@ export async function searchRegulars(
   ctx: MemberContext,
   { query = "", cursor }: { query?: string; cursor?: string },
 ): Promise<Page<Regular>> {
-  const candidates = [...new Set(searchWords(query))].reduce(
-    (regulars, word) =>
-      regulars.where(sql<boolean>`(
-        r.search_tokens @> ${queryTokens(ctx.vault, ctx.member.communityId, word)}::integer[]
-        or (h.search_tokens || m.search_tokens) @> ${queryTokens(ctx.vault, PEOPLE, word)}::integer[])`),
-    currentRegulars(ctx, "approved"),
-  );
+  const candidates = mayMatch(ctx, currentRegulars(ctx, "approved"), query);
   const { items, nextCursor } = await readPage(ctx, candidates, ["created_at", "desc"], cursor);
   const found = items.filter(regularMatcher(query));
   // Tokens find a few rows too many, and a page of only those must not read as "no match".

@@ -1,5 +1,6 @@
-import type { InferResult } from "kysely";
+import { type InferResult, sql } from "kysely";
 import { notFound } from "@/domain/api/refusal";
+import { searchWords } from "@/domain/common/text";
 import { toInstant } from "@/domain/common/time";
 import { passSearchable } from "@/domain/passes/search";
 import { isOpen } from "@/domain/passes/verdict";
@@ -10,28 +11,33 @@ import { lastWindow } from "@/domain/regulars/schedule";
 import type { Regular } from "@/domain/regulars/types";
 import { openName } from "@/server/src/accounts/names";
 import { roleIn } from "@/server/src/communities/access";
-import { codeHash, linkHash } from "@/server/src/passes/store";
+import { codeHash, linkHash, type Sealing } from "@/server/src/passes/store";
 import type { Context } from "@/server/src/platform/context";
 import { statement } from "@/server/src/platform/database";
 import { newCode, newSecret } from "@/server/src/platform/random";
-import { indexTokens } from "@/server/src/platform/search-tokens";
-import type { CallerContext } from "@/server/src/platform/subject";
+import { indexTokens, PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
+import type { CallerContext, MemberContext } from "@/server/src/platform/subject";
 import type { Transaction } from "@/server/src/platform/transaction";
 
-type SealedRegular = Pick<
+export type SealedRegular = Pick<
   Regular,
   "code" | "purpose" | "visitor" | "days" | "from" | "to" | "until" | "rejectReason"
 > & { linkSecret: string };
 
 type StoredRegular = Omit<Regular, "hostName" | "unitLabel" | "createdAt" | "updatedAt">;
 
+const WITH_HOST = `regulars r
+  join memberships m on m.user_id = r.host_user_id and m.community_id = r.community_id`;
 const HOLD_HOST = statement(
   "hold-regular-host",
-  `select from regulars r
-   join memberships m on m.user_id = r.host_user_id and m.community_id = r.community_id
-   where r.id = $1 for share of m`,
+  `select from ${WITH_HOST} where r.id = $1 for share of m`,
 );
 const LOCK = statement("lock-regular", "select from regulars where id = $1 for no key update");
+const LOCK_FREE = statement<{ id: string }>(
+  "lock-free-regulars",
+  `select r.id from ${WITH_HOST} where r.id = any($1)
+   for share of m skip locked for no key update of r skip locked`,
+);
 const FIND_CODE = statement(
   "find-gate-code",
   "select from passes where code_hash = $1 union all select from regulars where code_hash = $1",
@@ -49,7 +55,23 @@ export const selectRegulars = (ctx: Context) =>
     .selectAll("r")
     .select(["c.time_zone", "h.sealed_name", "m.sealed_unit"]);
 
-export type RegularRow = InferResult<ReturnType<typeof selectRegulars>>[number];
+export type Selection = ReturnType<typeof selectRegulars>;
+export type RegularRow = InferResult<Selection>[number];
+
+/** Those that may hold every word of the query. `regularMatcher` then decides. */
+export function mayMatch(
+  { vault, member }: MemberContext,
+  all: Selection,
+  query: string,
+): Selection {
+  return [...new Set(searchWords(query))].reduce(
+    (regulars, word) =>
+      regulars.where(sql<boolean>`(
+        r.search_tokens @> ${queryTokens(vault, member.communityId, word)}::integer[]
+        or (h.search_tokens || m.search_tokens) @> ${queryTokens(vault, PEOPLE, word)}::integer[])`),
+    all,
+  );
+}
 
 function regularLink(ctx: Context, linkSecret: string): string {
   return `${ctx.settings.publicUrl}/r/${linkSecret}`;
@@ -100,6 +122,22 @@ export function lockRegular(tx: Transaction, regularId: string): void {
   tx.send(LOCK, [regularId]);
 }
 
+/**
+ * Locks and reads the first of these regulars, and those of the rest that nobody else holds.
+ * Waiting for only one rules out a deadlock with anything else that locks several.
+ */
+export async function lockSomeRegulars(
+  tx: Transaction,
+  regularIds: [string, ...string[]],
+): Promise<Regular[]> {
+  lockRegular(tx, regularIds[0]);
+  const locked = await tx.run(LOCK_FREE, [regularIds]);
+  const rows = await selectRegulars(tx)
+    .where("r.id", "=", sql<string>`any(${locked.map(({ id }) => id)})`)
+    .execute();
+  return rows.map((row) => openRegular(tx, row));
+}
+
 /** A code that no pass and no regular has, with a new link. */
 export async function drawCodeAndLink(ctx: Context): Promise<Pick<Regular, "code" | "link">> {
   const code = newCode();
@@ -107,8 +145,7 @@ export async function drawCodeAndLink(ctx: Context): Promise<Pick<Regular, "code
   return taken.length > 0 ? drawCodeAndLink(ctx) : { code, link: regularLink(ctx, newSecret(128)) };
 }
 
-/** Stores a new regular, or one that this transaction has locked. */
-export async function saveRegular(tx: Transaction, regular: StoredRegular): Promise<Regular> {
+export function regularRow({ vault, now }: Sealing, regular: StoredRegular) {
   const { id, code, link, purpose, visitor, days, from, to, until, rejectReason } = regular;
   const linkSecret = link.slice(link.lastIndexOf("/") + 1);
   const sealed: SealedRegular = {
@@ -122,29 +159,36 @@ export async function saveRegular(tx: Transaction, regular: StoredRegular): Prom
     until,
     rejectReason,
   };
-  const columns = {
-    code_hash: codeHash(tx.vault, code),
-    link_hash: linkHash(tx.vault, linkSecret),
+  return {
+    id,
+    community_id: regular.communityId,
+    host_user_id: regular.hostUserId,
+    code_hash: codeHash(vault, code),
+    link_hash: linkHash(vault, linkSecret),
     visit_type: regular.visitType,
     status: regular.status,
     paused: regular.paused,
     version: regular.version,
-    ends_at: isOpen(regular.status) ? lastWindow(regular).end : tx.now,
-    due_at: isRunning(regular) ? tx.now : null,
+    ends_at: isOpen(regular.status) ? lastWindow(regular).end : now,
+    due_at: isRunning(regular) ? now : null,
     decided_by: regular.decidedBy,
-    sealed: tx.vault.seal(sealed),
+    sealed: vault.seal(sealed),
     search_tokens: indexTokens(
-      tx.vault,
+      vault,
       regular.communityId,
       passSearchable({ unitLabel: "", guests: [visitor] }),
     ),
-    updated_at: tx.now,
+    updated_at: now,
   };
-  const fixed = { id, community_id: regular.communityId, host_user_id: regular.hostUserId };
+}
+
+/** Stores a new regular, or one that this transaction has locked. */
+export async function saveRegular(tx: Transaction, regular: StoredRegular): Promise<Regular> {
+  const { id, community_id, host_user_id, ...changeable } = regularRow(tx, regular);
   await tx.db
     .insertInto("regulars")
-    .values({ ...fixed, ...columns, created_at: tx.now })
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(columns))
+    .values({ id, community_id, host_user_id, ...changeable, created_at: tx.now })
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(changeable))
     .execute();
   return readRegular(tx, id);
 }
