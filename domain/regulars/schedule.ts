@@ -71,6 +71,7 @@ function windowsFrom(
   const windows: DayWindow[] = [];
   for (let offset = 0; offset <= DAYS_TO_LOOK_AHEAD + 1 && windows.length < most; offset++) {
     const day = addLocalDays(first, offset * step);
+    if (day > schedule.until) break;
     if (!comesOn(schedule, day)) continue;
     const window = windowOn(schedule, day);
     if (window.end > window.start && keep(window)) windows.push(window);

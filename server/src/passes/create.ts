@@ -5,7 +5,7 @@ import { usersWith } from "@/server/src/communities/access";
 import { notifyEach } from "@/server/src/inbox/notify";
 import type { Transaction } from "@/server/src/platform/transaction";
 import { auditPass } from "./audit";
-import { insertPass } from "./store";
+import { insertPasses } from "./store";
 
 /** Tells a community's admins of those of its passes that wait for them. */
 export async function askForApproval(tx: Transaction, passes: PassRecord[]): Promise<void> {
@@ -18,12 +18,14 @@ export async function askForApproval(tx: Transaction, passes: PassRecord[]): Pro
   );
 }
 
-/** Stores a host's new pass, and records it. */
-export async function issuePass(tx: Transaction, drafted: DraftedPass): Promise<PassRecord> {
-  const pass = await insertPass(tx, drafted);
-  auditPass(tx, pass, "pass_created", pass.hostUserId, {
-    status: pass.status,
-    visitors: pass.guests.length,
-  });
-  return pass;
+/** Stores a host's new passes under the ids that they bring, and records them. */
+export async function issuePasses(
+  tx: Transaction,
+  passes: (DraftedPass & { id: string })[],
+): Promise<void> {
+  await insertPasses(tx, passes);
+  for (const pass of passes) {
+    const detail = { status: pass.status, visitors: pass.guests.length };
+    auditPass(tx, pass, "pass_created", pass.hostUserId, detail);
+  }
 }

@@ -5,10 +5,10 @@ import { requireHost } from "@/server/src/communities/access";
 import { newId } from "@/server/src/platform/random";
 import type { Subject } from "@/server/src/platform/subject";
 import { approvePass, cancelPass, editPass, rejectPass, revokePass } from "./change";
-import { askForApproval, issuePass } from "./create";
+import { askForApproval, issuePasses } from "./create";
 import { expirePasses } from "./expiry";
 import { listPasses, listPastVisitors, listPendingPasses, searchPasses } from "./lists";
-import { readPassAsCaller } from "./records";
+import { readPass, readPassAsCaller } from "./records";
 import { mergeSearchIndexes } from "./search-indexes";
 import { getPassTimeline } from "./timeline";
 import { mountVisitorPage } from "./visitor-page";
@@ -17,7 +17,9 @@ export const passSubject: Subject<typeof passRoutes> = {
   handlers: {
     async createPass(tx, draft) {
       const host = await requireHost(tx, draft.communityId, tx.caller.userId);
-      const pass = await issuePass(tx, draftedPass(host, draft, newId));
+      const id = newId();
+      await issuePasses(tx, [{ ...draftedPass(host, draft, newId), id }]);
+      const pass = await readPass(tx, id);
       await askForApproval(tx, [pass]);
       return showPass(pass, host, tx.now);
     },

@@ -57,3 +57,18 @@ export function openVault(dataKeys: [DataKey, ...DataKey[]], lookupKey: Buffer):
       createHmac("sha256", hashKey).update(`${purpose}\0`).update(text).digest(),
   };
 }
+
+/** For one request about many people, whose contacts and beginnings of names recur. */
+export function rememberingHashes(vault: Vault): Vault {
+  const known = new Map<string, Buffer>();
+  return {
+    ...vault,
+    hash(purpose, text) {
+      if (typeof text !== "string") return vault.hash(purpose, text);
+      const key = `${purpose}\0${text}`;
+      const hash = known.get(key) ?? vault.hash(purpose, text);
+      known.set(key, hash);
+      return hash;
+    },
+  };
+}

@@ -10,7 +10,7 @@ import { lockAsAdmin } from "@/server/src/communities/settings";
 import { spend } from "@/server/src/platform/limits";
 import { newId } from "@/server/src/platform/random";
 import type { MemberContext, MemberTransaction } from "@/server/src/platform/subject";
-import type { Vault } from "@/server/src/platform/vault";
+import { rememberingHashes } from "@/server/src/platform/vault";
 import { audit } from "@/server/src/record/audit";
 import { readDelimited } from "./delimited";
 import { paced, pacedMap } from "./pacing";
@@ -28,21 +28,6 @@ async function unlessBusy<Result>(work: () => Promise<Result>): Promise<Result> 
   if (running >= MOST_AT_ONCE) throw tooOften("The server is busy with other rosters", 10);
   running++;
   return work().finally(() => running--);
-}
-
-/** An import hashes each contact twice, and the same beginnings of names and units over and over. */
-function rememberingHashes(vault: Vault): Vault {
-  const known = new Map<string, Buffer>();
-  return {
-    ...vault,
-    hash(purpose, text) {
-      if (typeof text !== "string") return vault.hash(purpose, text);
-      const key = `${purpose}\0${text}`;
-      const hash = known.get(key) ?? vault.hash(purpose, text);
-      known.set(key, hash);
-      return hash;
-    },
-  };
 }
 
 async function readFile(ctx: MemberContext, { file }: Input<"previewRoster">): Promise<Roster> {

@@ -20,26 +20,32 @@ interface Clues {
 
 const currentMembers = (ctx: MemberContext) => selectPeople(ctx, "approved", "pending");
 
-/** A profile's phone and e-mail address have no hash, so every member's are opened. */
-async function listingAnyOf(ctx: MemberContext, contacts: Set<string>): Promise<string[]> {
-  const profiles = await currentMembers(ctx).select(["u.id", "u.sealed"]).execute();
+async function hashesOf(
+  { vault, member: { communityId } }: MemberContext,
+  invitees: Invitee[],
+  contacts: Set<string>,
+): Promise<Omit<Clues, "userIds">> {
+  const units = new Set(invitees.map(({ unitLabel }) => unitLabel));
+  return {
+    contactHashes: await pacedMap([...contacts], (contact) => contactHash(vault, contact)),
+    personHashes: await pacedMap(invitees, (one) => personHash(vault, { communityId, ...one })),
+    unitTokens: await pacedMap([...units], (unit) => wholeUnitToken(vault, unit)),
+  };
+}
+
+async function cluesTo(ctx: MemberContext, invitees: Invitee[]): Promise<Clues> {
+  const contacts = new Set(invitees.flatMap(contactsOf));
+  // The hashes are made while PostgreSQL gathers the profiles.
+  const [profiles, hashes] = await Promise.all([
+    currentMembers(ctx).select(["u.id", "u.sealed"]).execute(),
+    hashesOf(ctx, invitees, contacts),
+  ]);
+  // A profile's phone and e-mail address have no hash, so every member's are opened.
   const userIds = await pacedMap(profiles, ({ id, sealed }) => {
     const { phone, contactEmail } = openContactDetails(ctx.vault, sealed);
     return contacts.has(phone) || contacts.has(contactEmail) ? id : null;
   });
-  return userIds.filter((id) => id !== null);
-}
-
-async function cluesTo(ctx: MemberContext, invitees: Invitee[]): Promise<Clues> {
-  const { vault } = ctx;
-  const { communityId } = ctx.member;
-  const contacts = new Set(invitees.flatMap(contactsOf));
-  return {
-    userIds: await listingAnyOf(ctx, contacts),
-    contactHashes: await pacedMap([...contacts], (contact) => contactHash(vault, contact)),
-    personHashes: await pacedMap(invitees, (one) => personHash(vault, { communityId, ...one })),
-    unitTokens: await pacedMap(invitees, ({ unitLabel }) => wholeUnitToken(vault, unitLabel)),
-  };
+  return { ...hashes, userIds: userIds.filter((id) => id !== null) };
 }
 
 async function readMembers(ctx: MemberContext, clues: Clues): Promise<KnownPerson[]> {
