@@ -43,8 +43,12 @@ export async function settleInvitations(tx: Transaction, approved: Membership[])
  */
 export async function releaseInvitations(tx: Transaction, requests: Membership[]): Promise<void> {
   await tx.db
-    .updateTable("invitations")
+    .updateTable("invitations as i")
+    .from("memberships as m")
     .set({ status: "withdrawn" })
-    .where("membership_id", "=", sql<string>`any(${requests.map(({ id }) => id)})`)
+    .where("m.id", "=", sql<string>`any(${requests.map(({ id }) => id)})`)
+    .whereRef("i.membership_id", "=", "m.id")
+    // Someone who asks again keeps their membership's id, and with it any invitation of old.
+    .whereRef("i.accepted_at", "=", "m.created_at")
     .execute();
 }

@@ -71,6 +71,18 @@ describe("accepting", () => {
     expect(await importRows(NIA)).toMatchObject({ invite: 0 });
   });
 
+  it("stays used when a former member's later request is rejected", async () => {
+    const { api, community, importRows, progress, secret } = await estateWith(NIA);
+    const nia = await signUp(server, "Nia Adeyemi");
+    const { id: membershipId } = await nia.api.acceptInvitation({ secret });
+    await api.removeMembership({ membershipId });
+    server.clock.advance(MINUTE);
+    await nia.api.joinCommunity({ inviteCode: community.inviteCode });
+    await api.rejectMembership({ membershipId });
+    expect(await progress()).toMatchObject({ accepted: 1, withdrawn: 0 });
+    expect(await importRows("A-1,Nia Adeyemi,nia@work.example")).toMatchObject({ invite: 0 });
+  });
+
   it("is not needed by someone who joins with the invite code", async () => {
     const estate = await estateWith(NIA);
     const { membershipId } = await askToJoin(server, estate, "Nia Adeyemi", "a1");
