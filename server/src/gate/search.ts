@@ -3,9 +3,15 @@ import type { Page } from "@/domain/api/route";
 import { searchFor } from "@/domain/common/search";
 import { searchWords } from "@/domain/common/text";
 import { gateSearchable, listedPass } from "@/domain/gate/look-up";
-import type { Pass } from "@/domain/passes/types";
+import type { Pass, PassRecord } from "@/domain/passes/types";
 import { PASS_COLUMNS, PASS_TABLES, passReader, type PassRow } from "@/server/src/passes/records";
-import { PAGE_SIZE, pageOf, type Position, readCursor } from "@/server/src/platform/paging";
+import {
+  matchingPage,
+  PAGE_SIZE,
+  pageOf,
+  type Position,
+  readCursor,
+} from "@/server/src/platform/paging";
 import { PEOPLE, queryTokens } from "@/server/src/platform/search-tokens";
 import type { MemberContext } from "@/server/src/platform/subject";
 import { passUnitToken } from "@/server/src/record/unit-token";
@@ -47,16 +53,15 @@ export async function searchGate(
   const matches = searchFor(query);
   await makePassesToFind(ctx, query);
 
-  let page: Page<Pass> = { items: [], nextCursor: cursor ?? null };
-  // Tokens find a few rows too many, and a page of only those must not read as "no match".
-  do {
-    const { items, nextCursor } = pageOf(
-      await findCandidates(ctx, query, readCursor(page.nextCursor ?? undefined)),
-      (row) => ({ at: new Date(row.start_at), id: row.id }),
-      passReader(ctx),
-    );
-    const found = items.filter((pass) => matches(gateSearchable(pass)));
-    page = { items: found.map((pass) => listedPass(pass, ctx.member, ctx.now)), nextCursor };
-  } while (page.items.length === 0 && page.nextCursor);
-  return page;
+  const { items, nextCursor } = await matchingPage<PassRecord>(
+    cursor,
+    (pass) => matches(gateSearchable(pass)),
+    async (from) =>
+      pageOf(
+        await findCandidates(ctx, query, readCursor(from)),
+        (row) => ({ at: new Date(row.start_at), id: row.id }),
+        passReader(ctx),
+      ),
+  );
+  return { items: items.map((pass) => listedPass(pass, ctx.member, ctx.now)), nextCursor };
 }

@@ -53,3 +53,15 @@ export function pageOf<Row, Item>(
     nextCursor: last === undefined ? null : writeCursor(positionOf(last)),
   };
 }
+
+/** Search tokens find a few rows too many, and a page of only those must not read as "no match". */
+export async function matchingPage<Item>(
+  cursor: string | undefined,
+  matches: (item: Item) => boolean,
+  readCandidates: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Page<Item>> {
+  const { items, nextCursor } = await readCandidates(cursor);
+  const found = items.filter(matches);
+  if (found.length === 0 && nextCursor) return matchingPage(nextCursor, matches, readCandidates);
+  return { items: found, nextCursor };
+}

@@ -3,7 +3,7 @@ import type { Input } from "@/domain/api/routes";
 import { addLocalDays, atLocal, localDay, toInstant } from "@/domain/common/time";
 import { regularMatcher } from "@/domain/regulars/search";
 import type { Regular, RegularVisit } from "@/domain/regulars/types";
-import { pageOf, rowsAfter } from "@/server/src/platform/paging";
+import { matchingPage, pageOf, rowsAfter } from "@/server/src/platform/paging";
 import type { CallerContext, MemberContext } from "@/server/src/platform/subject";
 import {
   mayMatch,
@@ -51,16 +51,14 @@ export function listPendingRegulars(
   return readPage(ctx, currentRegulars(ctx, "pending"), ["created_at", "asc"], cursor);
 }
 
-export async function searchRegulars(
+export function searchRegulars(
   ctx: MemberContext,
   { query = "", cursor }: { query?: string; cursor?: string },
 ): Promise<Page<Regular>> {
   const candidates = mayMatch(ctx, currentRegulars(ctx, "approved"), query);
-  const { items, nextCursor } = await readPage(ctx, candidates, ["created_at", "desc"], cursor);
-  const found = items.filter(regularMatcher(query));
-  // Tokens find a few rows too many, and a page of only those must not read as "no match".
-  if (found.length === 0 && nextCursor) return searchRegulars(ctx, { query, cursor: nextCursor });
-  return { items: found, nextCursor };
+  return matchingPage(cursor, regularMatcher(query), (from) =>
+    readPage(ctx, candidates, ["created_at", "desc"], from),
+  );
 }
 
 export async function listRegularVisits(

@@ -60,19 +60,14 @@ async function wasTurnedAway(
 
 /** What accepting would do for the caller, or why they can't. */
 async function weigh(ctx: CallerContext, secret: string): Promise<Prospect> {
-  const { userId } = ctx.caller;
+  const { userId, sealedName } = ctx.caller;
   const invitation = await findInvitation(ctx, secret);
   const earlier = await findMembership(ctx, invitation.communityId, userId);
   // A member who opens a housemate's link must not use it up. A mere request gives way to it.
   if (earlier?.status !== "pending") checkCanJoin(earlier?.status);
   checkAcceptable(invitation, ctx.now);
-  const user = await ctx.db
-    .selectFrom("users")
-    .select("sealed_name")
-    .where("id", "=", userId)
-    .executeTakeFirstOrThrow();
   const turnedAway = earlier !== undefined && (await wasTurnedAway(ctx, earlier));
-  const waits = needsApproval(invitation, openName(ctx.vault, user.sealed_name), turnedAway);
+  const waits = needsApproval(invitation, openName(ctx.vault, sealedName), turnedAway);
   return { invitation, earlier, waits };
 }
 
