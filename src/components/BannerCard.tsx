@@ -16,8 +16,6 @@ interface Props {
   icon?: IconName;
   /** Fills the head with a status colour in place of the gradient. */
   tone?: Tone;
-  /** A verdict: legible at arm's length, and announced. */
-  large?: boolean;
   right?: ReactNode;
   tiles?: Fact[];
   onPress?: () => void;
@@ -31,7 +29,6 @@ export function BannerCard({
   lineIcon,
   icon,
   tone,
-  large,
   right,
   tiles,
   onPress,
@@ -44,20 +41,20 @@ export function BannerCard({
   return (
     <Card flush aria-label={label} onPress={onPress} style={styles.card}>
       <Head style={[styles.head, tone && { backgroundColor: tones[tone].fill }]}>
-        {icon && <Icon name={icon} size={large ? 44 : 28} tone="onFill" />}
-        <Stack grow gap="xs" role={large ? "alert" : undefined}>
+        {icon && <Icon name={icon} size={28} tone="onFill" />}
+        <Stack grow gap="xs">
           <Text
-            variant={large ? "hero" : "heading"}
+            variant="heading"
             tone="onFill"
             heading={onPress ? undefined : 2}
-            maxFontSizeMultiplier={large ? 1.3 : 1.6}
+            maxFontSizeMultiplier={1.6}
           >
             {title}
           </Text>
           {!!line && (
             <Row gap="xs">
               {lineIcon && <Icon name={lineIcon} size={16} tone="onFill" />}
-              <Text variant={large ? "label" : "small"} tone="onFill" style={styles.line}>
+              <Text variant="small" tone="onFill" style={styles.line}>
                 {line}
               </Text>
             </Row>
@@ -67,7 +64,7 @@ export function BannerCard({
       </Head>
       {!!(tiles || children) && (
         <Stack style={styles.body}>
-          {tiles && <FactTiles facts={tiles} large={large} />}
+          {tiles && <FactTiles facts={tiles} />}
           {children}
         </Stack>
       )}

@@ -19,7 +19,7 @@ export interface FactTile extends Fact {
 const LONGEST_IN_HALF = 28;
 
 /** Small labelled tiles, two to a row. A long value, or large text, takes a whole row. */
-export function FactTiles({ facts, large }: { facts: FactTile[]; large?: boolean }): ReactNode {
+export function FactTiles({ facts }: { facts: FactTile[] }): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
@@ -40,7 +40,7 @@ export function FactTiles({ facts, large }: { facts: FactTile[]; large?: boolean
               {over}
             </Text>
           )}
-          <Text variant={large || over ? "heading" : "label"}>{value}</Text>
+          <Text variant={over ? "heading" : "label"}>{value}</Text>
         </View>
       ))}
     </View>

@@ -17,11 +17,7 @@ export function ValueRow({ label, value, icon }: Fact): ReactNode {
           {label}
         </Text>
       </Row>
-      <Text
-        variant="label"
-
-        style={large ? styles.words : styles.beside}
-      >
+      <Text variant="label" style={large ? styles.words : styles.beside}>
         {value}
       </Text>
     </View>
