@@ -18,8 +18,6 @@ const TEMPLATE = {
   text: "\ufeffUnit,Name,E-mail,Phone,Role\r\n",
 };
 
-const SAME_HEIGHT = { flexGrow: 1 };
-
 interface Props {
   reader: RosterReader;
   pasted: string;
@@ -37,9 +35,8 @@ export function RosterSources({ reader, pasted, onPaste }: Props): ReactNode {
         title="Invite everyone at once"
         subtitle={`You see how each row was read before anything is sent. Each person then gets a link that works once, for ${INVITATION_DAYS} days.`}
       />
-      <CardGrid maxColumns={2}>
+      <CardGrid even maxColumns={2}>
         <SectionCard
-          style={SAME_HEIGHT}
           icon="file-table-outline"
           title="From a file"
           subtitle="CSV or .xlsx, up to 10,000 rows and 5 MB, with these columns:"
@@ -66,7 +63,6 @@ export function RosterSources({ reader, pasted, onPaste }: Props): ReactNode {
           />
         </SectionCard>
         <SectionCard
-          style={SAME_HEIGHT}
           icon="content-paste"
           title="By pasting"
           subtitle="Copy a sheet's cells with their header row"
