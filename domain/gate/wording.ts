@@ -41,8 +41,3 @@ export function refusalMessage(
   };
   return messages[reason];
 }
-
-/** "B-12 · Rosa Mendes", without the parts that are missing. */
-export function dotted(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}

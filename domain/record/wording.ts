@@ -1,4 +1,4 @@
-import { countOf } from "@/domain/common/text";
+import { countOf, dotted } from "@/domain/common/text";
 import { displayMoment, displayZone } from "@/domain/common/time";
 import { A_ROLE, ROLE_LABELS } from "@/domain/communities/roles";
 import type { FoundVia } from "@/domain/gate/types";
@@ -91,14 +91,12 @@ export function eventNote({
   detail,
   reason,
 }: Pick<RecordEvent, "action" | "detail" | "reason">): string {
-  return [
+  return dotted(
     ...(OWN_NOTES[action]?.(detail) ?? []),
     word(WAYS, detail.via),
     word(CAUSES, detail.cause),
     reason && `Reason: ${reason}`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 /** The outcome of a verification's last step. */

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { dotted } from "@/domain/common/text";
 import {
   atLocal,
   displayZone,
@@ -26,7 +27,7 @@ export function MomentBox({ zone, value, onChange, hint, ...box }: MomentBoxProp
       onChange={(wall) =>
         onChange(wall && toInstant(atLocal(wall.slice(0, 10), wall.slice(11), zone)))
       }
-      hint={[elsewhere && displayZone(zone), hint].filter(Boolean).join(" · ")}
+      hint={dotted(elsewhere && displayZone(zone), hint)}
       {...box}
     />
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import type { ScreenProps } from "@/app/navigation";
+import { dotted } from "@/domain/common/text";
 import { CardList } from "@/src/components/CardList";
 import { PersonCard } from "@/src/components/PersonCard";
 import { regularFacts } from "@/src/components/regulars/facts";
@@ -34,7 +35,7 @@ export function CommunityRegularsScreen({
       renderItem={(regular) => (
         <PersonCard
           name={regular.visitor.name}
-          line={[regular.purpose, regular.visitor.vehiclePlate].filter(Boolean).join(" · ")}
+          line={dotted(regular.purpose, regular.visitor.vehiclePlate)}
           badges={<RegularBadges regular={regular} />}
           onPress={() => navigation.navigate("RegularDetail", { regularId: regular.id })}
         >

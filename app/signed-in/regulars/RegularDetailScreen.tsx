@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import type { ScreenProps } from "@/app/navigation";
 import { displayPhone } from "@/domain/common/phone";
+import { dotted } from "@/domain/common/text";
 import { isOpen } from "@/domain/passes/verdict";
 import { regularActions } from "@/domain/regulars/changes";
 import { regularTicket } from "@/domain/regulars/wording";
@@ -43,19 +44,15 @@ export function RegularDetailScreen({
   const usable = isOpen(status) && !paused && !may.has("approve");
   const isHost = regular.hostUserId === viewer.userId;
   const share = usable && <ShareTicket ticket={regularTicket(regular, community)} />;
-  const details = [
+  const details = dotted(
     regular.purpose,
     visitor.vehiclePlate,
     visitor.phone && displayPhone(visitor.phone),
-  ];
+  );
   return (
     <Screen
       hero={
-        <Hero
-          title={visitor.name}
-          line={details.filter(Boolean).join(" · ")}
-          badges={<RegularBadges regular={regular} />}
-        />
+        <Hero title={visitor.name} line={details} badges={<RegularBadges regular={regular} />} />
       }
       footer={
         may.has("approve") ? (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { dotted } from "@/domain/gate/wording";
+import { dotted } from "@/domain/common/text";
 import { VISIT_TYPE_LABELS } from "@/domain/passes/wording";
 import { Text } from "@/src/components/Text";
 import type { PassAnswer } from "@/src/hooks/gate-card";

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { searchFor } from "@/domain/common/search";
+import { dotted } from "@/domain/common/text";
 import { verdictOn } from "@/domain/gate/card";
-import { dotted } from "@/domain/gate/wording";
 import type { Pass } from "@/domain/passes/types";
 import { visitorsTitle } from "@/domain/passes/wording";
 import { PersonCard } from "@/src/components/PersonCard";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { dotted } from "@/domain/common/text";
 import type { OpenStay } from "@/domain/gate/types";
-import { dotted } from "@/domain/gate/wording";
 import { Card } from "@/src/components/Card";
 import { Checkbox } from "@/src/components/Checkbox";
 import { makeStyles } from "@/src/theme";

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { dotted } from "@/domain/common/text";
 import { UNDO_WINDOW } from "@/domain/gate/entry";
 import type { OpenStay } from "@/domain/gate/types";
-import { dotted, gateTime } from "@/domain/gate/wording";
+import { gateTime } from "@/domain/gate/wording";
 import { Avatar } from "@/src/components/Avatar";
 import { Button } from "@/src/components/Button";
 import { Card } from "@/src/components/Card";

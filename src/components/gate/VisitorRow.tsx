@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { dotted } from "@/domain/common/text";
 import { isInside } from "@/domain/gate/card";
-import { dotted, gateTime } from "@/domain/gate/wording";
+import { gateTime } from "@/domain/gate/wording";
 import type { Pass, Visitor } from "@/domain/passes/types";
 import { Button } from "@/src/components/Button";
 import { Text } from "@/src/components/Text";

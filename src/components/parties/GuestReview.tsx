@@ -1,5 +1,5 @@
 import { memo, type ReactNode, useState } from "react";
-import { countOf } from "@/domain/common/text";
+import { countOf, dotted } from "@/domain/common/text";
 import type { ListedGuest } from "@/domain/parties/guest-list";
 import { MOST_GUESTS, REPEATED_GUEST, splitGuests } from "@/domain/parties/party";
 import { Button } from "@/src/components/Button";
@@ -42,7 +42,7 @@ export const GuestReview = memo(function GuestReview({
               <Text variant="label" tone={problem ? "danger" : "ink"}>{`${at + 1}. ${name}`}</Text>
               {!!(phone || vehiclePlate) && (
                 <Text variant="small" tone="soft">
-                  {[phone, vehiclePlate].filter(Boolean).join(" · ")}
+                  {dotted(phone, vehiclePlate)}
                 </Text>
               )}
               {explained && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { dotted } from "@/domain/common/text";
 import { displayMoment } from "@/domain/common/time";
 import type { Pass } from "@/domain/passes/types";
 import type { AuditAction } from "@/domain/record/actions";
@@ -59,7 +60,7 @@ export function PassTimeline({ pass }: { pass: Pass }): ReactNode {
               <View style={[styles.words, index < items.length - 1 && styles.spaced]}>
                 <Text variant="label">{text}</Text>
                 <Text variant="small" tone="soft">
-                  {[displayMoment(at, pass.timeZone, now), actorName].filter(Boolean).join(" · ")}
+                  {dotted(displayMoment(at, pass.timeZone, now), actorName)}
                 </Text>
               </View>
             </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { displayPhone } from "@/domain/common/phone";
+import { dotted } from "@/domain/common/text";
 import { displayMoment, type Instant } from "@/domain/common/time";
 import type { Pass, Visitor } from "@/domain/passes/types";
 import { BanNotice } from "@/src/components/gate/BanNotice";
@@ -22,9 +23,7 @@ export function PassVisitors({ pass }: { pass: Pass }): ReactNode {
         <Stack key={visitor.id} gap="sm">
           <MemberRow
             name={visitor.name}
-            line={[visitor.vehiclePlate, visitor.phone && displayPhone(visitor.phone)]
-              .filter(Boolean)
-              .join(" · ")}
+            line={dotted(visitor.vehiclePlate, visitor.phone && displayPhone(visitor.phone))}
             badges={<Whereabouts visitor={visitor} zone={pass.timeZone} />}
           />
           <BanNotice pass={pass} visitor={visitor} />

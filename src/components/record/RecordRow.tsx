@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { dotted } from "@/domain/common/text";
 import { visitorsTitle } from "@/domain/passes/wording";
 import { namesOf, platesOf } from "@/domain/record/concerned";
 import { Card } from "@/src/components/Card";
@@ -16,9 +17,6 @@ interface Props {
   onOpenPass: (passId: string) => void;
 }
 
-const joined = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");
-
 const DISC = 38;
 
 /** The table's columns, each with its share of the width. */
@@ -33,7 +31,7 @@ export function RecordRow({ line, zone, onOpenPass }: Props): ReactNode {
   const { icon, tone, title, note, by, time, mark } = lineLook(line, zone);
   const { passId, unitLabel, hostName, purpose } = line;
   const names = visitorsTitle(namesOf(line).map((name) => ({ name })));
-  const who = joined(names, platesOf(line).join(", "));
+  const who = dotted(names, platesOf(line).join(", "));
   return (
     <Card
       style={[styles.card, table && styles.line]}
@@ -58,7 +56,7 @@ export function RecordRow({ line, zone, onOpenPass }: Props): ReactNode {
           </Row>
           {!!who && <Text variant="cardTitle">{who}</Text>}
           {!!note && <Text variant="small">{note}</Text>}
-          <Second text={joined(unitLabel, hostName, purpose)} />
+          <Second text={dotted(unitLabel, hostName, purpose)} />
           <Row style={styles.foot}>
             <View style={styles.words}>
               <Second text={by} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { displayPhone } from "@/domain/common/phone";
-import { dotted } from "@/domain/gate/wording";
+import { dotted } from "@/domain/common/text";
 import { walkInState } from "@/domain/walk-ins/rules";
 import type { WalkIn } from "@/domain/walk-ins/types";
 import { Button } from "@/src/components/Button";

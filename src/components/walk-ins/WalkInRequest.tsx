@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { dotted } from "@/domain/common/text";
 import type { Pass } from "@/domain/passes/types";
 import { visitorsTitle } from "@/domain/passes/wording";
 import { BannerCard } from "@/src/components/BannerCard";
@@ -24,7 +25,7 @@ export function WalkInRequest({ pass }: { pass: Pass }): ReactNode {
     >
       <Row wrap spread>
         <Text variant="label" style={styles.purpose}>
-          {[pass.purpose, pass.visitors[0]?.vehiclePlate].filter(Boolean).join(" · ")}
+          {dotted(pass.purpose, pass.visitors[0]?.vehiclePlate)}
         </Text>
         <TimeLeft until={pass.endAt} />
       </Row>

@@ -1,7 +1,7 @@
 import { openURL } from "expo-linking";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { dotted } from "@/domain/gate/wording";
+import { dotted } from "@/domain/common/text";
 import { visitorsTitle } from "@/domain/passes/wording";
 import { WALK_IN_LABELS, walkInState } from "@/domain/walk-ins/rules";
 import type { WalkIn } from "@/domain/walk-ins/types";
