@@ -23,7 +23,7 @@ const config: ExpoConfig = {
   name: "Gatelight",
   slug: "gatelight",
   description: "Visitor gate passes for residential communities",
-  version: "1.0.0",
+  version: "1.1.0",
   scheme: "gatelight",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
