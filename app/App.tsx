@@ -12,7 +12,7 @@ import type { Runtime } from "@/src/context/runtime";
 import { FONTS } from "@/src/theme/fonts";
 import { INTERIM_PATHS } from "./navigation/linking";
 import { Stage } from "./navigation/Stage";
-import { useWaitingLink, type WaitingLink } from "./navigation/waiting-link";
+import { Invited, isInvitation, useWaitingLink, type WaitingLink } from "./navigation/waiting-link";
 import { signedOutScreens } from "./signed-out/screens";
 
 /** Steps on the way in, which a link needn't return to afterwards. */
@@ -51,7 +51,9 @@ function CurrentStage(): ReactNode {
   return status === "signedIn" ? (
     <SignedInPart link={link} />
   ) : (
-    <Stage screens={signedOutScreens} />
+    <Invited value={isInvitation(link.path)}>
+      <Stage screens={signedOutScreens} />
+    </Invited>
   );
 }
 

@@ -1,5 +1,5 @@
 import * as Linking from "expo-linking";
-import { useCallback, useEffect, useState } from "react";
+import { createContext, useCallback, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { useServices } from "@/src/context";
 import { pathOf } from "./linking";
@@ -11,6 +11,13 @@ export interface WaitingLink {
   path: string | null | undefined;
   forget: () => void;
 }
+
+/** A roster's invitation, or the link that carries an invite code. */
+export const isInvitation = (path: WaitingLink["path"]): boolean =>
+  /^\/(?:invitation#|join(?:\?|$))/.test(path ?? "");
+
+/** Whether an invitation waits for the user to sign in. */
+export const Invited = createContext(false);
 
 /** In a browser a link loads the page afresh, unless it differs only after "#", as invitations do. */
 function loadAfresh({ oldURL, newURL }: HashChangeEvent): void {

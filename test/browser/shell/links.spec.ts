@@ -32,6 +32,21 @@ test("a link waits through profile setup", async ({ server, estate, open }) => {
   await expect(page).toHaveURL(`/app${link}`);
 });
 
+test("sign-in says that an invitation waits, and only then", async ({ open }) => {
+  const notice = "Your invitation opens next";
+  for (const link of ["/join?code=KHZGDFMP", "/invitation#secret"]) {
+    const page = await open(null, link);
+    await expect(page.getByText(notice)).toBeVisible();
+    await expectAccessible(page);
+    await button(page, "Sign up").click();
+    await expect(button(page, "Create account")).toBeVisible();
+  }
+
+  const page = await open(null, "/settings");
+  await expect(button(page, "Sign up")).toBeVisible();
+  await expect(page.getByText(notice)).toBeHidden();
+});
+
 test("a link outlives a stored sign-in that has ended", async ({ server, estate, open }) => {
   const page = await open(estate.resident);
   await page.waitForFunction(() => sessionStorage.getItem("gatelight.cache")?.includes("Rosa"));
