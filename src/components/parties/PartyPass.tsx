@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { displayCode } from "@/domain/common/codes";
 import { countOf } from "@/domain/common/text";
 import { passTicket, ticketText } from "@/domain/passes/share";
+import { isOpen, statusAt } from "@/domain/passes/verdict";
 import { failureOf } from "@/src/api/errors";
 import { BannerCard } from "@/src/components/BannerCard";
 import { Button } from "@/src/components/Button";
@@ -35,7 +36,7 @@ export function PartyPass({ passId, title, onOpen }: Props): ReactNode {
   }
   const { pass, community } = seen;
   const names = pass.visitors.map(({ name }) => name).join(", ");
-  const ticket = passTicket(pass, community);
+  const ticket = isOpen(statusAt(pass, now)) ? passTicket(pass, community) : null;
   return (
     <BannerCard
       title={`${title} · ${countOf(pass.visitors.length, "guest")}`}

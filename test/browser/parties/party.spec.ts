@@ -29,3 +29,13 @@ test("40 pasted guests go on two passes", async ({ estate, open }) => {
   await expect.poll(shared).toContain(`${second.link}\n\nFor: ${NAMES.slice(20).join(", ")}`);
   await expectAccessible(host);
 });
+
+test("a party's cancelled pass is no longer offered for sharing", async ({ estate, open }) => {
+  const [kept, cancelled] = [await estate.makePass(), await estate.makePass()];
+  await estate.resident.api.cancelPass({ passId: cancelled.id });
+  const host = await open(estate.resident, `/parties/${kept.id},${cancelled.id}`);
+  await expect(host.getByRole("button", { name: /^Open Pass/ })).toHaveCount(2);
+  await expect(host.getByRole("button", { name: /^Share/ })).toHaveAccessibleName(
+    "Share Pass 1 of 2",
+  );
+});
