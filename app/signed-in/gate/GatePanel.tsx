@@ -101,7 +101,8 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
   const verdict = lookUp && (
     <LookUpView key={lookUp.id} lookUp={lookUp} onLookUp={find} onAdmitted={add} onClose={close} />
   );
-  const task = text.trim() ? (
+  const searching = text.trim() !== "";
+  const task = searching ? (
     <SearchResults
       communityId={communityId}
       typed={text}
@@ -139,6 +140,7 @@ export function GatePanel({ membership }: { membership: MyMembership }): ReactNo
           )
         }
         task={task}
+        searching={searching}
         box={<CodeOrSearchBox ref={box} value={text} onChange={type} onLookUp={find} />}
       />
     </>

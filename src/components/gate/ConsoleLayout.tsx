@@ -21,6 +21,8 @@ interface Props {
   /** A verdict or search results. On a phone, all but the camera makes way for it. */
   task: ReactNode;
   box: ReactNode;
+  /** Whether the box holds any text. */
+  searching: boolean;
 }
 
 /**
@@ -28,7 +30,7 @@ interface Props {
  * from the foot, so that the same button is always in the same place.
  */
 export function ConsoleLayout(parts: Props): ReactNode {
-  const { stats, scanner, walkIns, shortcuts, notices, task, box } = parts;
+  const { stats, scanner, walkIns, shortcuts, notices, task, box, searching } = parts;
   const styles = useStyles();
   const wide = useWide();
   const short = useShort();
@@ -70,7 +72,7 @@ export function ConsoleLayout(parts: Props): ReactNode {
           {!!notices && <View style={[styles.notices, full && styles.away]}>{notices}</View>}
         </View>
         <View style={wide ? styles.desk : styles.dock}>
-          {wide && box}
+          {wide && <View style={sideways && !!task && !searching && styles.unseen}>{box}</View>}
           {wide && !task && !sideways && (
             <Card style={styles.ready}>
               <EmptyState
@@ -101,6 +103,8 @@ const useStyles = makeStyles(({ colors }) => ({
   beneath: { marginTop: space.md },
   // Hidden and not removed, so that nothing is built or read again between two cars.
   away: { display: "none" },
+  // Gives up its room and can still take the focus, so that a keyboard can begin the next search.
+  unseen: { position: "absolute", opacity: 0, pointerEvents: "none" },
   notices: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
   dock: { flexShrink: 1, gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
   desk: { flex: 1, gap: space.md, paddingTop: space.md, paddingRight: space.gutter },

@@ -64,3 +64,20 @@ test("on a small phone, a host's long name leaves the visitor in sight", async (
     await expect(gate.card.getByText(text)).toBeInViewport({ ratio: 1 });
   }
 });
+
+test("on a phone held sideways, the verdict and the visitor are in sight", async ({
+  estate,
+  open,
+}) => {
+  const pass = await estate.makePass({ visitors: guests(1) });
+  const gate = await readyConsole(open(estate.guard, "/", { width: 844, height: 390 }));
+  await gate.enter(pass.code!);
+  for (const text of ["Valid", "Guest AAA"]) {
+    await expect(gate.card.getByText(text)).toBeInViewport({ ratio: 1 });
+  }
+
+  await gate.box.page().keyboard.press("g");
+  await expect(gate.box).toBeFocused();
+  await expect(gate.box).toHaveValue("g");
+  await expect(gate.card).toBeHidden();
+});
