@@ -29,7 +29,7 @@ export function NotificationsScreen(): ReactNode {
     <CardList
       {...inbox}
       items={groups}
-      keyOf={([latest]) => groupKey(latest)}
+      keyOf={groupKey}
       renderItem={(group) => (
         <NotificationCard
           group={group}

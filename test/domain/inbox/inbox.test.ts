@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { DAY, HOUR, later, MINUTE, SECOND } from "@/domain/common/time";
 import { displayAge } from "@/domain/inbox/age";
 import { destinationOf } from "@/domain/inbox/destination";
-import { groupArrivals } from "@/domain/inbox/groups";
+import { groupArrivals, groupKey } from "@/domain/inbox/groups";
 import type { Notification, NotificationType } from "@/domain/inbox/types";
 
 /** 10:00 in Lagos. */
@@ -16,7 +16,7 @@ describe("the inbox's cards", () => {
     const groups = groupArrivals([
       note("check_in", "party", "5"),
       note("check_in", "lunch", "4"),
-      note("check_in_undone", "party", "3"),
+      note("check_in_undone", "lunch", "3"),
       note("check_in", "party", "2"),
       note("pass_approved", "party", "1"),
     ]);
@@ -26,6 +26,17 @@ describe("the inbox's cards", () => {
       ["3"],
       ["1"],
     ]);
+  });
+
+  it("keep an arrival that was undone beneath its undo, under a key of its own", () => {
+    const groups = groupArrivals([
+      note("check_in", "party", "4"),
+      note("check_in", "party", "3"),
+      note("check_in_undone", "party", "2"),
+      note("check_in", "party", "1"),
+    ]);
+    expect(groups.map((group) => group.map(({ id }) => id))).toEqual([["4", "3"], ["2"], ["1"]]);
+    expect(groups.map(groupKey)).toEqual(["3", "2", "1"]);
   });
 
   it.each([
