@@ -29,6 +29,8 @@ export interface Session {
   begin: (signedIn: SignedIn) => Promise<void>;
   /** Wipes the device first and tells the server after, so that it works offline too. */
   signOut: () => Promise<void>;
+  /** Only wipes the device, for a sign-in that the server has already ended. */
+  forget: () => Promise<void>;
 }
 
 /** The services, and what the app builds from them once. */
@@ -84,13 +86,16 @@ export function startRuntime(services: Services): Runtime {
     },
     async signOut() {
       const leaving = createCredentials(NOWHERE);
-      await Promise.all([leaving.set(credentials.get()), credentials.set(null)]);
-      await wiped;
+      await Promise.all([leaving.set(credentials.get()), session.forget()]);
       // Unheard, the sign-in runs out by itself, and nothing holds its tokens any more.
       services
         .backend(leaving)
         .api.signOut({})
         .catch(() => undefined);
+    },
+    async forget() {
+      await credentials.set(null);
+      await wiped;
     },
   };
 

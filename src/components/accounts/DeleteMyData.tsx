@@ -19,13 +19,13 @@ interface Props {
 
 /** The row and its confirmation. */
 export function DeleteMyData({ onHandOver }: Props): ReactNode {
-  const { signOut } = useSession();
+  const { forget } = useSession();
   const managed = useMemberships().approved.filter(({ role }) => role === "admin");
   const [asking, setAsking] = useState(false);
   const [problem, setProblem] = useState<string>();
   const deletion = useWrite("requestDeletion", {
     done: `Your data will be erased in ${DAYS_UNTIL_PURGE} days`,
-    onSuccess: signOut,
+    onSuccess: forget,
     refreshes: [],
   });
 

@@ -17,6 +17,11 @@ test("acceptance check 12: confirming Delete my data signs out and records the r
   await expectAccessible(page);
   expect(await requestedAt()).toBeNull();
 
+  const refused: string[] = [];
+  page.on("response", (response) => {
+    if (response.status() === 401 && response.url().includes("/auth/"))
+      refused.push(response.url());
+  });
   await button(page, "Delete").click();
   await expect(button(page, "Sign in")).toBeVisible();
   expect(await requestedAt()).toBeInstanceOf(Date);
@@ -27,6 +32,7 @@ test("acceptance check 12: confirming Delete my data signs out and records the r
   await button(page, "Keep my account").click();
   await expect(emptyHome(page)).toBeVisible();
   expect(await requestedAt()).toBeNull();
+  expect(refused).toEqual([]);
 });
 
 test("a last admin is offered a handover before deleting", async ({ estate, open }) => {
