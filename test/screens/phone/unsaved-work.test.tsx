@@ -43,7 +43,7 @@ it("keeps a new regular in its community when another becomes the active one", a
 it("asks before Back ends a roll call", async () => {
   await open("communities/c1/inside");
   fireEvent.press(await screen.findByText("Roll call"));
-  fireEvent.press(await screen.findByLabelText("Ana Cruz is accounted for"));
+  fireEvent.press(await screen.findByRole("checkbox", { name: /Ana Cruz/ }));
   fireEvent.press(screen.getByLabelText("Back"));
   fireEvent.press(await screen.findByText("Keep editing"));
   expect(screen.getByText(/^1 accounted for/)).toBeTruthy();
