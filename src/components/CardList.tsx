@@ -12,6 +12,7 @@ import { ErrorState } from "./ErrorState";
 import { FLOATING_ACTION_ROOM, FloatingAction } from "./FloatingAction";
 import { KeyboardSafe } from "./KeyboardSafe";
 import { Notice } from "./Notice";
+import { OrderedCell } from "./OrderedCell";
 import { usePullToRefresh } from "./pull-to-refresh";
 import { Screen } from "./Screen";
 import { focusClearOf, SCROLL_MANNERS } from "./Scroller";
@@ -104,6 +105,7 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
             <SideBySide value={columns > 1}>{props.renderItem(item, index)}</SideBySide>
           </View>
         )}
+        CellRendererComponent={OrderedCell}
         numColumns={columns}
         getItemType={(item) => (isFullWidth?.(item) ? "row" : "card")}
         overrideItemLayout={(layout, item) => {

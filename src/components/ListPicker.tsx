@@ -8,6 +8,7 @@ import { Labelled, type FieldWords } from "./Labelled";
 import { OptionList } from "./OptionList";
 import { OptionRow, type Option } from "./OptionRow";
 import { SCROLL_MANNERS } from "./Scroller";
+import { OrderedCell } from "./OrderedCell";
 import { SearchBox } from "./SearchBox";
 import { Sheet } from "./Sheet";
 import { Tap } from "./Tap";
@@ -107,6 +108,7 @@ function Matches<Value extends string>({ options, value, onChange }: Choices<Val
         <SearchBox label="Search" value={query} onChange={setQuery} />
       </View>
       <FlashList
+        CellRendererComponent={OrderedCell}
         {...SCROLL_MANNERS}
         // A new search starts again from the top.
         key={query}

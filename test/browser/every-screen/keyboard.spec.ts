@@ -42,6 +42,28 @@ test("the focus never hides behind the tab bar or the add button", async ({ esta
   await keysOf(desk).tabTo(button(desk, "Community"));
 });
 
+test("Tab goes through a long list in the order shown, also after news", async ({
+  estate,
+  open,
+}) => {
+  const { admin, communityId, resident } = estate;
+  const post = (number: number) =>
+    admin.api.postUpdate({ communityId, title: `Notice ${number}`, body: "Water is off." });
+  for (let number = 10; number < 40; number++) await post(number);
+  const page = await open(resident, "/notifications");
+  const card = (number: number) => button(page, new RegExp(`Notice ${number}`));
+  await expect(card(39)).toBeVisible();
+  await post(40);
+  await button(page, "Dismiss").click();
+
+  await card(40).focus();
+  for (let number = 39; number >= 10; number--) {
+    await expect(card(number)).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(card(number)).toBeFocused();
+  }
+});
+
 test("a click beside a dialog closes it and gives the focus back", async ({ estate, open }) => {
   const page = await open(estate.resident);
   const keys = keysOf(page);
