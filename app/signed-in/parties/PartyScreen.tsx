@@ -15,7 +15,7 @@ export function PartyScreen({ navigation, route }: ScreenProps<"Party">): ReactN
       hero={
         <Hero
           width={width}
-          title="Ready to share"
+          title="Your party"
           line={`Send ${several ? "each pass to the guests it names" : "it to your guests"}. The guard can also find them by name.`}
         />
       }
