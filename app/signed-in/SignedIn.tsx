@@ -5,6 +5,7 @@ import type { Screens } from "@/app/navigation/types";
 import type { WaitingLink } from "@/app/navigation/waiting-link";
 import { problemText } from "@/src/api/errors";
 import { Button } from "@/src/components/Button";
+import { Deferred } from "@/src/components/Deferred";
 import { ErrorState } from "@/src/components/ErrorState";
 import { Starting } from "@/src/components/shell/Starting";
 import { useServices } from "@/src/context";
@@ -83,7 +84,9 @@ export function SignedIn({ link: { path, forget } }: { link: WaitingLink }): Rea
   if (!me.fullName) return <Stage key="setup" screens={PROFILE_SETUP} />;
   return (
     <Stage key="main" screens={MAIN} link={path}>
-      <LiveNews />
+      <Deferred>
+        <LiveNews />
+      </Deferred>
     </Stage>
   );
 }

@@ -97,7 +97,7 @@ export function addLocalDays(day: LocalDay, days: number): LocalDay {
 
 /** Formats a calendar day, which has no zone, with a date-fns pattern. */
 export function formatDay(day: LocalDay, pattern = "dd MMM yyyy"): string {
-  return formatInZone(`${day}T00:00:00Z`, "UTC", pattern);
+  return format(new Date(`${day}T12:00:00`), pattern);
 }
 
 /** "Today", "Tomorrow", "Yesterday" or "Thu 07 Jan", and "07 Jan 2027" in another year. */

@@ -7,6 +7,7 @@ import type { Pass, Verdict } from "@/domain/passes/types";
 import { verdictAt } from "@/domain/passes/verdict";
 import { isWaitingWalkIn } from "@/domain/walk-ins/rules";
 import { CardList } from "@/src/components/CardList";
+import { Deferred } from "@/src/components/Deferred";
 import { PassCard } from "@/src/components/passes/PassCard";
 import { QuickPasses } from "@/src/components/passes/QuickPasses";
 import { SectionTitle } from "@/src/components/SectionTitle";
@@ -24,11 +25,15 @@ const GROUPS: (Omit<Stat, "value"> & { verdict: Verdict })[] = [
   { verdict: "pending_approval", label: "Pending", icon: "timer-sand", tone: "warn" },
 ];
 
+/** So that History has something to show if it is first opened offline. */
+function HistoryAhead(): null {
+  useWholeHistory();
+  return null;
+}
+
 export function PassesPanel({ membership }: { membership: MyMembership }): ReactNode {
   const navigation = useAppNavigation();
   const list = useCurrentPasses(membership.communityId);
-  // Read here too, so that History has something to show if it is first opened offline.
-  useWholeHistory();
   // A pass made since the last tick has started all the same.
   const now = new Date(Math.max(useNow().getTime(), Date.now()));
   const open = useCallback(
@@ -82,6 +87,9 @@ export function PassesPanel({ membership }: { membership: MyMembership }): React
             {showsStats && <StatTiles stats={stats} />}
             <QuickPasses membership={membership} onParty={() => navigation.navigate("NewParty")} />
           </Stack>
+          <Deferred>
+            <HistoryAhead />
+          </Deferred>
         </Stack>
       }
       empty={{

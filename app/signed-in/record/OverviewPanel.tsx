@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useAppNavigation } from "@/app/navigation";
 import { DESKS } from "@/app/signed-in/communities/desks";
-import { formatInZone } from "@/domain/common/time";
+import { formatDay } from "@/domain/common/time";
 import type { MyMembership } from "@/domain/communities/types";
 import { CHARTED_DAYS, HOURS } from "@/domain/record/overview";
 import type { Overview } from "@/domain/record/types";
@@ -35,9 +35,9 @@ function hourBars({ arrivalsByHour }: Overview): Bar[] {
 function dayBars({ arrivalsByDay }: Overview): Bar[] {
   return arrivalsByDay.map(({ day, count }, index) => {
     const daysAgo = arrivalsByDay.length - 1 - index;
-    const date = daysAgo === 0 ? "Today" : formatInZone(day, "UTC", "d MMM");
+    const date = daysAgo === 0 ? "Today" : formatDay(day, "d MMM");
     return {
-      name: `on ${formatInZone(day, "UTC", "EEE d MMM")}`,
+      name: `on ${formatDay(day, "EEE d MMM")}`,
       tick: daysAgo % 4 === 0 ? date : undefined,
       count,
     };
