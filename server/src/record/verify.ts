@@ -9,7 +9,7 @@ import { diagnose } from "./diagnose";
 import { BEFORE_FIRST_EVENT, currentHead, readHead, writeHead } from "./heads";
 
 /** Few enough for a step to answer in a tenth of a second. */
-export const EVENTS_PER_STEP = 4000;
+export const EVENTS_PER_STEP = 2500;
 /** The first read starts below every number, so that a row put before the first is seen. */
 const BELOW_EVERY_SEQ = -(2 ** 32);
 
