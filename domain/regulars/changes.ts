@@ -7,7 +7,7 @@ import type { PassStatus } from "@/domain/passes/types";
 import { isOpen } from "@/domain/passes/verdict";
 import type { Viewer } from "@/domain/passes/view";
 import type { AuditAction } from "@/domain/record/actions";
-import { comingWindows, type Schedule } from "./schedule";
+import { hasWindowLeft, type Schedule } from "./schedule";
 import type { RegularDraft } from "./schemas";
 import type { Regular } from "./types";
 
@@ -30,7 +30,7 @@ const STANDING: Record<PassStatus, string> = {
 export function untilProblem(schedule: Schedule, now: Date): string | null {
   const latest = addLocalDays(localDay(now, schedule.timeZone), MOST_DAYS_AHEAD);
   if (schedule.until > latest) return "Choose a day within a year";
-  if (comingWindows(schedule, now).length > 0) return null;
+  if (hasWindowLeft(schedule, now)) return null;
   return "Choose a later day: no visit would be left before this one";
 }
 
@@ -39,9 +39,7 @@ export function regularStatusAt(
   regular: Schedule & Pick<Regular, "status">,
   now: Date,
 ): PassStatus {
-  return isOpen(regular.status) && comingWindows(regular, now).length === 0
-    ? "expired"
-    : regular.status;
+  return isOpen(regular.status) && !hasWindowLeft(regular, now) ? "expired" : regular.status;
 }
 
 function entitledTo(regular: Regular, viewer: Viewer): RegularAction[] {

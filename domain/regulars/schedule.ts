@@ -1,6 +1,7 @@
 import {
   addLocalDays,
   atLocal,
+  DAY,
   localDay,
   type LocalDay,
   type LocalTime,
@@ -83,6 +84,12 @@ function windowsFrom(
 export function comingWindows(schedule: Schedule, now: Date, most = 1): DayWindow[] {
   const yesterday = addLocalDays(localDay(now, schedule.timeZone), -1);
   return windowsFrom(schedule, [yesterday, 1], ({ end }) => end > now, most);
+}
+
+export function hasWindowLeft(schedule: Schedule, now: Date): boolean {
+  // Working a window out is slow, and only near the last day can there be none.
+  const endsLater = Date.parse(schedule.until) - now.getTime() > (DAYS_TO_LOOK_AHEAD + 2) * DAY;
+  return endsLater || comingWindows(schedule, now).length > 0;
 }
 
 /**

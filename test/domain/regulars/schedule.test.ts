@@ -4,6 +4,7 @@ import { addLocalDays, DAY, HOUR, MINUTE } from "@/domain/common/time";
 import {
   comingWindows,
   displaySchedule,
+  hasWindowLeft,
   lastWindow,
   type Schedule,
 } from "@/domain/regulars/schedule";
@@ -102,6 +103,7 @@ test("a regular is within hours exactly when the community's wall clock says so"
         day <= until && days.includes(new Date(day).getUTCDay() || 7);
 
       expect(window === undefined).toBe(lastWindow(schedule).end.getTime() <= now);
+      expect(hasWindowLeft(schedule, new Date(now))).toBe(window !== undefined);
       if (window) {
         expect(comesOn(window.day)).toBe(true);
         expect(window.end.getTime() - window.start.getTime()).toBeLessThan(DAY + HOUR);
