@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useContext, useEffect, useState, type ReactNode } from "react";
 import { Animated, View } from "react-native";
+import { ScreenShowing } from "@/src/context/screen";
 import { makeStyles, NATIVE_DRIVER, useReducedMotion } from "@/src/theme";
 import { Card } from "./Card";
 import { CardGrid } from "./CardGrid";
@@ -16,9 +17,11 @@ interface Props {
 
 function usePulse(): Animated.Value {
   const reduced = useReducedMotion();
+  // A covered screen reads nothing, so its skeletons stay for as long as it is covered.
+  const showing = useContext(ScreenShowing);
   const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    if (reduced) return undefined;
+    if (reduced || !showing) return undefined;
     const steps = [0.5, 1].map((toValue) =>
       Animated.timing(opacity, {
         toValue,
@@ -30,7 +33,7 @@ function usePulse(): Animated.Value {
     const pulse = Animated.loop(Animated.sequence(steps));
     pulse.start();
     return () => pulse.stop();
-  }, [opacity, reduced]);
+  }, [opacity, reduced, showing]);
   return opacity;
 }
 

@@ -24,6 +24,9 @@ const KINDS = {
   digits: { ...VERBATIM, inputMode: "numeric", autoComplete: "one-time-code" },
 } satisfies Record<string, TextInputProps>;
 
+/** At each key, Paper would animate a floating label that these fields don't have. */
+const STILL = { animation: { scale: 0 } };
+
 /** Not in the style sheet, which in a browser loses to the padding that Paper sets inline. */
 const BEFORE_BUTTON = { paddingRight: TARGET + space.xs };
 
@@ -92,6 +95,7 @@ export function TextBox({
       <View>
         <TextInput
           mode="outlined"
+          theme={STILL}
           error={!!error}
           onChangeText={onChange}
           onSubmitEditing={onSubmit && (() => onSubmit())}
