@@ -3,7 +3,8 @@ import { useAppNavigation } from "@/app/navigation";
 import type { Pass } from "@/domain/passes/types";
 import { CardList } from "@/src/components/CardList";
 import type { Fact } from "@/src/components/FactTiles";
-import { hostAndUnit, passIdentity, passTimes } from "@/src/components/passes/looks";
+import { hostFact } from "@/src/components/passes/facts";
+import { passIdentity, passTimes } from "@/src/components/passes/looks";
 import { PassBadges } from "@/src/components/passes/PassBadges";
 import { ApprovePass, RejectPass } from "@/src/components/passes/PassButtons";
 import { Pill } from "@/src/components/Pill";
@@ -14,7 +15,7 @@ import { useNow } from "@/src/hooks/time";
 
 function factsOf(pass: Pass, now: Date): Fact[] {
   const facts: Fact[] = [
-    { label: "Host", value: hostAndUnit(pass), icon: "home-outline" },
+    hostFact(pass),
     { label: "When", value: passTimes(pass, now), icon: "calendar-clock-outline" },
   ];
   // The title names no more than two, and nobody should be approved unseen.

@@ -1,9 +1,13 @@
 import { displayCode } from "@/domain/common/codes";
 import { formatInZone, type Instant, localTime } from "@/domain/common/time";
 import type { Pass } from "@/domain/passes/types";
-import type { FactTile } from "@/src/components/FactTiles";
+import type { Fact, FactTile } from "@/src/components/FactTiles";
 import { withZoneNote } from "@/src/components/zone-note";
 import { hostAndUnit } from "./looks";
+
+export function hostFact(pass: Pick<Pass, "hostName" | "unitLabel">): Fact {
+  return { label: "Host", value: hostAndUnit(pass), icon: "home-outline" };
+}
 
 /** The tiles of a pass's ticket: always its times, and its host and code where they are wanted. */
 export function passFacts(pass: Pass, wanted: { host: boolean; code: boolean }): FactTile[] {
@@ -16,7 +20,7 @@ export function passFacts(pass: Pass, wanted: { host: boolean; code: boolean }):
     { ...moment("From", pass.startAt), icon: "calendar-clock-outline" },
     { ...moment("Until", pass.endAt), icon: "calendar-check-outline" },
   ];
-  if (wanted.host) facts.push({ label: "Host", value: hostAndUnit(pass), icon: "home-outline" });
+  if (wanted.host) facts.push(hostFact(pass));
   if (wanted.code && pass.code) {
     facts.push({ label: "Code", value: displayCode(pass.code), icon: "qrcode" });
   }

@@ -2,15 +2,11 @@ import { formatDay } from "@/domain/common/time";
 import { displayDays, displayHours } from "@/domain/regulars/schedule";
 import type { Regular } from "@/domain/regulars/types";
 import type { Fact, FactTile } from "@/src/components/FactTiles";
-import { hostAndUnit } from "@/src/components/passes/looks";
+import { hostFact } from "@/src/components/passes/facts";
 import { withZoneNote } from "@/src/components/zone-note";
 
 export function hoursOf(regular: Regular): string {
   return withZoneNote(displayHours(regular), new Date(), regular.timeZone);
-}
-
-function hostFact(regular: Regular): Fact {
-  return { label: "Host", value: hostAndUnit(regular), icon: "home-outline" };
 }
 
 export function regularFacts(regular: Regular): Fact[] {
