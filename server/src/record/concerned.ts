@@ -1,12 +1,12 @@
 import type { BanTerms } from "@/domain/gate/bans";
 import { concernedMember, NOBODY, type RecordedPass } from "@/domain/record/concerned";
 import type { Concerned } from "@/domain/record/types";
-import type { Regular } from "@/domain/regulars/types";
 import type { Invitee } from "@/domain/roster/types";
 import { nameReader } from "@/server/src/accounts/names";
 import type { SealedPass } from "@/server/src/passes/records";
 import type { Context } from "@/server/src/platform/context";
 import { statement } from "@/server/src/platform/database";
+import type { SealedRegular } from "@/server/src/regulars/records";
 
 type Ids = (string | null)[];
 type ById<Value> = Map<string | null, Value>;
@@ -70,7 +70,7 @@ export async function readNamed(
         named.visits.set(id, { ...vault.open<SealedPass>(sealed), hostName: fullName });
         break;
       case "regular": {
-        const terms = vault.open<Pick<Regular, "visitor" | "purpose" | "rejectReason">>(sealed);
+        const terms = vault.open<SealedRegular>(sealed);
         const guests = [terms.visitor];
         named.visits.set(id, { ...terms, guests, unitLabel: unit(), hostName: fullName });
         break;
